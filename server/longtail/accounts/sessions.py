@@ -1,0 +1,53 @@
+"""Session tokens and bearer authentication."""
+
+from datetime import timedelta
+from typing import cast
+from uuid import UUID
+
+import jwt
+from apiflask import HTTPTokenAuth
+from sqlalchemy import delete
+
+from longtail.accounts.models import Profile, Session
+from longtail.config import get_settings
+from longtail.database import get_utc_now
+from longtail.extensions import db
+
+SESSION_LIFETIME = timedelta(days=180)
+TOKEN_ALGORITHM = "HS256"  # noqa: S105
+
+token_auth = HTTPTokenAuth()
+
+
+def load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def issue_token(profile: Profile) -> str:
+    session = Session(profile=profile, expires_at=get_utc_now() + SESSION_LIFETIME)
+    db.session.add(session)
+    db.session.flush()
+    claims = {"sid": str(session.id), "exp": session.expires_at}
+    return jwt.encode(claims, load_signing_key(), TOKEN_ALGORITHM)
+
+
+@token_auth.verify_token  # type: ignore[untyped-decorator]
+def find_session(token: str) -> Session | None:
+    try:
+        claims = jwt.decode(token, load_signing_key(), [TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError:
+        return None
+    return db.session.get(Session, UUID(claims["sid"]))
+
+
+def get_current_session() -> Session:
+    """Valid only inside a route that declares `auth_required(token_auth)`."""
+    return cast(Session, token_auth.current_user)
+
+
+def get_current_member() -> Profile:
+    return get_current_session().profile
+
+
+def delete_expired_sessions() -> None:
+    db.session.execute(delete(Session).where(Session.expires_at <= get_utc_now()))

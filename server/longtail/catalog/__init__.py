@@ -1,0 +1,1 @@
+"""Pre-serialised snapshots of each region's public content."""

@@ -1,0 +1,1 @@
+"""Import of curated content from YAML files."""

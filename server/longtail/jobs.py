@@ -1,0 +1,49 @@
+"""The Celery application. PostgreSQL is its broker, so one machine needs no other service."""
+
+from datetime import timedelta
+from typing import Any
+
+from celery import Celery, Task, shared_task
+from flask import Flask
+from kombu.transport.sqlalchemy import Transport
+from sqlalchemy import text
+
+from longtail.config import Settings
+from longtail.extensions import db
+
+POLLING_INTERVAL_S = 0.1
+
+TASK_INTERVALS = {
+    "longtail.jobs.delete_consumed_messages": timedelta(minutes=10),
+    "longtail.accounts.tasks.delete_expired_credentials": timedelta(hours=1),
+    "longtail.catalog.tasks.refresh_catalogs": timedelta(hours=6),
+}
+
+
+def create_celery_app(app: Flask, settings: Settings) -> Celery:
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    # This transport passes broker_transport_options to SQLAlchemy, which rejects the option.
+    Transport.polling_interval = POLLING_INTERVAL_S
+    celery_app: Celery = Celery(app.name, task_cls=AppContextTask)
+    celery_app.conf.update(
+        broker_url=f"sqla+{settings.sqlalchemy_url.render_as_string(hide_password=False)}",
+        broker_connection_retry_on_startup=True,
+        task_ignore_result=True,
+        imports=sorted({name.rpartition(".")[0] for name in TASK_INTERVALS}),
+        beat_schedule={
+            name: {"task": name, "schedule": interval} for name, interval in TASK_INTERVALS.items()
+        },
+    )
+    celery_app.set_default()
+    return celery_app
+
+
+@shared_task
+def delete_consumed_messages() -> None:
+    """The broker marks a consumed message invisible and never deletes its row."""
+    db.session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
+    db.session.commit()

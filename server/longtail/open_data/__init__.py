@@ -1,0 +1,1 @@
+"""Import of third-party open data."""

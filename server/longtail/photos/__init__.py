@@ -1,0 +1,1 @@
+"""Credited photos of places."""
