@@ -1,0 +1,3 @@
+<resources>
+    <color name="bootsplash_background">#0d3d4a</color>
+</resources>

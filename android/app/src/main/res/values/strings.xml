@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Longtail</string>
+</resources>
