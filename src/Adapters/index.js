@@ -1,0 +1,37 @@
+import Config from 'react-native-config';
+import {getLocales} from 'react-native-localize';
+import {appState} from './appState';
+import {clock} from './clock';
+import {fileSystem} from './fileSystem';
+import {imagePicker} from './imagePicker';
+import {keyValueStorage} from './keyValueStorage';
+import {linking} from './linking';
+import {location} from './location';
+import {network} from './network';
+import {permissions} from './permissions';
+import {secureStorage} from './secureStorage';
+import {share} from './share';
+import {splashScreen} from './splashScreen';
+
+export function createNativeAdapters() {
+  if (!Config.API_URL) {
+    throw new Error('API_URL is missing from .env.debug or .env.release');
+  }
+  return {
+    apiUrl: Config.API_URL,
+    httpAdapter: 'xhr',
+    deviceLanguages: getLocales().map(locale => locale.languageCode),
+    appState,
+    clock,
+    fileSystem,
+    imagePicker,
+    keyValueStorage,
+    linking,
+    location,
+    network,
+    permissions,
+    secureStorage,
+    share,
+    splashScreen,
+  };
+}

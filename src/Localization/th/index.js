@@ -1,0 +1,11 @@
+import account from './account.json';
+import common from './common.json';
+import explore from './explore.json';
+import places from './places.json';
+
+export default {
+  ...account,
+  ...common,
+  ...explore,
+  ...places,
+};

@@ -1,0 +1,54 @@
+import {combineSlices} from '@reduxjs/toolkit';
+import {catalogSlice} from './catalogSlice';
+import {deviceSlice} from './deviceSlice';
+import {favouritesSlice} from './favouritesSlice';
+import {imagesSlice} from './imagesSlice';
+import {profileSlice} from './profileSlice';
+import {recentSearchesSlice} from './recentSearchesSlice';
+import {clearMemberState, sessionSlice} from './sessionSlice';
+import {settingsSlice} from './settingsSlice';
+import {signInSlice} from './signInSlice';
+import {syncQueueSlice} from './syncQueueSlice';
+import {toastSlice} from './toastSlice';
+
+/** Persisted, and erased at sign-out. */
+const MEMBER_SLICES = [
+  favouritesSlice,
+  profileSlice,
+  recentSearchesSlice,
+  syncQueueSlice,
+];
+/** Persisted, and kept at sign-out. */
+const PHONE_SLICES = [settingsSlice];
+const TRANSIENT_SLICES = [
+  catalogSlice,
+  deviceSlice,
+  imagesSlice,
+  sessionSlice,
+  signInSlice,
+  toastSlice,
+];
+
+export const PERSISTED_SLICE_NAMES = [...MEMBER_SLICES, ...PHONE_SLICES].map(
+  slice => slice.name,
+);
+
+const reduceSlices = combineSlices(
+  ...MEMBER_SLICES,
+  ...PHONE_SLICES,
+  ...TRANSIENT_SLICES,
+);
+
+export function rootReducer(state, action) {
+  if (!clearMemberState.match(action)) {
+    return reduceSlices(state, action);
+  }
+  const initialEntries = MEMBER_SLICES.map(slice => [
+    slice.name,
+    slice.getInitialState(),
+  ]);
+  return reduceSlices(
+    {...state, ...Object.fromEntries(initialEntries)},
+    action,
+  );
+}

@@ -1,0 +1,74 @@
+import uuid from 'react-native-uuid';
+import {call, put, select, takeEvery, takeLeading} from 'redux-saga/effects';
+import {
+  chooseAvatar,
+  receiveProfile,
+  selectProfile,
+  updateAvatar,
+  updateProfile,
+} from '../Reducers/profileSlice';
+import {selectLanguage, setLanguage} from '../Reducers/settingsSlice';
+import {showToast} from '../Reducers/toastSlice';
+import {
+  deleteAvatar,
+  fetchProfile,
+  putAvatar,
+  putProfile,
+} from '../Services/Api/accounts';
+import {MEMBER_DIRECTORY} from '../Services/imageStorage';
+import {callApi, getAdapters} from './effects';
+
+function* sendAvatar({path}) {
+  const {fileSystem} = yield getAdapters();
+  return yield call(
+    callApi,
+    putAvatar,
+    yield call(fileSystem.getUploadPart, path),
+  );
+}
+
+export const PROFILE_SENDERS = {
+  putProfile: update => callApi(putProfile, update),
+  putAvatar: sendAvatar,
+  deleteAvatar: () => callApi(deleteAvatar),
+};
+
+export function* refreshProfile() {
+  yield put(receiveProfile(yield call(callApi, fetchProfile)));
+}
+
+function* pickAvatar() {
+  const {fileSystem, imagePicker} = yield getAdapters();
+  try {
+    const image = yield call(imagePicker.pickImage);
+    if (image) {
+      // The picker's file is temporary, and the upload may wait for a signal.
+      const path = `${MEMBER_DIRECTORY}/${uuid.v4()}.jpg`;
+      yield call(fileSystem.copyFromUri, image.uri, path);
+      yield put(updateAvatar(path));
+    }
+  } catch {
+    yield put(showToast({textKey: 'errors.imagePicker'}));
+  }
+}
+
+function* applyProfileLanguage() {
+  const {language} = yield select(selectProfile);
+  if (language !== (yield select(selectLanguage))) {
+    yield put(setLanguage(language));
+  }
+}
+
+function* saveLanguageToProfile({payload: language}) {
+  const profile = yield select(selectProfile);
+  if (profile && profile.language !== language) {
+    const {displayName, homeCountry} = profile;
+    yield put(updateProfile({displayName, homeCountry, language}));
+  }
+}
+
+export function* watchProfile() {
+  yield takeLeading(chooseAvatar, pickAvatar);
+  yield takeEvery(receiveProfile, applyProfileLanguage);
+  yield takeEvery(setLanguage, saveLanguageToProfile);
+}

@@ -1,0 +1,59 @@
+import {REHYDRATE} from 'redux-persist';
+import {all, call, delay, fork, put, select, take} from 'redux-saga/effects';
+import {findSupportedLanguage} from '../Localization/resources';
+import {finishStartUp} from '../Reducers/deviceSlice';
+import {selectHasLanguage, setLanguage} from '../Reducers/settingsSlice';
+import {showToast} from '../Reducers/toastSlice';
+import {restoreCatalog, watchCatalog} from './catalogSaga';
+import {updateClock, watchDevice} from './deviceSaga';
+import {getAdapters} from './effects';
+import {watchImages} from './imagesSaga';
+import {watchLocation} from './locationSaga';
+import {watchProfile} from './profileSaga';
+import {restoreSession, watchSession} from './sessionSaga';
+import {watchSyncQueue} from './syncSaga';
+
+const RESTART_DELAY_MS = 5000;
+
+const WATCHERS = [
+  watchCatalog,
+  watchDevice,
+  watchImages,
+  watchLocation,
+  watchProfile,
+  watchSession,
+  watchSyncQueue,
+];
+
+function* reportError(error) {
+  console.error(error);
+  yield put(showToast({textKey: 'errors.unexpected'}));
+}
+
+/** Restarts `watcher` after an uncaught error, which would otherwise end every other saga. */
+function* superviseWatcher(watcher) {
+  while (true) {
+    try {
+      return yield call(watcher);
+    } catch (error) {
+      yield call(reportError, error);
+      yield delay(RESTART_DELAY_MS);
+    }
+  }
+}
+
+export function* runRootSaga() {
+  const {deviceLanguages} = yield getAdapters();
+  yield take(REHYDRATE);
+  if (!(yield select(selectHasLanguage))) {
+    yield put(setLanguage(findSupportedLanguage(deviceLanguages)));
+  }
+  yield all([call(updateClock), call(restoreCatalog)]);
+  yield all(WATCHERS.map(watcher => fork(superviseWatcher, watcher)));
+  try {
+    yield call(restoreSession);
+  } catch (error) {
+    yield call(reportError, error);
+  }
+  yield put(finishStartUp());
+}

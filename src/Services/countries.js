@@ -1,0 +1,26 @@
+import english from 'i18n-iso-countries/langs/en.json';
+import thai from 'i18n-iso-countries/langs/th.json';
+import {normalizeText} from './Search/tokens';
+
+// Each entry is a name, or a list of names with the official one first.
+const NAMES_BY_LANGUAGE = {en: english.countries, th: thai.countries};
+// Offered before anything is typed.
+const SUGGESTED_CODES = ['TH', 'AU', 'CN', 'DE', 'IN', 'RU', 'GB', 'US'];
+
+export function getCountryName(code, language) {
+  return [NAMES_BY_LANGUAGE[language][code] ?? code].flat()[0];
+}
+
+/** Returns the `{code, name}` of each country with a name, in any language, that contains `query`. */
+export function searchCountries(query, language) {
+  const normalizedQuery = normalizeText(query).trim();
+  const collator = new Intl.Collator(language);
+  return (normalizedQuery ? Object.keys(english.countries) : SUGGESTED_CODES)
+    .filter(code =>
+      Object.values(NAMES_BY_LANGUAGE)
+        .flatMap(names => names[code] ?? [])
+        .some(name => normalizeText(name).includes(normalizedQuery)),
+    )
+    .map(code => ({code, name: getCountryName(code, language)}))
+    .sort((first, second) => collator.compare(first.name, second.name));
+}

@@ -1,0 +1,133 @@
+/** @typedef {{t: Function, language: string}} Locale What useLocale returns. */
+import {
+  MINUTES_PER_DAY,
+  MS_PER_DAY,
+  parseIsoDate,
+  toLocalTime,
+} from './localTime';
+
+const INTL_LOCALES = {en: 'en-GB', th: 'th-TH'};
+const DAY_FORMATS = {
+  weekday: {weekday: 'long'},
+  shortMonth: {month: 'short'},
+  dayMonth: {day: 'numeric', month: 'long'},
+  monthYear: {month: 'short', year: 'numeric'},
+  date: {day: 'numeric', month: 'short', year: 'numeric'},
+};
+
+// Constructing an Intl formatter costs about a millisecond on Hermes.
+const formatters = new Map();
+
+function getFormatter(key, createFormatter) {
+  if (!formatters.has(key)) {
+    formatters.set(key, createFormatter());
+  }
+  return formatters.get(key);
+}
+
+/** Formats a day number. Thai dates show the Buddhist year. */
+export function formatDay(day, language, formatName) {
+  const formatter = getFormatter(
+    `${language}:${formatName}`,
+    () =>
+      new Intl.DateTimeFormat(INTL_LOCALES[language], {
+        ...DAY_FORMATS[formatName],
+        timeZone: 'UTC',
+      }),
+  );
+  return formatter.format(day * MS_PER_DAY);
+}
+
+/** Formats `YYYY-MM-DD`, or `YYYY-MM` without inventing a day. */
+export function formatSourceDate(isoDate, language) {
+  const hasDay = isoDate.length > 'YYYY-MM'.length;
+  return formatDay(
+    parseIsoDate(isoDate),
+    language,
+    hasDay ? 'date' : 'monthYear',
+  );
+}
+
+export function formatClockTime(minutes) {
+  const minuteOfDay = minutes % MINUTES_PER_DAY;
+  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
+    .map(part => String(part).padStart(2, '0'))
+    .join(':');
+}
+
+export function formatNumber(value, language, maximumFractionDigits = 0) {
+  const formatter = getFormatter(
+    `${language}:number:${maximumFractionDigits}`,
+    () =>
+      new Intl.NumberFormat(INTL_LOCALES[language], {maximumFractionDigits}),
+  );
+  return formatter.format(value);
+}
+
+export function formatBaht(amountThb, language) {
+  return `฿${formatNumber(amountThb, language)}`;
+}
+
+export function formatPriceLevel(priceLevel) {
+  return '฿'.repeat(priceLevel);
+}
+
+export function formatDistance(distanceM, {t, language}) {
+  const roundedM = Math.round(distanceM / 10) * 10;
+  if (roundedM < 1000) {
+    return t('units.metres', {value: roundedM});
+  }
+  const fractionDigits = distanceM < 10000 ? 1 : 0;
+  return t('units.kilometres', {
+    value: formatNumber(distanceM / 1000, language, fractionDigits),
+  });
+}
+
+export function formatDuration(totalMinutes, {t}) {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) {
+    return t('units.minutes', {minutes});
+  }
+  return minutes === 0
+    ? t('units.hours', {count: hours})
+    : t('units.hoursMinutes', {hours, minutes});
+}
+
+/** Formats months (1 to 12) as runs that may cross the new year: "Oct–May". */
+export function formatMonthRanges(months, language) {
+  const formatMonth = month =>
+    formatDay(parseIsoDate(`2000-${month}`), language, 'shortMonth');
+  const getNextMonth = month => (month % 12) + 1;
+  const firstMonths = months.filter(
+    month => !months.some(other => getNextMonth(other) === month),
+  );
+  return firstMonths
+    .map(firstMonth => {
+      let lastMonth = firstMonth;
+      while (months.includes(getNextMonth(lastMonth))) {
+        lastMonth = getNextMonth(lastMonth);
+      }
+      return [...new Set([firstMonth, lastMonth])].map(formatMonth).join('–');
+    })
+    .join(', ');
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns the server's own message where it sent one. `failure` comes from toFailure. */
+export function describeFailure(failure, {t}) {
+  return failure.message ?? t([`errors.${failure.code}`, 'errors.unexpected']);
+}
+
+/** Returns the region's clock time, preceded by the date unless that is today. */
+export function formatInstant(instantMs, {nowMs, timeZone, language}) {
+  const {day, minute} = toLocalTime(instantMs, timeZone);
+  const time = formatClockTime(minute);
+  return day === toLocalTime(nowMs, timeZone).day
+    ? time
+    : `${formatDay(day, language, 'dayMonth')} ${time}`;
+}

@@ -1,0 +1,55 @@
+/** Server images are kept as files, so that a photo seen once also shows offline. */
+export const PHOTO_DIRECTORY = 'photos';
+/** Holds every file of the signed-in member. Sign-out deletes it. */
+export const MEMBER_DIRECTORY = 'member';
+
+const getFileName = url => url.slice(url.lastIndexOf('/') + 1);
+
+/** `source` is a server path such as `/api/v1/photos/a.webp`, or already a local path. */
+export function getImagePath(source) {
+  if (!source.startsWith('/')) {
+    return source;
+  }
+  const directory = source.startsWith('/api/v1/photos/')
+    ? PHOTO_DIRECTORY
+    : MEMBER_DIRECTORY;
+  return `${directory}/${getFileName(source)}`;
+}
+
+/** Returns a URI of the image `source`, downloading it first if it is not stored. */
+export async function loadImage({apiUrl, fileSystem}, source) {
+  const path = getImagePath(source);
+  if (!(await fileSystem.exists(path))) {
+    const partialPath = `${path}.partial`;
+    try {
+      const {statusCode} = await fileSystem.download({
+        url: apiUrl + source,
+        path: partialPath,
+      });
+      if (statusCode !== 200) {
+        throw new Error(
+          `Download of ${source} failed with status ${statusCode}`,
+        );
+      }
+      await fileSystem.move(partialPath, path);
+    } finally {
+      await fileSystem.remove(partialPath);
+    }
+  }
+  return fileSystem.getUri(path);
+}
+
+/** Bounds the cache by deleting the photos that `catalog` no longer links to. */
+export async function deleteUnlistedPhotos({fileSystem}, catalog) {
+  const photos = catalog.places.flatMap(place => place.photos ?? []);
+  const listedNames = new Set(
+    photos.flatMap(photo => [photo.url, photo.thumbnailUrl]).map(getFileName),
+  );
+  const names = await fileSystem.listNames(PHOTO_DIRECTORY);
+  const unlistedNames = names.filter(
+    name => !listedNames.has(name.replace(/\.partial$/, '')),
+  );
+  await Promise.all(
+    unlistedNames.map(name => fileSystem.remove(`${PHOTO_DIRECTORY}/${name}`)),
+  );
+}
