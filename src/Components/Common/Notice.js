@@ -1,0 +1,55 @@
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../../Hooks/useTheme';
+import {TONES} from '../../Theme/colors';
+import {RADII, SPACING} from '../../Theme/layout';
+import {Button} from './Button';
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+/** A tinted banner. `action` holds Button's props. */
+export function Notice({
+  icon,
+  tone = 'warning',
+  title,
+  message,
+  action,
+  style,
+}) {
+  const {colors} = useTheme();
+  const {color, backgroundColor} = TONES[tone];
+
+  return (
+    <View
+      style={[
+        styles.notice,
+        {backgroundColor: colors[backgroundColor]},
+        style,
+      ]}>
+      <Icon name={icon} size={22} color={color} />
+      <View style={styles.texts}>
+        <Text variant="label">{title}</Text>
+        {Boolean(message) && (
+          <Text variant="caption" color="textSecondary">
+            {message}
+          </Text>
+        )}
+      </View>
+      {action && (
+        <Button variant="link" isSmall style={styles.action} {...action} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+    borderRadius: RADII.card,
+  },
+  texts: {flex: 1},
+  action: {maxWidth: '40%', paddingHorizontal: 0},
+});

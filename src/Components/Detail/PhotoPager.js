@@ -1,0 +1,42 @@
+import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+
+/** Full-width pages, one per photo. `onIndexChange` follows the page in view. */
+export function PhotoPager({
+  photos,
+  initialIndex = 0,
+  renderPhoto,
+  onIndexChange,
+}) {
+  const {width} = useWindowDimensions();
+
+  function handleScroll({nativeEvent}) {
+    const index = Math.round(nativeEvent.contentOffset.x / width);
+    onIndexChange(Math.min(Math.max(index, 0), photos.length - 1));
+  }
+
+  return (
+    <FlatList
+      horizontal
+      pagingEnabled
+      showsHorizontalScrollIndicator={false}
+      data={photos}
+      initialNumToRender={1}
+      windowSize={3}
+      initialScrollIndex={initialIndex}
+      getItemLayout={(_, index) => ({
+        index,
+        length: width,
+        offset: width * index,
+      })}
+      keyExtractor={(_, index) => String(index)}
+      renderItem={({item, index}) => renderPhoto(item, index)}
+      onScroll={handleScroll}
+      scrollEventThrottle={32}
+      style={styles.pager}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: {flex: 1},
+});

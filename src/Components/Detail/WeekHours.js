@@ -1,0 +1,79 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {useLocale} from '../../Hooks/useLocale';
+import {selectLocalTime} from '../../Reducers/regionSelectors';
+import {formatDay} from '../../Services/formatting';
+import {getIntervals} from '../../Services/openingHours';
+import {formatIntervals} from '../../Services/openingHoursText';
+import {SPACING} from '../../Theme/layout';
+import {Icon} from '../Common/Icon';
+import {IconTile} from '../Common/IconTile';
+import {ListRow} from '../Common/ListRow';
+import {Text} from '../Common/Text';
+import {SourceLink, describeSource} from './SourceLink';
+
+const DAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
+
+/** Today's hours, which expand to the next seven days. `schedule` has `hours` and `seasonMonths`. */
+export function WeekHours({schedule, source}) {
+  const locale = useLocale();
+  const {t, language} = locale;
+  const today = useSelector(selectLocalTime).day;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const dayTexts = DAY_OFFSETS.map(offset =>
+    formatIntervals(getIntervals(schedule, today + offset), locale),
+  );
+  const isSameDaily =
+    new Set(dayTexts).size === 1 && getIntervals(schedule, today).length > 0;
+
+  return (
+    <View>
+      <ListRow
+        leading={<IconTile icon="time-outline" />}
+        title={t(isSameDaily ? 'hours.daily' : 'hours.todaysHours', {
+          hours: dayTexts[0],
+        })}
+        subtitle={source ? describeSource(source, locale) : t('hours.seeWeek')}
+        trailing={
+          <Icon
+            name={isExpanded ? 'chevron-up' : 'chevron-down'}
+            size={18}
+            color="textSecondary"
+          />
+        }
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <View style={styles.week}>
+          {DAY_OFFSETS.map(offset => (
+            <View key={offset} accessible style={styles.day}>
+              <Text variant={offset === 0 ? 'label' : 'caption'}>
+                {formatDay(today + offset, language, 'weekday')}
+              </Text>
+              <Text
+                variant={offset === 0 ? 'label' : 'caption'}
+                align="right"
+                style={styles.hours}>
+                {dayTexts[offset]}
+              </Text>
+            </View>
+          ))}
+          {source && <SourceLink source={source} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: {
+    gap: 6,
+    paddingLeft: 66,
+    paddingRight: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
+  day: {flexDirection: 'row', gap: SPACING.md},
+  hours: {flex: 1},
+});

@@ -1,0 +1,50 @@
+import {AreasScreen} from '../Screens/Explore/AreasScreen';
+import {ExploreScreen} from '../Screens/Explore/ExploreScreen';
+import {SearchScreen} from '../Screens/Explore/SearchScreen';
+import {SuggestionsScreen} from '../Screens/Explore/SuggestionsScreen';
+import {AttributionsScreen} from '../Screens/More/AttributionsScreen';
+import {EditProfileScreen} from '../Screens/More/EditProfileScreen';
+import {FavouritesScreen} from '../Screens/More/FavouritesScreen';
+import {MoreScreen} from '../Screens/More/MoreScreen';
+import {DriverCardScreen} from '../Screens/Places/DriverCardScreen';
+import {PhotoViewerScreen} from '../Screens/Places/PhotoViewerScreen';
+import {PlaceDetailScreen} from '../Screens/Places/PlaceDetailScreen';
+import {PlaceListScreen} from '../Screens/Places/PlaceListScreen';
+import {ROUTES} from '../Services/routeNames';
+
+// Native modal presentation would cover the sheets and the toast, so these slide up as cards.
+const SLIDE_UP = {animation: 'slide_from_bottom'};
+
+/** The first screen of each tab. `icon` is the filled Ionicons name. */
+export const TABS = [
+  {
+    name: ROUTES.EXPLORE,
+    component: ExploreScreen,
+    titleKey: 'tabs.explore',
+    icon: 'compass',
+  },
+  {
+    name: ROUTES.MORE,
+    component: MoreScreen,
+    titleKey: 'tabs.more',
+    icon: 'grid',
+  },
+];
+
+/** Screens that keep the tab bar. They open inside the current tab, and only from a tab. */
+export const IN_TAB_SCREENS = [
+  {name: ROUTES.AREAS, component: AreasScreen},
+  {name: ROUTES.ATTRIBUTIONS, component: AttributionsScreen},
+  {name: ROUTES.FAVOURITES, component: FavouritesScreen},
+  {name: ROUTES.PLACE_LIST, component: PlaceListScreen},
+  {name: ROUTES.SEARCH, component: SearchScreen},
+  {name: ROUTES.SUGGESTIONS, component: SuggestionsScreen},
+];
+
+/** Screens that cover the tab bar. They open from anywhere. */
+export const FULL_SCREENS = [
+  {name: ROUTES.DRIVER_CARD, component: DriverCardScreen, options: SLIDE_UP},
+  {name: ROUTES.EDIT_PROFILE, component: EditProfileScreen},
+  {name: ROUTES.PHOTO_VIEWER, component: PhotoViewerScreen, options: SLIDE_UP},
+  {name: ROUTES.PLACE_DETAIL, component: PlaceDetailScreen},
+];

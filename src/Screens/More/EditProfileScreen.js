@@ -1,0 +1,126 @@
+import {useEffect, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {AvatarEditor} from '../../Components/Account/AvatarEditor';
+import {CountrySheet} from '../../Components/Account/CountrySheet';
+import {ActionBar} from '../../Components/Common/ActionBar';
+import {RowGroup} from '../../Components/Common/Card';
+import {DiscardGuard} from '../../Components/Common/DiscardGuard';
+import {ListRow} from '../../Components/Common/ListRow';
+import {Notice} from '../../Components/Common/Notice';
+import {Screen, ScreenScroll} from '../../Components/Common/Screen';
+import {ScreenHeader} from '../../Components/Common/ScreenHeader';
+import {TextField} from '../../Components/Common/TextField';
+import {useLocale} from '../../Hooks/useLocale';
+import {
+  selectProfile,
+  selectRejectedProfileEdit,
+  updateProfile,
+} from '../../Reducers/profileSlice';
+import {getCountryName} from '../../Services/countries';
+import {describeFailure} from '../../Services/formatting';
+
+const MAX_DISPLAY_NAME_LENGTH = 50;
+
+function ProfileForm({profile, onSaved}) {
+  const locale = useLocale();
+  const {t, language} = locale;
+  const dispatch = useDispatch();
+  const rejectedEdit = useSelector(selectRejectedProfileEdit);
+  const initialValues = rejectedEdit?.update ?? profile;
+  const [displayName, setDisplayName] = useState(initialValues.displayName);
+  const [homeCountry, setHomeCountry] = useState(initialValues.homeCountry);
+  const [isCountrySheetVisible, setIsCountrySheetVisible] = useState(false);
+  const [isSaved, setIsSaved] = useState(false);
+  const isNameMissing = displayName.trim() === '';
+  const isChanged =
+    displayName !== initialValues.displayName ||
+    homeCountry !== initialValues.homeCountry;
+
+  // Leaves after the render that has switched DiscardGuard off.
+  useEffect(() => {
+    if (isSaved) {
+      onSaved();
+    }
+  }, [isSaved, onSaved]);
+
+  function saveProfile() {
+    dispatch(
+      updateProfile({displayName: displayName.trim(), homeCountry, language}),
+    );
+    setIsSaved(true);
+  }
+
+  return (
+    <>
+      <ScreenScroll>
+        {rejectedEdit && (
+          <Notice
+            tone="danger"
+            icon="alert-circle-outline"
+            title={t('profile.rejected')}
+            message={describeFailure(rejectedEdit.failure, locale)}
+          />
+        )}
+        <AvatarEditor profile={profile} />
+        <TextField
+          label={t('profile.name')}
+          value={displayName}
+          error={isNameMissing && t('profile.nameRequired')}
+          maxLength={MAX_DISPLAY_NAME_LENGTH}
+          autoComplete="name"
+          onChangeText={setDisplayName}
+        />
+        <RowGroup>
+          <ListRow
+            icon="flag-outline"
+            title={t('profile.homeCountry')}
+            subtitle={
+              homeCountry
+                ? getCountryName(homeCountry, language)
+                : t('profile.noCountry')
+            }
+            onPress={() => setIsCountrySheetVisible(true)}
+          />
+          <ListRow
+            icon="mail-outline"
+            title={profile.email}
+            subtitle={t('profile.emailNote')}
+          />
+        </RowGroup>
+      </ScreenScroll>
+      <ActionBar
+        primaryAction={{
+          label: t('common.save'),
+          isDisabled: isNameMissing,
+          onPress: saveProfile,
+        }}
+      />
+      <CountrySheet
+        isVisible={isCountrySheetVisible}
+        selectedCode={homeCountry}
+        onSelect={setHomeCountry}
+        onClose={() => setIsCountrySheetVisible(false)}
+      />
+      <DiscardGuard hasUnsavedChanges={isChanged && !isSaved} />
+    </>
+  );
+}
+
+export function EditProfileScreen({navigation}) {
+  const {t} = useLocale();
+  const profile = useSelector(selectProfile);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('profile.title')} />
+      {/* After a 401, another member can sign in while this screen is open. */}
+      {profile && (
+        <ProfileForm
+          key={profile.id}
+          profile={profile}
+          onSaved={navigation.goBack}
+        />
+      )}
+    </Screen>
+  );
+}

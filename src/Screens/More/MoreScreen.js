@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import {AccountHeader} from '../../Components/Account/AccountHeader';
+import {LanguageSheet} from '../../Components/Account/LanguageSheet';
+import {SignOutSheet} from '../../Components/Account/SignOutSheet';
+import {SyncNotice} from '../../Components/Account/SyncNotice';
+import {RowGroup} from '../../Components/Common/Card';
+import {ListRow} from '../../Components/Common/ListRow';
+import {Screen, ScreenScroll} from '../../Components/Common/Screen';
+import {useLocale} from '../../Hooks/useLocale';
+import {LANGUAGE_NAMES} from '../../Localization/resources';
+import {selectFavourites} from '../../Reducers/favouritesSlice';
+import {selectProfile} from '../../Reducers/profileSlice';
+import {ROUTES} from '../../Services/routeNames';
+
+export function MoreScreen({navigation}) {
+  const {t, language} = useLocale();
+  const profile = useSelector(selectProfile);
+  const favouriteCount = useSelector(selectFavourites).length;
+  const [visibleSheet, setVisibleSheet] = useState(null);
+  const closeSheet = () => setVisibleSheet(null);
+
+  return (
+    <Screen>
+      <AccountHeader />
+      <ScreenScroll>
+        <SyncNotice />
+        <RowGroup>
+          <ListRow
+            icon="heart-outline"
+            title={t('favourites.title')}
+            value={favouriteCount}
+            onPress={() => navigation.navigate(ROUTES.FAVOURITES)}
+          />
+        </RowGroup>
+        <RowGroup>
+          <ListRow
+            icon="globe-outline"
+            title={t('more.language')}
+            value={LANGUAGE_NAMES[language]}
+            onPress={() => setVisibleSheet('language')}
+          />
+          <ListRow
+            icon="ribbon-outline"
+            title={t('attributions.title')}
+            onPress={() => navigation.navigate(ROUTES.ATTRIBUTIONS)}
+          />
+          {profile && (
+            <ListRow
+              icon="log-out-outline"
+              title={t('account.signOut')}
+              onPress={() => setVisibleSheet('signOut')}
+            />
+          )}
+        </RowGroup>
+      </ScreenScroll>
+      <LanguageSheet
+        isVisible={visibleSheet === 'language'}
+        onClose={closeSheet}
+      />
+      <SignOutSheet
+        isVisible={visibleSheet === 'signOut'}
+        onClose={closeSheet}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,105 @@
+import {useState} from 'react';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Artwork} from '../../Components/Common/Artwork';
+import {BackButton} from '../../Components/Common/BackButton';
+import {IconButton} from '../../Components/Common/IconButton';
+import {Screen} from '../../Components/Common/Screen';
+import {Text} from '../../Components/Common/Text';
+import {Touchable} from '../../Components/Common/Touchable';
+import {PhotoPager} from '../../Components/Detail/PhotoPager';
+import {useHandoff} from '../../Hooks/useHandoff';
+import {useLocale} from '../../Hooks/useLocale';
+import {useStoredImage} from '../../Hooks/useStoredImage';
+import {useTheme} from '../../Hooks/useTheme';
+import {MIN_TARGET_SIZE, SCREEN_MARGIN, SPACING} from '../../Theme/layout';
+
+function PhotoPage({photo}) {
+  const {colors} = useTheme();
+  const {t} = useLocale();
+  const {width} = useWindowDimensions();
+  const {status} = useStoredImage(photo.thumbnailUrl);
+
+  return (
+    <View style={[styles.page, {width}]}>
+      <Artwork
+        isLarge
+        photo={photo}
+        resizeMode="contain"
+        style={StyleSheet.absoluteFill}
+      />
+      {status === 'loading' && <ActivityIndicator color={colors.onHeader} />}
+      {status === 'failed' && (
+        <Text color="onHeaderMuted">{t('photos.unavailable')}</Text>
+      )}
+    </View>
+  );
+}
+
+/** Route params: `photos` and `initialIndex`. */
+export function PhotoViewerScreen({route: {params}}) {
+  const {t} = useLocale();
+  const insets = useSafeAreaInsets();
+  const {openUrl} = useHandoff();
+  const [index, setIndex] = useState(params.initialIndex);
+  const {author, licence, licenceUrl, sourcePageUrl} = params.photos[index];
+
+  return (
+    <Screen backgroundColor="photoBackdrop">
+      <View style={[styles.bar, {paddingTop: insets.top + SPACING.sm}]}>
+        <BackButton isModal />
+        <Text variant="label" color="onHeader">
+          {t('photos.position', {
+            number: index + 1,
+            total: params.photos.length,
+          })}
+        </Text>
+      </View>
+      <PhotoPager
+        photos={params.photos}
+        initialIndex={params.initialIndex}
+        renderPhoto={photo => <PhotoPage photo={photo} />}
+        onIndexChange={setIndex}
+      />
+      <View style={[styles.bar, {paddingBottom: insets.bottom + SPACING.md}]}>
+        <Touchable
+          role="link"
+          disabled={!licenceUrl}
+          onPress={() => openUrl(licenceUrl)}
+          style={styles.credit}>
+          <Text variant="label" color="onHeader">
+            {t('photos.author', {author})}
+          </Text>
+          <Text variant="caption" color="onHeaderMuted">
+            {licence}
+          </Text>
+        </Touchable>
+        {sourcePageUrl && (
+          <IconButton
+            variant="header"
+            icon="open-outline"
+            label={t('photos.source')}
+            onPress={() => openUrl(sourcePageUrl)}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  page: {height: '100%', alignItems: 'center', justifyContent: 'center'},
+  credit: {flex: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center'},
+});
