@@ -1,0 +1,43 @@
+export const KATA_POSITION = {lat: 7.8206, lng: 98.3003};
+
+export const INITIAL_DEVICE_STATE = {
+  isAirplaneMode: false,
+  isBackground: false,
+  clockOffsetMs: 0,
+  language: 'en',
+  position: KATA_POSITION,
+  permissions: {location: 'granted'},
+  // What the app last handed to another app: {type: 'link' | 'share' | 'settings', value}.
+  lastHandoff: null,
+};
+
+/** The simulated phone's state. The fakes read it; tests and the control panel update it. */
+export function createDevice(initialState = {}) {
+  let state = {...INITIAL_DEVICE_STATE, ...initialState};
+  const listeners = new Set();
+
+  function subscribe(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
+  return {
+    subscribe,
+    getState: () => state,
+    update(changes) {
+      state = {...state, ...changes};
+      listeners.forEach(listener => listener());
+    },
+    /** Calls `listener` with the new value whenever the state's `key` changes. */
+    watchKey(key, listener) {
+      let previousJson = JSON.stringify(state[key]);
+      return subscribe(() => {
+        const json = JSON.stringify(state[key]);
+        if (json !== previousJson) {
+          previousJson = json;
+          listener(state[key]);
+        }
+      });
+    },
+  };
+}

@@ -1,0 +1,57 @@
+const CLOCK_TICK_INTERVAL_MS = 15000;
+
+/** Stand-ins for the adapters that only reflect the state of `device`. */
+export function createDeviceAdapters(device) {
+  const recordHandoff = async (type, value) =>
+    device.update({lastHandoff: {type, value}});
+
+  return {
+    deviceLanguages: [device.getState().language],
+    splashScreen: {hide: async () => {}},
+    clock: {
+      getNowMs: () => Date.now() + device.getState().clockOffsetMs,
+      subscribe(listener) {
+        const intervalId = setInterval(listener, CLOCK_TICK_INTERVAL_MS);
+        const unsubscribe = device.watchKey('clockOffsetMs', () => listener());
+        return () => {
+          clearInterval(intervalId);
+          unsubscribe();
+        };
+      },
+    },
+    network: {
+      subscribe(listener) {
+        Promise.resolve().then(() =>
+          listener(!device.getState().isAirplaneMode),
+        );
+        return device.watchKey('isAirplaneMode', isAirplaneMode =>
+          listener(!isAirplaneMode),
+        );
+      },
+    },
+    appState: {
+      subscribe: listener =>
+        device.watchKey('isBackground', isBackground =>
+          listener(!isBackground),
+        ),
+    },
+    permissions: {
+      check: async name => device.getState().permissions[name],
+      async request(name) {
+        const {permissions} = device.getState();
+        const status = permissions[name] === 'blocked' ? 'blocked' : 'granted';
+        device.update({permissions: {...permissions, [name]: status}});
+        return status;
+      },
+      openSettings: () => recordHandoff('settings', null),
+    },
+    location: {
+      subscribe(listener) {
+        Promise.resolve().then(() => listener(device.getState().position));
+        return device.watchKey('position', listener);
+      },
+    },
+    linking: {openUrl: url => recordHandoff('link', url)},
+    share: {shareText: text => recordHandoff('share', text)},
+  };
+}

@@ -1,0 +1,23 @@
+/** `store` is any object with asynchronous get, set, delete and listKeys. */
+export function createMemoryStore() {
+  const values = new Map();
+  return {
+    get: async key => values.get(key),
+    set: async (key, value) => {
+      values.set(key, value);
+    },
+    delete: async key => {
+      values.delete(key);
+    },
+    listKeys: async () => [...values.keys()],
+  };
+}
+
+/** Stand-in for the keyValueStorage and secureStorage adapters. */
+export function createFakeStorage(store) {
+  return {
+    getItem: async key => (await store.get(key)) ?? null,
+    setItem: store.set,
+    removeItem: store.delete,
+  };
+}

@@ -1,0 +1,50 @@
+import {useState} from 'react';
+import {DeviceControls} from './DeviceControls';
+import {useDeviceState} from './useDeviceState';
+import {useMailbox} from './useMailbox';
+
+const VISIBLE_MESSAGE_COUNT = 4;
+
+/** The phone frame beside the control panel. The frame gives the app its own window size. */
+export function Workbench({device}) {
+  const [launchCount, setLaunchCount] = useState(0);
+  const {lastHandoff} = useDeviceState(device);
+  const messages = useMailbox() ?? [];
+
+  return (
+    <div className="workbench">
+      <iframe key={launchCount} title="Longtail" src="/?frame" />
+      <aside className="panel">
+        <h1>Longtail preview</h1>
+        <section>
+          <h2>Mailbox</h2>
+          {messages.length === 0 && (
+            <p>Sign in with any address. Its code arrives here.</p>
+          )}
+          {messages.slice(0, VISIBLE_MESSAGE_COUNT).map(message => (
+            <p key={message.id}>
+              <strong>{message.subject}</strong>
+              <small>{message.to}</small>
+            </p>
+          ))}
+        </section>
+        <section>
+          <h2>Device</h2>
+          <DeviceControls device={device} />
+          <button onClick={() => setLaunchCount(launchCount + 1)}>
+            Restart the app
+          </button>
+        </section>
+        {lastHandoff && (
+          <section>
+            <h2>Handed to another app</h2>
+            <p>
+              <strong>{lastHandoff.type}</strong>
+              <small>{lastHandoff.value}</small>
+            </p>
+          </section>
+        )}
+      </aside>
+    </div>
+  );
+}

@@ -1,0 +1,55 @@
+import axios, {AxiosError} from 'axios';
+import {createStore, del, get, keys, set} from 'idb-keyval';
+import {createDeviceAdapters} from '../fakes/deviceAdapters';
+import {createFakeFileSystem} from '../fakes/fileSystem';
+import {createFakeStorage} from '../fakes/storage';
+
+function createIndexedDbStore(name) {
+  const store = createStore(`longtail-${name}`, name);
+  return {
+    get: key => get(key, store),
+    set: (key, value) => set(key, value, store),
+    delete: key => del(key, store),
+    listKeys: () => keys(store),
+  };
+}
+
+function pickImage() {
+  return new Promise(resolve => {
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+      accept: 'image/*',
+    });
+    input.onchange = () => resolve({uri: URL.createObjectURL(input.files[0])});
+    input.oncancel = () => resolve(null);
+    input.click();
+  });
+}
+
+export function createBrowserAdapters(device) {
+  function requireSignal() {
+    if (device.getState().isAirplaneMode) {
+      throw new AxiosError('Airplane mode is on', AxiosError.ERR_NETWORK);
+    }
+  }
+
+  return {
+    ...createDeviceAdapters(device),
+    apiUrl: window.location.origin,
+    async httpAdapter(config) {
+      requireSignal();
+      return axios.getAdapter('xhr')(config);
+    },
+    keyValueStorage: createFakeStorage(createIndexedDbStore('values')),
+    secureStorage: createFakeStorage(createIndexedDbStore('secrets')),
+    fileSystem: createFakeFileSystem({
+      store: createIndexedDbStore('files'),
+      createUri: blob => URL.createObjectURL(blob),
+      async fetchUrl(url, options) {
+        requireSignal();
+        return fetch(url, options);
+      },
+    }),
+    imagePicker: {pickImage},
+  };
+}

@@ -1,0 +1,5 @@
+import {useSyncExternalStore} from 'react';
+
+export function useDeviceState(device) {
+  return useSyncExternalStore(device.subscribe, device.getState);
+}

@@ -1,0 +1,46 @@
+/** `node dev/startStack.js <stack name>`: prepares the database and runs every process. */
+const {mkdirSync} = require('node:fs');
+const {concurrently} = require('concurrently');
+const {
+  ROOT_DIRECTORY,
+  SERVER_DIRECTORY,
+  buildEnvironment,
+  getPorts,
+} = require('./environment');
+const {prepareDatabase} = require('./serverCommand');
+
+const stackName = process.argv[2];
+const environment = buildEnvironment(stackName);
+const ports = getPorts(stackName);
+const reloadFlag = stackName === 'dev' ? '--reload' : '';
+
+const PROCESSES = [
+  {
+    name: 'api',
+    command: `gunicorn wsgi:app --worker-class gevent --bind 127.0.0.1:${ports.api} --graceful-timeout 1 --log-level warning ${reloadFlag}`,
+  },
+  {
+    name: 'worker',
+    command:
+      'celery --quiet --app wsgi:celery_app worker --concurrency 2 --beat --schedule "$STATE_DIRECTORY/beat-schedule"',
+  },
+  {name: 'mailbox', command: 'python ../dev/services/mailbox_server.py'},
+  {
+    name: 'preview',
+    command: 'npx vite --config dev/vite.config.mjs',
+    cwd: ROOT_DIRECTORY,
+  },
+];
+
+mkdirSync(environment.STATE_DIRECTORY, {recursive: true});
+prepareDatabase(environment);
+console.log(`Longtail preview: http://localhost:${ports.preview}`);
+
+concurrently(
+  PROCESSES.map(options => ({
+    cwd: SERVER_DIRECTORY,
+    env: environment,
+    ...options,
+  })),
+  {killOthersOn: ['failure', 'success'], prefixColors: 'auto'},
+).result.catch(() => process.exit(1));

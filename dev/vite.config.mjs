@@ -1,0 +1,49 @@
+import path from 'node:path';
+import babel from '@babel/core';
+import {defineConfig} from 'vite';
+import {rnw} from 'vite-plugin-rnw';
+import environment from './environment.js';
+
+const stackName = process.env.STACK_NAME ?? 'dev';
+const ports = environment.getPorts(stackName);
+const WORKLET_DEPENDENCIES =
+  /node_modules\/(@gorhom\/bottom-sheet|react-native-sortables)\/.*\.js$/;
+
+/** The React Native plugin skips dependencies, but these contain worklets that need Babel. */
+const compileDependencyWorklets = {
+  name: 'compile-dependency-worklets',
+  transform: {
+    filter: {id: WORKLET_DEPENDENCIES},
+    handler: async (code, filename) => {
+      const result = await babel.transformAsync(code, {
+        filename,
+        configFile: false,
+        plugins: ['@babel/plugin-syntax-jsx', 'react-native-worklets/plugin'],
+      });
+      return result.code;
+    },
+  },
+};
+
+export default defineConfig({
+  root: import.meta.dirname,
+  cacheDir: path.join(
+    environment.ROOT_DIRECTORY,
+    '.local',
+    stackName,
+    'node_modules/.vite',
+  ),
+  clearScreen: false,
+  logLevel: 'warn',
+  plugins: [rnw({babel: {plugins: ['react-native-worklets/plugin']}})],
+  optimizeDeps: {rolldownOptions: {plugins: [compileDependencyWorklets]}},
+  server: {
+    host: '127.0.0.1',
+    port: ports.preview,
+    strictPort: true,
+    proxy: {
+      '/api': `http://127.0.0.1:${ports.api}`,
+      '/mailbox': `http://127.0.0.1:${ports.mailbox}`,
+    },
+  },
+});
