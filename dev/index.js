@@ -1,6 +1,7 @@
 /** Preview entry: the counterpart of ../index.js, which hands the app stand-ins. */
 import {createRoot} from 'react-dom/client';
 import {TextInput} from 'react-native';
+import {createBrowserAdapters} from './preview/browserAdapters';
 import {createBrowserDevice} from './preview/browserDevice';
 import {Phone} from './preview/Phone';
 import {Workbench} from './preview/Workbench';
@@ -13,8 +14,9 @@ const MIN_WORKBENCH_WIDTH_PX = 800;
 TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField;
 
 const device = createBrowserDevice();
-// Browser tests control the device through this global.
-window.device = device;
+const adapters = createBrowserAdapters(device);
+// Browser tests control the device and inspect its storage through these globals.
+Object.assign(window, {adapters, device});
 
 const isFramed = new URLSearchParams(window.location.search).has('frame');
 const hasWorkbench = !isFramed && window.innerWidth >= MIN_WORKBENCH_WIDTH_PX;
@@ -23,6 +25,6 @@ createRoot(document.getElementById('root')).render(
   hasWorkbench ? (
     <Workbench device={device} />
   ) : (
-    <Phone device={device} isFramed={isFramed} />
+    <Phone adapters={adapters} isFramed={isFramed} />
   ),
 );

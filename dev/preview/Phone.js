@@ -1,12 +1,8 @@
-import {useState} from 'react';
 import {App} from '../../App';
-import {createBrowserAdapters} from './browserAdapters';
 import {MailBanner} from './MailBanner';
 
 /** The app. In the frame it gets an iPhone's safe areas, through preview.css. */
-export function Phone({device, isFramed}) {
-  const [adapters] = useState(() => createBrowserAdapters(device));
-
+export function Phone({adapters, isFramed}) {
   return (
     <div className={isFramed ? 'phone phone-framed' : 'phone'}>
       <App adapters={adapters} />

@@ -3,7 +3,7 @@ import {MINUTES_PER_DAY, getMonth, getWeekday, parseIsoDate} from './localTime';
 /**
  * @typedef {import('./Api/schema').Place} Place
  * @typedef {import('./localTime').LocalTime} LocalTime
- * @typedef {{state: 'open' | 'closed' | 'outOfSeason' | 'unknown', changesAt: LocalTime | null}} OpenStatus
+ * @typedef {{state: 'open' | 'closed' | 'outOfSeason' | 'unknown', changesAt: LocalTime | null, isDayOff?: boolean}} OpenStatus
  */
 
 const MAX_CLOSED_DAY_COUNT = 400;
@@ -94,7 +94,11 @@ export function getOpenStatus(place, time) {
     return {state, changesAt: null};
   }
   const findChange = state === 'open' ? findClosingTime : findOpeningTime;
-  return {state, changesAt: findChange(place, time)};
+  return {
+    state,
+    changesAt: findChange(place, time),
+    isDayOff: getIntervals(place, time.day).length === 0,
+  };
 }
 
 export function countMinutesBetween(start, end) {

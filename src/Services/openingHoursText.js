@@ -6,13 +6,14 @@ const CLOSING_SOON_MINUTES = 30;
 const DAYS_PER_WEEK = 7;
 
 /** Returns "17:00", "09:00 tomorrow", "Monday 08:00" or "1 March, 09:00". */
-function formatChange(change, now, {t, language}) {
+function formatChange({changesAt: change, isDayOff}, now, {t, language}) {
   const time = formatClockTime(change.minute);
   const dayCount = change.day - now.day;
   if (dayCount === 0) {
     return t('hours.today', {time});
   }
-  if (dayCount === 1) {
+  // On a day off, the weekday is clearer than "tomorrow".
+  if (dayCount === 1 && !isDayOff) {
     return t('hours.tomorrow', {time});
   }
   return dayCount < DAYS_PER_WEEK
@@ -26,7 +27,8 @@ function formatChange(change, now, {t, language}) {
       });
 }
 
-function describeOpen(changesAt, now, locale) {
+function describeOpen(status, now, locale) {
+  const {changesAt} = status;
   const {t} = locale;
   if (!changesAt) {
     return {
@@ -40,7 +42,7 @@ function describeOpen(changesAt, now, locale) {
   const when =
     minutesLeft < MINUTES_PER_DAY
       ? t('hours.today', {time: formatClockTime(changesAt.minute)})
-      : formatChange(changesAt, now, locale);
+      : formatChange(status, now, locale);
   const detail = t('hours.until', {when});
   if (minutesLeft <= CLOSING_SOON_MINUTES) {
     const label = t('hours.closesIn', {minutes: minutesLeft});
@@ -58,17 +60,18 @@ function describeOpen(changesAt, now, locale) {
  * Returns a badge `label` with its `detail` for detail screens, and a one-piece `summary` for cards.
  * @param {import('./openingHours').OpenStatus} status
  */
-export function describeOpenStatus({state, changesAt}, now, locale) {
+export function describeOpenStatus(status, now, locale) {
+  const {state, changesAt} = status;
   const {t} = locale;
   if (state === 'open') {
-    return describeOpen(changesAt, now, locale);
+    return describeOpen(status, now, locale);
   }
   const label = t(`hours.${state}`);
   const tone = state === 'unknown' ? 'neutral' : 'danger';
   if (!changesAt) {
     return {tone, label, detail: null, summary: label};
   }
-  const when = formatChange(changesAt, now, locale);
+  const when = formatChange(status, now, locale);
   return {
     tone,
     label,

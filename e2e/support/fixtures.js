@@ -1,0 +1,23 @@
+const {test: base, expect} = require('@playwright/test');
+const {AppDriver} = require('./AppDriver');
+
+const test = base.extend({
+  /** A fresh install. Any error that the app logs or throws fails the test. */
+  app: async ({page}, use) => {
+    const errors = [];
+    page.on('pageerror', error => errors.push(error.message));
+    page.on('console', message => {
+      // Chromium logs each HTTP error status itself; the tests assert on those.
+      if (
+        message.type() === 'error' &&
+        !message.text().startsWith('Failed to load resource')
+      ) {
+        errors.push(message.text());
+      }
+    });
+    await use(new AppDriver(page));
+    expect(errors).toEqual([]);
+  },
+});
+
+module.exports = {test, expect};

@@ -1,0 +1,44 @@
+const {defineConfig} = require('@playwright/test');
+const which = require('which');
+const {getPorts} = require('./dev/environment');
+
+const baseURL = `http://127.0.0.1:${getPorts('e2e').preview}`;
+
+module.exports = defineConfig({
+  outputDir: '.local/test-results',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 90000,
+  expect: {timeout: 20000},
+  reporter: 'list',
+  use: {
+    baseURL,
+    viewport: {width: 390, height: 844},
+    // Far from Bangkok, so that a use of the phone's time zone shows.
+    timezoneId: 'America/Los_Angeles',
+    actionTimeout: 30000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath:
+        process.env.CHROMIUM_PATH ??
+        which.sync('chromium', {nothrow: true}) ??
+        undefined,
+      args: ['--disable-quic'],
+    },
+  },
+  projects: [
+    {name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**'},
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      use: {deviceScaleFactor: 2},
+    },
+  ],
+  webServer: {
+    command: 'node dev/startStack.js e2e',
+    url: `${baseURL}/api/v1/health`,
+    timeout: 300000,
+    gracefulShutdown: {signal: 'SIGTERM', timeout: 10000},
+  },
+});
