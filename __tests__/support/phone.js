@@ -56,11 +56,11 @@ export function createPhone({
   const files = createMemoryStore();
   const downloads = {};
 
-  async function fetchUrl(url) {
+  async function fetchUrl(url, options) {
     if (device.getState().isAirplaneMode) {
       throw new Error('Airplane mode is on');
     }
-    return downloads[url]?.() ?? new Response('', {status: 404});
+    return downloads[url]?.(options) ?? new Response('', {status: 404});
   }
 
   const adapters = {

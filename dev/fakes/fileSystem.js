@@ -1,3 +1,7 @@
+import {unzipSync} from 'fflate';
+
+const FREE_BYTE_COUNT = 2 ** 33;
+
 /**
  * Stand-in for the fileSystem adapter: `store` maps paths to Blobs.
  * `fetchUrl` behaves like fetch, and `createUri` turns a Blob into an image source.
@@ -49,9 +53,45 @@ export function createFakeFileSystem({store, fetchUrl, createUri}) {
     async copyFromUri(uri, path) {
       await store.set(path, await (await fetch(uri)).blob());
     },
-    async download({url, path}) {
-      const response = await fetchUrl(url);
-      await store.set(path, await response.blob());
+    getFreeByteCount: async () => FREE_BYTE_COUNT,
+    async calculateSha256(path) {
+      const digest = await crypto.subtle.digest(
+        'SHA-256',
+        await (await readBlob(path)).arrayBuffer(),
+      );
+      return [...new Uint8Array(digest)]
+        .map(byte => byte.toString(16).padStart(2, '0'))
+        .join('');
+    },
+    async unzip(path, directory) {
+      const entries = unzipSync(
+        new Uint8Array(await (await readBlob(path)).arrayBuffer()),
+      );
+      await Promise.all(
+        Object.entries(entries).map(([name, bytes]) =>
+          store.set(`${directory}/${name}`, new Blob([bytes])),
+        ),
+      );
+    },
+    /** Like Android, this leaves a partial file when the connection fails. */
+    async download({url, path, onProgress, signal}) {
+      const response = await fetchUrl(url, {signal});
+      const reader = response.body.getReader();
+      const chunks = [];
+      let byteCount = 0;
+      try {
+        for (
+          let result = await reader.read();
+          !result.done;
+          result = await reader.read()
+        ) {
+          chunks.push(result.value);
+          byteCount += result.value.length;
+          onProgress?.(byteCount);
+        }
+      } finally {
+        await store.set(path, new Blob(chunks));
+      }
       return {statusCode: response.status};
     },
   };

@@ -3,6 +3,7 @@ import {createStore, del, get, keys, set} from 'idb-keyval';
 import {createDeviceAdapters} from '../fakes/deviceAdapters';
 import {createFakeFileSystem} from '../fakes/fileSystem';
 import {createFakeStorage} from '../fakes/storage';
+import {createLeafletMapView} from './LeafletMapView';
 
 function createIndexedDbStore(name) {
   const store = createStore(`longtail-${name}`, name);
@@ -33,6 +34,25 @@ export function createBrowserAdapters(device) {
     }
   }
 
+  const fileSystem = createFakeFileSystem({
+    store: createIndexedDbStore('files'),
+    createUri: blob => URL.createObjectURL(blob),
+    async fetchUrl(url, options) {
+      requireSignal();
+      const response = await fetch(url, options);
+      // Airplane mode also interrupts a download in progress.
+      const body = response.body.pipeThrough(
+        new TransformStream({
+          transform(chunk, controller) {
+            requireSignal();
+            controller.enqueue(chunk);
+          },
+        }),
+      );
+      return new Response(body, response);
+    },
+  });
+
   return {
     ...createDeviceAdapters(device),
     apiUrl: window.location.origin,
@@ -42,14 +62,8 @@ export function createBrowserAdapters(device) {
     },
     keyValueStorage: createFakeStorage(createIndexedDbStore('values')),
     secureStorage: createFakeStorage(createIndexedDbStore('secrets')),
-    fileSystem: createFakeFileSystem({
-      store: createIndexedDbStore('files'),
-      createUri: blob => URL.createObjectURL(blob),
-      async fetchUrl(url, options) {
-        requireSignal();
-        return fetch(url, options);
-      },
-    }),
+    fileSystem,
+    MapView: createLeafletMapView({device, fileSystem}),
     imagePicker: {pickImage},
   };
 }

@@ -112,3 +112,11 @@ body:has(.phone-framed) > div[style*='safe-area-inset'] {
   font: 14px 'Anuphan-SemiBold';
   cursor: pointer;
 }
+
+.phone .map {
+  position: absolute;
+  inset: 0;
+  z-index: 0;
+  background: none;
+  outline: none;
+}

@@ -3,7 +3,7 @@ const {AppDriver} = require('./AppDriver');
 
 const test = base.extend({
   /** A fresh install. Any error that the app logs or throws fails the test. */
-  app: async ({page}, use) => {
+  app: async ({page}, provideFixture) => {
     const errors = [];
     page.on('pageerror', error => errors.push(error.message));
     page.on('console', message => {
@@ -15,7 +15,7 @@ const test = base.extend({
         errors.push(message.text());
       }
     });
-    await use(new AppDriver(page));
+    await provideFixture(new AppDriver(page));
     expect(errors).toEqual([]);
   },
 });

@@ -1,10 +1,12 @@
 import * as fs from '@dr.pogodin/react-native-fs';
+import {unzip} from 'react-native-zip-archive';
 
 const ROOT_DIRECTORY = `${fs.DocumentDirectoryPath}/longtail`;
 const DOWNLOAD_TIMEOUT_MS = 15000;
+const PROGRESS_INTERVAL_MS = 250;
 
 // Callers store relative paths, because iOS moves the container on an app update.
-const resolvePath = path => `${ROOT_DIRECTORY}/${path}`;
+export const resolvePath = path => `${ROOT_DIRECTORY}/${path}`;
 
 async function resolveWritablePath(path) {
   const absolutePath = resolvePath(path);
@@ -15,6 +17,32 @@ async function resolveWritablePath(path) {
 
 const exists = path => fs.exists(resolvePath(path));
 const getUri = async path => `file://${resolvePath(path)}`;
+
+/**
+ * Resolves with `{statusCode}` for any HTTP response. Rejects when the connection fails or `signal`
+ * aborts, which can leave a partial file. `onProgress` receives the byte count so far.
+ */
+async function download({url, path, onProgress, signal}) {
+  const toFile = await resolveWritablePath(path);
+  return new Promise((resolve, reject) => {
+    if (signal?.aborted) {
+      reject(new Error(`Download of ${url} was aborted`));
+      return;
+    }
+    const {jobId, promise} = fs.downloadFile({
+      fromUrl: url,
+      toFile,
+      connectionTimeout: DOWNLOAD_TIMEOUT_MS,
+      readTimeout: DOWNLOAD_TIMEOUT_MS,
+      progressInterval: PROGRESS_INTERVAL_MS,
+      progress: onProgress && (({bytesWritten}) => onProgress(bytesWritten)),
+      // iOS never settles the promise of an interrupted download that it could resume.
+      resumable: () => reject(new Error(`Download of ${url} was interrupted`)),
+    });
+    signal?.addEventListener('abort', () => fs.stopDownload(jobId));
+    promise.then(resolve, reject);
+  });
+}
 
 export const fileSystem = {
   exists,
@@ -41,13 +69,8 @@ export const fileSystem = {
     fs.moveFile(resolvePath(sourcePath), await resolveWritablePath(targetPath)),
   copyFromUri: async (uri, path) =>
     fs.copyFile(uri, await resolveWritablePath(path)),
-  /** Resolves with `{statusCode}` for any HTTP response, and can leave a partial file. */
-  async download({url, path}) {
-    return fs.downloadFile({
-      fromUrl: url,
-      toFile: await resolveWritablePath(path),
-      connectionTimeout: DOWNLOAD_TIMEOUT_MS,
-      readTimeout: DOWNLOAD_TIMEOUT_MS,
-    }).promise;
-  },
+  getFreeByteCount: async () => (await fs.getFSInfo()).freeSpace,
+  calculateSha256: path => fs.hash(resolvePath(path), 'sha256'),
+  unzip: (path, directory) => unzip(resolvePath(path), resolvePath(directory)),
+  download,
 };

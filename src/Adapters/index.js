@@ -7,6 +7,7 @@ import {imagePicker} from './imagePicker';
 import {keyValueStorage} from './keyValueStorage';
 import {linking} from './linking';
 import {location} from './location';
+import {MapView} from './MapView';
 import {network} from './network';
 import {permissions} from './permissions';
 import {secureStorage} from './secureStorage';
@@ -28,6 +29,7 @@ export function createNativeAdapters() {
     keyValueStorage,
     linking,
     location,
+    MapView,
     network,
     permissions,
     secureStorage,

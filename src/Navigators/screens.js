@@ -2,6 +2,9 @@ import {AreasScreen} from '../Screens/Explore/AreasScreen';
 import {ExploreScreen} from '../Screens/Explore/ExploreScreen';
 import {SearchScreen} from '../Screens/Explore/SearchScreen';
 import {SuggestionsScreen} from '../Screens/Explore/SuggestionsScreen';
+import {LocationMapScreen} from '../Screens/Map/LocationMapScreen';
+import {MapScreen} from '../Screens/Map/MapScreen';
+import {OfflinePacksScreen} from '../Screens/Map/OfflinePacksScreen';
 import {AttributionsScreen} from '../Screens/More/AttributionsScreen';
 import {EditProfileScreen} from '../Screens/More/EditProfileScreen';
 import {FavouritesScreen} from '../Screens/More/FavouritesScreen';
@@ -23,6 +26,7 @@ export const TABS = [
     titleKey: 'tabs.explore',
     icon: 'compass',
   },
+  {name: ROUTES.MAP, component: MapScreen, titleKey: 'tabs.map', icon: 'map'},
   {
     name: ROUTES.MORE,
     component: MoreScreen,
@@ -45,6 +49,8 @@ export const IN_TAB_SCREENS = [
 export const FULL_SCREENS = [
   {name: ROUTES.DRIVER_CARD, component: DriverCardScreen, options: SLIDE_UP},
   {name: ROUTES.EDIT_PROFILE, component: EditProfileScreen},
+  {name: ROUTES.LOCATION_MAP, component: LocationMapScreen},
+  {name: ROUTES.OFFLINE_PACKS, component: OfflinePacksScreen},
   {name: ROUTES.PHOTO_VIEWER, component: PhotoViewerScreen, options: SLIDE_UP},
   {name: ROUTES.PLACE_DETAIL, component: PlaceDetailScreen},
 ];

@@ -2,8 +2,8 @@ import {createSelector} from '@reduxjs/toolkit';
 import {measureDistanceM} from '../Services/distance';
 import {toLocalTime} from '../Services/localTime';
 import {getSunTimes, getTimeOfDay} from '../Services/sun';
-import {selectCatalog} from './catalogSlice';
-import {selectNowMs, selectPosition} from './deviceSlice';
+import {selectCatalog, selectCatalogFailure} from './catalogSlice';
+import {selectIsOnline, selectNowMs, selectPosition} from './deviceSlice';
 
 const NO_RECORDS = [];
 const MAX_REGION_RADIUS_M = 150000;
@@ -52,4 +52,9 @@ export function selectLocalPosition(state) {
     measureDistanceM(selectRegion(state), position) <= MAX_REGION_RADIUS_M
     ? position
     : null;
+}
+
+/** False without a signal, and also on a connection so poor that the last refresh failed. */
+export function selectIsServerReachable(state) {
+  return selectIsOnline(state) && selectCatalogFailure(state) === null;
 }

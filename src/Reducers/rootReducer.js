@@ -3,6 +3,8 @@ import {catalogSlice} from './catalogSlice';
 import {deviceSlice} from './deviceSlice';
 import {favouritesSlice} from './favouritesSlice';
 import {imagesSlice} from './imagesSlice';
+import {packListSlice} from './packListSlice';
+import {packsSlice} from './packsSlice';
 import {profileSlice} from './profileSlice';
 import {recentSearchesSlice} from './recentSearchesSlice';
 import {clearMemberState, sessionSlice} from './sessionSlice';
@@ -19,11 +21,12 @@ const MEMBER_SLICES = [
   syncQueueSlice,
 ];
 /** Persisted, and kept at sign-out. */
-const PHONE_SLICES = [settingsSlice];
+const PHONE_SLICES = [packListSlice, settingsSlice];
 const TRANSIENT_SLICES = [
   catalogSlice,
   deviceSlice,
   imagesSlice,
+  packsSlice,
   sessionSlice,
   signInSlice,
   toastSlice,

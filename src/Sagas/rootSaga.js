@@ -9,6 +9,7 @@ import {updateClock, watchDevice} from './deviceSaga';
 import {getAdapters} from './effects';
 import {watchImages} from './imagesSaga';
 import {watchLocation} from './locationSaga';
+import {restorePacks, watchPacks} from './packsSaga';
 import {watchProfile} from './profileSaga';
 import {restoreSession, watchSession} from './sessionSaga';
 import {watchSyncQueue} from './syncSaga';
@@ -20,6 +21,7 @@ const WATCHERS = [
   watchDevice,
   watchImages,
   watchLocation,
+  watchPacks,
   watchProfile,
   watchSession,
   watchSyncQueue,
@@ -48,7 +50,7 @@ export function* runRootSaga() {
   if (!(yield select(selectHasLanguage))) {
     yield put(setLanguage(findSupportedLanguage(deviceLanguages)));
   }
-  yield all([call(updateClock), call(restoreCatalog)]);
+  yield all([call(updateClock), call(restoreCatalog), call(restorePacks)]);
   yield all(WATCHERS.map(watcher => fork(superviseWatcher, watcher)));
   try {
     yield call(restoreSession);

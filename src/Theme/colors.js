@@ -27,6 +27,13 @@ export const LIGHT_COLORS = {
   photoBackdrop: '#050F13',
   photoOverlay: '#050F13B3',
 
+  // Map
+  water: '#B5DADF',
+  route: '#D2452F',
+  track: '#1B6B7B',
+  userLocation: '#1F74D6',
+  markerOutline: '#FFFFFF',
+
   // Category accents
   beach: '#0B7385',
   food: '#B8432A',
@@ -64,6 +71,11 @@ export const DARK_COLORS = {
   headerStart: '#081820',
   headerEnd: '#1B3558',
   skeleton: '#1E373F',
+
+  water: '#081A23',
+  route: '#FF8A70',
+  track: '#7FCBD4',
+  markerOutline: '#0A1A20',
 
   beach: '#6FD0DE',
   food: '#FF9F85',

@@ -16,6 +16,7 @@ const VARIANTS = {
 
 export function Button({
   label,
+  accessibilityLabel,
   icon,
   variant = 'primary',
   isSmall = false,
@@ -29,7 +30,7 @@ export function Button({
 
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}

@@ -7,6 +7,7 @@ import {SyncNotice} from '../../Components/Account/SyncNotice';
 import {RowGroup} from '../../Components/Common/Card';
 import {ListRow} from '../../Components/Common/ListRow';
 import {Screen, ScreenScroll} from '../../Components/Common/Screen';
+import {OfflinePacksRow} from '../../Components/Packs/OfflinePacksRow';
 import {useLocale} from '../../Hooks/useLocale';
 import {LANGUAGE_NAMES} from '../../Localization/resources';
 import {selectFavourites} from '../../Reducers/favouritesSlice';
@@ -32,6 +33,7 @@ export function MoreScreen({navigation}) {
             value={favouriteCount}
             onPress={() => navigation.navigate(ROUTES.FAVOURITES)}
           />
+          <OfflinePacksRow />
         </RowGroup>
         <RowGroup>
           <ListRow

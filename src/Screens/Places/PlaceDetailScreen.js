@@ -1,4 +1,4 @@
-import {Platform} from 'react-native';
+import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {FavouriteButton} from '../../Components/Cards/FavouriteButton';
 import {ActionBar} from '../../Components/Common/ActionBar';
@@ -9,6 +9,8 @@ import {DetailLayout} from '../../Components/Detail/DetailLayout';
 import {Gallery} from '../../Components/Detail/Gallery';
 import {KeyFacts} from '../../Components/Detail/KeyFacts';
 import {NotFoundScreen} from '../../Components/Detail/NotFoundScreen';
+import {DirectionsSheet} from '../../Components/Map/DirectionsSheet';
+import {MiniMap} from '../../Components/Map/MiniMap';
 import {NearbyPlaces} from '../../Components/Places/NearbyPlaces';
 import {PlaceFacts} from '../../Components/Places/PlaceFacts';
 import {PlaceHeading} from '../../Components/Places/PlaceHeading';
@@ -16,24 +18,35 @@ import {useHandoff} from '../../Hooks/useHandoff';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectPlace} from '../../Reducers/placeSelectors';
 import {joinDetails} from '../../Services/formatting';
-import {buildDirectionsUrl, buildMapUrl} from '../../Services/links';
+import {buildMapUrl} from '../../Services/links';
 import {getDisplayName, getSecondaryName} from '../../Services/names';
 import {listKeyFacts} from '../../Services/placeFacts';
 import {ROUTES} from '../../Services/routeNames';
+import {CATEGORY_THEMES} from '../../Theme/categoryTheme';
 import {pickPlaceIllustration} from '../../Theme/illustrations';
 
 /** Route params: `placeId`. */
 export function PlaceDetailScreen({navigation, route}) {
   const locale = useLocale();
   const {t, language} = locale;
-  const {openUrl, shareText} = useHandoff();
+  const {shareText} = useHandoff();
   const place = useSelector(state => selectPlace(state, route.params.placeId));
+  const [isDirectionsVisible, setIsDirectionsVisible] = useState(false);
   if (!place) {
     return <NotFoundScreen />;
   }
 
   const name = getDisplayName(place, language);
   const illustration = pickPlaceIllustration(place);
+  const {icon, color} = CATEGORY_THEMES[place.category];
+  const location = {
+    name,
+    lat: place.lat,
+    lng: place.lng,
+    icon,
+    color,
+    isBoatOnly: place.isBoatOnly,
+  };
   const sharePlace = () =>
     shareText(
       `${joinDetails(name, getSecondaryName(place, language))}\n${buildMapUrl(place)}`,
@@ -72,6 +85,7 @@ export function PlaceDetailScreen({navigation, route}) {
               message={place.tip}
             />
           )}
+          <MiniMap location={location} />
         </>
       }
       actionBar={
@@ -85,12 +99,17 @@ export function PlaceDetailScreen({navigation, route}) {
           primaryAction={{
             label: t('places.directions'),
             icon: 'navigate-outline',
-            onPress: () => openUrl(buildDirectionsUrl(place, Platform.OS)),
+            onPress: () => setIsDirectionsVisible(true),
           }}
         />
       }>
       <PlaceFacts place={place} />
       <NearbyPlaces origin={place} />
+      <DirectionsSheet
+        isVisible={isDirectionsVisible}
+        destination={location}
+        onClose={() => setIsDirectionsVisible(false)}
+      />
     </DetailLayout>
   );
 }

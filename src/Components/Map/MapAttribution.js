@@ -1,0 +1,31 @@
+import {StyleSheet, View} from 'react-native';
+import {useLocale} from '../../Hooks/useLocale';
+import {useTheme} from '../../Hooks/useTheme';
+import {RADII, SPACING} from '../../Theme/layout';
+import {Text} from '../Common/Text';
+
+export function MapAttribution({style}) {
+  const {colors} = useTheme();
+  const {t} = useLocale();
+
+  return (
+    <View style={[styles.pill, {backgroundColor: colors.surface}, style]}>
+      <Text variant="caption" color="textSecondary" style={styles.text}>
+        {t('attributions.openStreetMap.title')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    position: 'absolute',
+    left: SPACING.sm,
+    bottom: SPACING.sm,
+    paddingHorizontal: 6,
+    borderRadius: RADII.pill,
+    opacity: 0.9,
+    pointerEvents: 'none',
+  },
+  text: {fontSize: 10, lineHeight: 16},
+});

@@ -1,0 +1,37 @@
+import {selectPlaces} from '../../Reducers/placeSelectors';
+import {getDisplayName} from '../../Services/names';
+import {CATEGORY_THEMES} from '../../Theme/categoryTheme';
+import {PlacePinCard} from './PlacePinCard';
+
+/**
+ * The Map tab's layers, keyed by the type that search documents and favourites give their records.
+ * `selectRecords` returns records with `id`, `lat` and `lng`; `describePin` returns a pin's
+ * `{name, icon, color}`; `Card` shows the selected `pin`, whose `record` is the record.
+ */
+export const MAP_LAYERS = {
+  place: {
+    titleKey: 'map.layers.place',
+    selectRecords: selectPlaces,
+    describePin(place, language) {
+      const {icon, color} = CATEGORY_THEMES[place.category];
+      return {
+        name: getDisplayName(place, language),
+        icon,
+        color,
+        isBoatOnly: place.isBoatOnly,
+      };
+    },
+    Card: PlacePinCard,
+  },
+};
+
+export function buildPin(type, record, language) {
+  return {
+    id: `${type}:${record.id}`,
+    type,
+    record,
+    lat: record.lat,
+    lng: record.lng,
+    ...MAP_LAYERS[type].describePin(record, language),
+  };
+}

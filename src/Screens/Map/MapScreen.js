@@ -1,0 +1,162 @@
+import {useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useDispatch, useSelector} from 'react-redux';
+import {CatalogGate} from '../../Components/Common/CatalogGate';
+import {Chip} from '../../Components/Common/Chip';
+import {IconButton} from '../../Components/Common/IconButton';
+import {Screen} from '../../Components/Common/Screen';
+import {Skeleton, SkeletonBlock} from '../../Components/Common/Skeleton';
+import {ClusteredMap} from '../../Components/Map/ClusteredMap';
+import {ALL_LAYERS, LayerChips} from '../../Components/Map/LayerChips';
+import {LocateButton} from '../../Components/Map/LocateButton';
+import {MAP_LAYERS, buildPin} from '../../Components/Map/mapLayers';
+import {MapOverlayInset, MapTopOverlay} from '../../Components/Map/MapOverlay';
+import {MapSearch} from '../../Components/Map/MapSearch';
+import {MissingMapNotice} from '../../Components/Map/MissingMapNotice';
+import {useMapPins} from '../../Components/Map/useMapPins';
+import {FilterSheet} from '../../Components/Places/FilterSheet';
+import {LocationPrompt} from '../../Components/Sections/LocationPrompt';
+import {useFilteredPlaces} from '../../Hooks/useFilteredPlaces';
+import {useLocale} from '../../Hooks/useLocale';
+import {useTheme} from '../../Hooks/useTheme';
+import {selectAreas, selectRegion} from '../../Reducers/regionSelectors';
+import {showToast} from '../../Reducers/toastSlice';
+import {joinDetails} from '../../Services/formatting';
+import {
+  containsPoint,
+  getBoundsAround,
+  getOverviewBounds,
+} from '../../Services/Map/bounds';
+import {EMPTY_FILTERS, countActiveFilters} from '../../Services/placeFilters';
+import {ROUTES} from '../../Services/routeNames';
+import {SPACING} from '../../Theme/layout';
+
+const SPANS_M = {pin: 500, position: 1200, area: 3000};
+const TAB_BAR_CLEARANCE = 88;
+const ATTRIBUTION_CLEARANCE = 24;
+
+function RegionMap({navigation}) {
+  const {t, language} = useLocale();
+  const dispatch = useDispatch();
+  const insets = useSafeAreaInsets();
+  const region = useSelector(selectRegion);
+  const areas = useSelector(selectAreas);
+  const mapRef = useRef(null);
+  const [visibleLayers, setVisibleLayers] = useState(ALL_LAYERS);
+  const [filters, setFilters] = useState(EMPTY_FILTERS);
+  const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
+  const [selectedPin, setSelectedPin] = useState(null);
+  const {matches} = useFilteredPlaces(filters);
+  const {pins, savedPins} = useMapPins(visibleLayers, matches);
+  const filterCount = countActiveFilters(filters);
+  const SelectedCard = selectedPin && MAP_LAYERS[selectedPin.type].Card;
+  const bottom = Math.max(insets.bottom, SPACING.md) + TAB_BAR_CLEARANCE;
+
+  function showPoint(point, spanM) {
+    if (region.bbox && !containsPoint(region.bbox, point)) {
+      dispatch(showToast({textKey: 'map.beyondMap'}));
+    } else {
+      mapRef.current.fitBounds(getBoundsAround(point, spanM));
+    }
+  }
+
+  function showSearchResult({type, record}) {
+    setSelectedPin(type === 'area' ? null : buildPin(type, record, language));
+    showPoint(record, type === 'area' ? SPANS_M.area : SPANS_M.pin);
+  }
+
+  return (
+    <>
+      <ClusteredMap
+        mapRef={mapRef}
+        initialBounds={getOverviewBounds(region, areas)}
+        pins={pins}
+        savedPins={savedPins}
+        selectedPin={selectedPin}
+        onSelectPin={setSelectedPin}
+        attributionStyle={{
+          left: SPACING.xl,
+          bottom: bottom - ATTRIBUTION_CLEARANCE + SPACING.sm,
+        }}
+      />
+      <MapOverlayInset
+        style={[styles.bottomOverlay, {bottom: bottom + SPACING.sm}]}>
+        <View style={styles.buttons}>
+          <IconButton
+            variant="floating"
+            icon="download-outline"
+            label={t('packs.title')}
+            onPress={() => navigation.navigate(ROUTES.OFFLINE_PACKS)}
+          />
+          <LocateButton
+            onLocate={position => showPoint(position, SPANS_M.position)}
+          />
+        </View>
+        {selectedPin ? (
+          <SelectedCard pin={selectedPin} />
+        ) : (
+          <LocationPrompt message={t('map.locationBenefit')} />
+        )}
+      </MapOverlayInset>
+      <MapTopOverlay>
+        <MapOverlayInset>
+          <MapSearch
+            onSelect={showSearchResult}
+            trailing={
+              <IconButton
+                icon="options-outline"
+                label={t('filters.title')}
+                onPress={() => setIsFilterSheetVisible(true)}
+              />
+            }
+          />
+        </MapOverlayInset>
+        <LayerChips visibleLayers={visibleLayers} onChange={setVisibleLayers}>
+          {filterCount > 0 && (
+            <Chip
+              label={joinDetails(t('filters.title'), filterCount)}
+              trailingIcon="close"
+              isSelected
+              onPress={() => setFilters(EMPTY_FILTERS)}
+            />
+          )}
+        </LayerChips>
+        <MapOverlayInset>
+          <MissingMapNotice point={selectedPin ?? region} />
+        </MapOverlayInset>
+      </MapTopOverlay>
+      <FilterSheet
+        isVisible={isFilterSheetVisible}
+        filters={filters}
+        matchCount={matches.length}
+        onChange={setFilters}
+        onClose={() => setIsFilterSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+export function MapScreen({navigation}) {
+  const {isDark} = useTheme();
+  const region = useSelector(selectRegion);
+  const skeleton = (
+    <Skeleton style={styles.fill}>
+      <SkeletonBlock height="100%" borderRadius={0} />
+    </Skeleton>
+  );
+
+  return (
+    <Screen statusBarStyle={isDark ? 'light-content' : 'dark-content'}>
+      <CatalogGate skeleton={skeleton}>
+        <RegionMap key={region.id} navigation={navigation} />
+      </CatalogGate>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  bottomOverlay: {position: 'absolute', left: 0, right: 0},
+  buttons: {alignSelf: 'flex-end', gap: SPACING.sm},
+});
