@@ -5,7 +5,7 @@ const path = require('node:path');
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 const SHARED_OPEN_DATA = path.resolve(ROOT_DIRECTORY, '../shared/open-data');
-const DEFAULT_DATABASE_URL = 'postgresql://localhost/longtail';
+const DEFAULT_DATABASE_URL = 'postgresql:///longtail';
 const DEFAULT_BASE_PORT = 5170;
 
 /** Each stack has its own database, ports and files, so that several can run at once. */

@@ -146,6 +146,16 @@ class AppDriver {
     await this.openTab('Explore');
   }
 
+  /** Ends the session on the server without the app's knowledge. */
+  async revokeToken() {
+    const token = await this.page.evaluate(() =>
+      window.adapters.secureStorage.getItem('token'),
+    );
+    await this.page.request.delete('/api/v1/sessions/current', {
+      headers: {Authorization: `Bearer ${token}`},
+    });
+  }
+
   /** Resolves once the phone's persisted state contains `text`, so that a restart finds it. */
   async waitUntilPersisted(text) {
     const readState = () =>

@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Literal
 
 from flask import current_app
-from pydantic import Field, PostgresDsn, SecretStr, ValidationError
+from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
@@ -15,7 +15,7 @@ SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
-    database_url: PostgresDsn
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+\w+)?://")
     secret_key: SecretStr = Field(min_length=32)
     media_directory: Path
     content_directory: Path = SERVER_DIRECTORY / "content"
@@ -31,7 +31,7 @@ class Settings(BaseSettings):
 
     @property
     def sqlalchemy_url(self) -> URL:
-        return make_url(str(self.database_url)).set(drivername="postgresql+psycopg")
+        return make_url(self.database_url).set(drivername="postgresql+psycopg")
 
 
 def load_settings() -> Settings:
