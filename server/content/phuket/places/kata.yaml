@@ -24,18 +24,18 @@
   best_times: [morning, afternoon, sunset]
   monsoon_exposure: exposed
   photos:
-    - file_name: kata-beach-1.jpg
-      author: Jacek Lesniowski
-      licence: CC BY-SA 3.0
-      licence_url: https://creativecommons.org/licenses/by-sa/3.0/
-      source_page_url: https://commons.wikimedia.org/wiki/File:Kata_Beach_November_2011_-_panoramio.jpg
-      image_url: https://thumb.wikimedia.org/wikipedia/commons/thumb/7/72/Kata_Beach_November_2011_-_panoramio.jpg/1280px-Kata_Beach_November_2011_-_panoramio.jpg
     - file_name: kata-beach-2.jpg
       author: HutheMeow
       licence: CC BY-SA 4.0
       licence_url: https://creativecommons.org/licenses/by-sa/4.0/
       source_page_url: https://commons.wikimedia.org/wiki/File:Kata_beach_in_the_morning_(Sth).jpg
       image_url: https://upload.wikimedia.org/wikipedia/commons/thumb/a/aa/Kata_beach_in_the_morning_%28Sth%29.jpg/1280px-Kata_beach_in_the_morning_%28Sth%29.jpg
+    - file_name: kata-beach-1.jpg
+      author: Jacek Lesniowski
+      licence: CC BY-SA 3.0
+      licence_url: https://creativecommons.org/licenses/by-sa/3.0/
+      source_page_url: https://commons.wikimedia.org/wiki/File:Kata_Beach_November_2011_-_panoramio.jpg
+      image_url: https://thumb.wikimedia.org/wikipedia/commons/thumb/7/72/Kata_Beach_November_2011_-_panoramio.jpg/1280px-Kata_Beach_November_2011_-_panoramio.jpg
     - file_name: kata-beach-3.jpg
       author: Radek Kucharski
       licence: CC BY 2.0
@@ -455,8 +455,30 @@
       licence_url: https://creativecommons.org/licenses/by/3.0/
       source_page_url: https://commons.wikimedia.org/wiki/File:Good_maintained_beautiful_courtyard_of_Katathani_Beach_Resort_Phuket_-_panoramio.jpg
 
+- id: oasis-turquoise-cove-spa
+  name: Oasis Turquoise Cove Spa
+  name_th: โอเอซิส เทอร์ควอยซ์ โคฟ สปา
+  aliases: [Oasis Spa Kata]
+  category: spa
+  priority: 3
+  description:
+    en: >-
+      A day spa of the Oasis group, on the hill behind Kata. It is away from the street noise, so
+      plan on a ride rather than a walk.
+    th: เดย์สปาในเครือโอเอซิส บนเนินเขาหลังกะตะ ห่างจากเสียงถนน ควรนั่งรถไปมากกว่าเดิน
+  lat: 7.816257
+  lng: 98.313944
+  website: https://oasisspa.net/en/destination/phuket/Turquoise_Cove_Spa/
+  hours:
+    value: Mo-Su 10:00-24:00
+    source_url: https://datacatalog.tat.or.th/dataset/tourist-attraction
+    source_date: '2026-01-26'
+  visit_minutes: 120
+  best_times: [afternoon, evening]
+
 - id: wat-kata
   name: Wat Kata
+  name_th: วัดกิตติสังฆาราม
   aliases: [Wat Kitti Sangkharam, Kata Temple]
   category: temple
   priority: 2
@@ -574,7 +596,6 @@
   lat: 7.818227
   lng: 98.314695
   phone: '+66 80 236 8849'
-  website: http://www.maybellescoffeegatden.com
   osm_id: node/9123963618
   hours:
     value: Tu-Su 09:00-18:00
