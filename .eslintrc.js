@@ -57,7 +57,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['android', 'ios', 'server', '*.d.ts'],
+  ignorePatterns: ['android', 'ios', 'server', '*.d.ts', '.local'],
   settings: {'import/ignore': ['node_modules']},
   rules: {
     'import/named': 'error',

@@ -13,6 +13,12 @@ const stackName = process.argv[2];
 const environment = buildEnvironment(stackName);
 const ports = getPorts(stackName);
 const reloadFlag = stackName === 'dev' ? '--reload' : '';
+const vite = 'npx vite --config dev/vite.config.mjs';
+// Each browser test loads the app afresh, which is several times faster from one bundle.
+const previewCommand =
+  stackName === 'dev'
+    ? vite
+    : `NODE_ENV=development ${vite} build --mode development && ${vite} preview`;
 
 const PROCESSES = [
   {
@@ -27,7 +33,7 @@ const PROCESSES = [
   {name: 'mailbox', command: 'python ../dev/services/mailbox_server.py'},
   {
     name: 'preview',
-    command: 'npx vite --config dev/vite.config.mjs',
+    command: previewCommand,
     cwd: ROOT_DIRECTORY,
   },
 ];

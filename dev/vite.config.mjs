@@ -6,6 +6,11 @@ import environment from './environment.js';
 
 const stackName = process.env.STACK_NAME ?? 'dev';
 const ports = environment.getPorts(stackName);
+const stateDirectory = path.join(
+  environment.ROOT_DIRECTORY,
+  '.local',
+  stackName,
+);
 const WORKLET_DEPENDENCIES =
   /node_modules\/(@gorhom\/bottom-sheet|react-native-sortables)\/.*\.js$/;
 
@@ -27,16 +32,20 @@ const compileDependencyWorklets = {
 
 export default defineConfig({
   root: import.meta.dirname,
-  cacheDir: path.join(
-    environment.ROOT_DIRECTORY,
-    '.local',
-    stackName,
-    'node_modules/.vite',
-  ),
+  cacheDir: path.join(stateDirectory, 'node_modules/.vite'),
   clearScreen: false,
   logLevel: 'warn',
   plugins: [rnw({babel: {plugins: ['react-native-worklets/plugin']}})],
   optimizeDeps: {rolldownOptions: {plugins: [compileDependencyWorklets]}},
+  build: {
+    outDir: path.join(stateDirectory, 'preview'),
+    emptyOutDir: true,
+    minify: false,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: {checks: {bundlerTimings: false}},
+  },
+  preview: {port: ports.preview},
   server: {
     host: '127.0.0.1',
     port: ports.preview,

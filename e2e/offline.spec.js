@@ -56,7 +56,7 @@ test('refresh that takes over 15 s times out and keeps the cached guide', async 
   page,
 }) => {
   await app.launchLoaded();
-  await page.route('**/catalog*', () => {});
+  await page.route('**/api/v1/regions/*/catalog*', () => {});
 
   await app.restart();
 

@@ -6,7 +6,14 @@ export function Phone({adapters, isFramed}) {
   return (
     <div className={isFramed ? 'phone phone-framed' : 'phone'}>
       <App adapters={adapters} />
-      {isFramed ? <div className="home-indicator" /> : <MailBanner />}
+      {isFramed ? (
+        <>
+          <div className="camera-cutout" />
+          <div className="home-indicator" />
+        </>
+      ) : (
+        <MailBanner />
+      )}
     </div>
   );
 }

@@ -120,3 +120,17 @@ body:has(.phone-framed) > div[style*='safe-area-inset'] {
   background: none;
   outline: none;
 }
+.phone .map .leaflet-marker-icon svg {
+  z-index: auto;
+}
+
+.camera-cutout {
+  position: absolute;
+  top: 10px;
+  left: calc(50% - 52px);
+  width: 104px;
+  height: 30px;
+  border-radius: 15px;
+  background: #000;
+  pointer-events: none;
+}

@@ -22,9 +22,8 @@ test('explore', async ({app}) => {
 });
 
 test('explore while loading', async ({app, page}) => {
-  await page.route('**/catalog*', () => {});
+  await page.route('**/api/v1/regions/*/catalog*', () => {});
   await app.launch({time: TIME});
-  await page.waitForLoadState('load');
   await page.getByRole('progressbar').first().waitFor();
   await captureMovingScreen(app, 'explore-loading');
 });

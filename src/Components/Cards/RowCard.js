@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {
   MIN_TARGET_SIZE,
   RADII,
@@ -12,6 +12,8 @@ import {Text} from '../Common/Text';
 import {FavouriteButton} from './FavouriteButton';
 
 const IMAGE_SIZE = 108;
+const NARROW_IMAGE_WIDTH = 76;
+const MIN_REGULAR_SCREEN_WIDTH = 360;
 const SKELETON_ROW_KEYS = [1, 2, 3, 4];
 
 /** A list card. `target` is `{targetType, targetId}` of a record that can be saved; `children` are badges. */
@@ -25,13 +27,15 @@ export function RowCard({
   onPress,
   children,
 }) {
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_SCREEN_WIDTH;
+
   return (
     <View>
       <Card onPress={onPress} style={styles.card}>
         <Artwork
           photo={photo}
           illustration={illustration}
-          style={styles.image}
+          style={[styles.image, isNarrow && {width: NARROW_IMAGE_WIDTH}]}
         />
         <View style={styles.texts}>
           <Text

@@ -5,7 +5,7 @@ import {getInitials} from '../../Services/names';
 import {RADII} from '../../Theme/layout';
 import {Text} from './Text';
 
-const MIN_HEADING_SIZE = 48;
+const INITIALS_SCALE = 0.38;
 
 export function Avatar({name, source, size}) {
   const {colors} = useTheme();
@@ -26,7 +26,8 @@ export function Avatar({name, source, size}) {
         />
       ) : (
         <Text
-          variant={size >= MIN_HEADING_SIZE ? 'heading' : 'micro'}
+          variant="heading"
+          style={{fontSize: size * INITIALS_SCALE, lineHeight: size}}
           color="onAccent"
           allowFontScaling={false}>
           {getInitials(name)}

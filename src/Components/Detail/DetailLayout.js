@@ -6,6 +6,7 @@ import {RADII, SCREEN_MARGIN, SPACING} from '../../Theme/layout';
 import {BackButton} from '../Common/BackButton';
 import {Screen} from '../Common/Screen';
 import {Text} from '../Common/Text';
+import {StatusBarScrim} from './StatusBarScrim';
 
 const COVER_HEIGHT = 250;
 const TOP_BAR_HEIGHT = 60;
@@ -41,7 +42,10 @@ export function DetailLayout({
         onScroll={handleScroll}
         scrollEventThrottle={32}
         keyboardShouldPersistTaps="handled">
-        <View style={{height: insets.top + COVER_HEIGHT}}>{cover}</View>
+        <View style={{height: insets.top + COVER_HEIGHT}}>
+          {cover}
+          <StatusBarScrim />
+        </View>
         <View style={[styles.body, {backgroundColor: colors.background}]}>
           <View style={styles.intro}>{intro}</View>
           {children}

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {Pressable, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {useLocale} from '../../Hooks/useLocale';
 import {useStoredImage} from '../../Hooks/useStoredImage';
 import {useTheme} from '../../Hooks/useTheme';
@@ -37,7 +37,6 @@ function PhotoCredit({photo, position}) {
 export function Gallery({photos = [], illustration}) {
   const {t} = useLocale();
   const navigation = useNavigation();
-  const {width} = useWindowDimensions();
   const [currentIndex, setCurrentIndex] = useState(0);
   const formatPosition = index =>
     t('photos.position', {number: index + 1, total: photos.length});
@@ -56,7 +55,7 @@ export function Gallery({photos = [], illustration}) {
             initialIndex: index,
           })
         }
-        style={[styles.page, {width}]}>
+        style={styles.fill}>
         <Artwork
           isLarge
           photo={photo}
@@ -84,7 +83,6 @@ export function Gallery({photos = [], illustration}) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  page: {height: '100%'},
   credit: {
     position: 'absolute',
     right: SCREEN_MARGIN,

@@ -1,4 +1,5 @@
-import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import {useState} from 'react';
+import {FlatList, StyleSheet, View, useWindowDimensions} from 'react-native';
 
 /** Full-width pages, one per photo. `onIndexChange` follows the page in view. */
 export function PhotoPager({
@@ -8,6 +9,7 @@ export function PhotoPager({
   onIndexChange,
 }) {
   const {width} = useWindowDimensions();
+  const [height, setHeight] = useState(0);
 
   function handleScroll({nativeEvent}) {
     const index = Math.round(nativeEvent.contentOffset.x / width);
@@ -29,7 +31,10 @@ export function PhotoPager({
         offset: width * index,
       })}
       keyExtractor={(_, index) => String(index)}
-      renderItem={({item, index}) => renderPhoto(item, index)}
+      renderItem={({item, index}) => (
+        <View style={{width, height}}>{renderPhoto(item, index)}</View>
+      )}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
       onScroll={handleScroll}
       scrollEventThrottle={32}
       style={styles.pager}

@@ -1,10 +1,5 @@
 import {useState} from 'react';
-import {
-  ActivityIndicator,
-  StyleSheet,
-  View,
-  useWindowDimensions,
-} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Artwork} from '../../Components/Common/Artwork';
 import {BackButton} from '../../Components/Common/BackButton';
@@ -22,11 +17,10 @@ import {MIN_TARGET_SIZE, SCREEN_MARGIN, SPACING} from '../../Theme/layout';
 function PhotoPage({photo}) {
   const {colors} = useTheme();
   const {t} = useLocale();
-  const {width} = useWindowDimensions();
   const {status} = useStoredImage(photo.thumbnailUrl);
 
   return (
-    <View style={[styles.page, {width}]}>
+    <View style={styles.page}>
       <Artwork
         isLarge
         photo={photo}
@@ -100,6 +94,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SCREEN_MARGIN,
   },
-  page: {height: '100%', alignItems: 'center', justifyContent: 'center'},
+  page: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   credit: {flex: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center'},
 });
