@@ -11,7 +11,12 @@ import {buildTileSource, findPackAt} from '../../src/Services/Map/tileSource';
 
 const KATA = {lat: 7.82, lng: 98.3};
 const AIRPORT = {lat: 8.11, lng: 98.31};
-const BASE_PACK = {kind: 'base', maxZoom: 14, directory: 'packs/base'};
+const BASE_PACK = {
+  kind: 'base',
+  maxZoom: 14,
+  bbox: getBoundsAround(KATA, 90000),
+  directory: 'packs/base',
+};
 const KATA_PACK = {
   kind: 'area',
   maxZoom: 16,

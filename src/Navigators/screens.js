@@ -5,6 +5,7 @@ import {SuggestionsScreen} from '../Screens/Explore/SuggestionsScreen';
 import {LocationMapScreen} from '../Screens/Map/LocationMapScreen';
 import {MapScreen} from '../Screens/Map/MapScreen';
 import {OfflinePacksScreen} from '../Screens/Map/OfflinePacksScreen';
+import {WalkingRouteScreen} from '../Screens/Map/WalkingRouteScreen';
 import {AttributionsScreen} from '../Screens/More/AttributionsScreen';
 import {EditProfileScreen} from '../Screens/More/EditProfileScreen';
 import {FavouritesScreen} from '../Screens/More/FavouritesScreen';
@@ -53,4 +54,5 @@ export const FULL_SCREENS = [
   {name: ROUTES.OFFLINE_PACKS, component: OfflinePacksScreen},
   {name: ROUTES.PHOTO_VIEWER, component: PhotoViewerScreen, options: SLIDE_UP},
   {name: ROUTES.PLACE_DETAIL, component: PlaceDetailScreen},
+  {name: ROUTES.WALKING_ROUTE, component: WalkingRouteScreen},
 ];

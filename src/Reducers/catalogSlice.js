@@ -10,9 +10,9 @@ export const catalogSlice = createSlice({
     failure: null,
   },
   reducers: {
-    receiveCatalog(state, {payload: {catalog, etag, refreshedAtMs}}) {
+    receiveCatalog(state, {payload: {body, etag, refreshedAtMs}}) {
       // The shallow freeze stops Immer from traversing thousands of records.
-      return {...state, catalog: freeze(catalog), etag, refreshedAtMs};
+      return {...state, catalog: freeze(body), etag, refreshedAtMs};
     },
     startCatalogRefresh(state) {
       state.isRefreshing = true;

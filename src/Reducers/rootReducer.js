@@ -12,6 +12,7 @@ import {settingsSlice} from './settingsSlice';
 import {signInSlice} from './signInSlice';
 import {syncQueueSlice} from './syncQueueSlice';
 import {toastSlice} from './toastSlice';
+import {walkingGraphSlice} from './walkingGraphSlice';
 
 /** Persisted, and erased at sign-out. */
 const MEMBER_SLICES = [
@@ -30,6 +31,7 @@ const TRANSIENT_SLICES = [
   sessionSlice,
   signInSlice,
   toastSlice,
+  walkingGraphSlice,
 ];
 
 export const PERSISTED_SLICE_NAMES = [...MEMBER_SLICES, ...PHONE_SLICES].map(

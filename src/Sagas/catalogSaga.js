@@ -15,18 +15,20 @@ import {
   setRegion,
 } from '../Reducers/settingsSlice';
 import {showToast} from '../Reducers/toastSlice';
-import {fetchCatalog} from '../Services/Api/catalog';
+import {fetchCatalog} from '../Services/Api/snapshots';
 import {toFailure} from '../Services/Api/client';
 import {
-  readStoredCatalog,
-  storeCatalog,
+  readSnapshot,
   storeRefreshTime,
-} from '../Services/catalogStorage';
+  storeSnapshot,
+} from '../Services/snapshotStorage';
 import {deleteUnlistedPhotos} from '../Services/imageStorage';
 import {callApi, getAdapters} from './effects';
 
+const SNAPSHOT_NAME = 'catalog';
+
 export function* restoreCatalog() {
-  const stored = yield call(readStoredCatalog, yield getAdapters());
+  const stored = yield call(readSnapshot, yield getAdapters(), SNAPSHOT_NAME);
   if (stored) {
     yield put(receiveCatalog(stored));
   }
@@ -36,10 +38,13 @@ function* persistResponse(response, refreshedAtMs) {
   const adapters = yield getAdapters();
   try {
     if (response) {
-      yield call(storeCatalog, adapters, {...response, refreshedAtMs});
-      yield call(deleteUnlistedPhotos, adapters, response.catalog);
+      yield call(storeSnapshot, adapters, SNAPSHOT_NAME, {
+        ...response,
+        refreshedAtMs,
+      });
+      yield call(deleteUnlistedPhotos, adapters, response.body);
     } else {
-      yield call(storeRefreshTime, adapters, refreshedAtMs);
+      yield call(storeRefreshTime, adapters, SNAPSHOT_NAME, refreshedAtMs);
     }
   } catch {
     yield put(showToast({textKey: 'errors.storage'}));

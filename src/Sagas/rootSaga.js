@@ -13,6 +13,7 @@ import {restorePacks, watchPacks} from './packsSaga';
 import {watchProfile} from './profileSaga';
 import {restoreSession, watchSession} from './sessionSaga';
 import {watchSyncQueue} from './syncSaga';
+import {watchWalkingGraph} from './walkingGraphSaga';
 
 const RESTART_DELAY_MS = 5000;
 
@@ -25,6 +26,7 @@ const WATCHERS = [
   watchProfile,
   watchSession,
   watchSyncQueue,
+  watchWalkingGraph,
 ];
 
 function* reportError(error) {

@@ -7,9 +7,9 @@ import {IconButton} from '../../Components/Common/IconButton';
 import {Screen} from '../../Components/Common/Screen';
 import {ScreenHeader} from '../../Components/Common/ScreenHeader';
 import {StateView} from '../../Components/Common/StateView';
+import {MissingPositionNotice} from '../../Components/Map/MissingPositionNotice';
 import {FilterBar} from '../../Components/Places/FilterBar';
 import {FilterSheet} from '../../Components/Places/FilterSheet';
-import {NearestSortNotice} from '../../Components/Places/NearestSortNotice';
 import {PlaceList} from '../../Components/Places/PlaceList';
 import {ResultBar} from '../../Components/Places/ResultBar';
 import {useFilteredPlaces} from '../../Hooks/useFilteredPlaces';
@@ -21,7 +21,7 @@ import {
 import {getDisplayName} from '../../Services/names';
 import {EMPTY_FILTERS} from '../../Services/placeFilters';
 import {ROUTES} from '../../Services/routeNames';
-import {SPACING} from '../../Theme/layout';
+import {SCREEN_MARGIN, SPACING} from '../../Theme/layout';
 
 function getTitle({categories, areaIds}, areasById, {t, language}) {
   if (categories.length === 1) {
@@ -84,7 +84,12 @@ export function PlaceListScreen({navigation, route: {params = {}}}) {
             isNearestFirst={isNearestFirst}
             onToggleSort={() => setIsNearestFirst(!isNearestFirst)}
           />
-          {isNearestFirst && !origin && <NearestSortNotice />}
+          {isNearestFirst && !origin && (
+            <MissingPositionNotice
+              message={t('location.showingRecommended')}
+              style={styles.notice}
+            />
+          )}
         </View>
         <PlaceList
           places={matches}
@@ -106,4 +111,5 @@ export function PlaceListScreen({navigation, route: {params = {}}}) {
 
 const styles = StyleSheet.create({
   controls: {paddingTop: SPACING.md},
+  notice: {marginHorizontal: SCREEN_MARGIN},
 });

@@ -1,4 +1,5 @@
 /** @returns {Promise<import('./schema').MapPack[]>} */
 export async function fetchPacks(client, regionId) {
-  return (await client.get(`/regions/${regionId}/packs`)).data.items;
+  const {items} = (await client.get(`/regions/${regionId}/packs`)).data;
+  return items.map(pack => ({...pack, regionId}));
 }

@@ -4,7 +4,9 @@ const MAX_SERVER_ZOOM = 17;
 
 /** Returns the most detailed installed pack that covers `center`, or else the base pack. */
 export function findPackAt(installedPacks, center, zoom) {
-  const basePack = installedPacks.find(pack => pack.kind === 'base');
+  const basePacks = installedPacks.filter(pack => pack.kind === 'base');
+  const basePack =
+    basePacks.find(pack => containsPoint(pack.bbox, center)) ?? basePacks[0];
   if (basePack && zoom <= basePack.maxZoom) {
     return basePack;
   }

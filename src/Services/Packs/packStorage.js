@@ -8,6 +8,7 @@ import {PHOTO_DIRECTORY} from '../imageStorage';
 const PACK_DIRECTORY = 'packs';
 const STAGING_DIRECTORY = 'pack-staging';
 const MANIFEST_NAME = 'manifest.json';
+const WALKING_GRAPH_NAME = 'walking-graph.json';
 
 /** `code` is `noSpace`, `connection`, `server`, `corrupt` or `storage`. */
 export class PackError extends Error {
@@ -147,4 +148,12 @@ export async function installPack(adapters, pack, {onProgress, signal}) {
 export async function deletePackFiles(fileSystem, {directory}) {
   await fileSystem.remove(`${directory}/${MANIFEST_NAME}`);
   await fileSystem.remove(directory);
+}
+
+/** Returns the parsed walking graph of a base pack, or null when it has no readable one. */
+export function readPackGraphFile(fileSystem, {directory}) {
+  return fileSystem
+    .readText(`${directory}/${WALKING_GRAPH_NAME}`)
+    .then(JSON.parse)
+    .catch(() => null);
 }

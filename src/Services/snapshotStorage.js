@@ -1,0 +1,65 @@
+/**
+ * A snapshot, such as the catalog, is too large for key-value storage, so it is a file that a small
+ * pointer names. Writing a new file and then the pointer replaces it atomically on both platforms.
+ * @typedef {{body: object, etag: string, refreshedAtMs: number}} Snapshot
+ */
+import uuid from 'react-native-uuid';
+
+const FORMAT_VERSION = 1;
+
+const getPointerKey = name => `snapshot:${name}`;
+const getDirectory = name => `snapshots/${name}`;
+
+async function readPointer(keyValueStorage, name) {
+  return JSON.parse(await keyValueStorage.getItem(getPointerKey(name)));
+}
+
+/** @returns {Promise<Snapshot | null>} Null when there is no readable snapshot. */
+export async function readSnapshot({keyValueStorage, fileSystem}, name) {
+  try {
+    const pointer = await readPointer(keyValueStorage, name);
+    if (pointer?.formatVersion !== FORMAT_VERSION) {
+      return null;
+    }
+    const body = JSON.parse(
+      await fileSystem.readText(`${getDirectory(name)}/${pointer.fileName}`),
+    );
+    return {body, etag: pointer.etag, refreshedAtMs: pointer.refreshedAtMs};
+  } catch {
+    // A damaged cache is fetched again.
+    return null;
+  }
+}
+
+/** @param {Snapshot} snapshot */
+export async function storeSnapshot(
+  {keyValueStorage, fileSystem},
+  name,
+  {body, etag, refreshedAtMs},
+) {
+  const directory = getDirectory(name);
+  const fileName = `${uuid.v4()}.json`;
+  await fileSystem.writeText(`${directory}/${fileName}`, JSON.stringify(body));
+  const pointer = {
+    formatVersion: FORMAT_VERSION,
+    fileName,
+    etag,
+    refreshedAtMs,
+  };
+  await keyValueStorage.setItem(getPointerKey(name), JSON.stringify(pointer));
+
+  const obsoleteNames = (await fileSystem.listNames(directory)).filter(
+    item => item !== fileName,
+  );
+  await Promise.all(
+    obsoleteNames.map(item => fileSystem.remove(`${directory}/${item}`)),
+  );
+}
+
+export async function storeRefreshTime({keyValueStorage}, name, refreshedAtMs) {
+  const pointer = await readPointer(keyValueStorage, name);
+  await keyValueStorage.setItem(
+    getPointerKey(name),
+    JSON.stringify({...pointer, refreshedAtMs}),
+  );
+}
