@@ -7,6 +7,8 @@
   time_zone: Asia/Bangkok
   lat: 7.8804
   lng: 98.3923
+  # Wider than the island, so that a portrait phone showing all of it is filled with tiles.
+  bbox: [98.0, 7.4, 98.7, 8.5]
 
 - id: krabi
   name: Krabi

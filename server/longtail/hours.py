@@ -20,6 +20,17 @@ TIME_RANGE_LIST = re.compile(rf"{TIME_RANGE}(?:\s*,\s*{TIME_RANGE})*(?:\s+open\b
 COMMENT = re.compile(r'"[^"]*"')
 OVERNIGHT_COMMENT = re.compile(r"overnight (\d+)")
 INDEFINITE_TIME = re.compile(r"sunrise|sunset|dawn|dusk|:\d{2}\s*\+", re.IGNORECASE)
+WEEKDAY = "(?:Mo|Tu|We|Th|Fr|Sa|Su)"
+# Common departures from the syntax in OpenStreetMap, corrected in this order.
+SPELLING_CORRECTIONS = [
+    (r"\s*[-–]\s*", "-"),
+    (r"\b(\d{1,2})\.(\d{2})\b", r"\1:\2"),
+    (rf"\b({WEEKDAY})(?:n|es?|d|dnes|u|urs|i|t|tur)(?:day)?\b", r"\1"),
+    (r"^(?:open )?(?:daily|every ?day) ", ""),
+    (rf", ({WEEKDAY} (?:closed|off))\b", r"; \1"),
+    (rf"(:\d{{2}}) ({WEEKDAY})\b", r"\1; \2"),
+    (r"(-\d{1,2}:\d{2}) (\d{1,2}:\d{2})", r"\1,\2"),
+]
 
 Interval = tuple[int, int]
 
@@ -39,6 +50,13 @@ class Hours(ApiSchema):
         "A close above 1440 falls on the next day."
     )
     closures: list[Closure] = Field(default=[], description="Dates on which no interval starts.")
+
+
+def tidy_spelling(expression: str) -> str:
+    expression = " ".join(expression.split()).strip(";, ")
+    for pattern, replacement in SPELLING_CORRECTIONS:
+        expression = re.sub(pattern, replacement, expression, flags=re.IGNORECASE)
+    return expression
 
 
 def clip_overnight_range(match: re.Match[str]) -> str:
@@ -101,7 +119,7 @@ def find_closures(
 @lru_cache(maxsize=4096)
 def normalize_hours(expression: str, today: date) -> Hours:
     """Evaluate `expression` from the day before `today`, whose hours can pass midnight."""
-    expression = " ".join(expression.replace("–", "-").split()).strip(";, ")
+    expression = tidy_spelling(expression)
     if not validate(expression):
         raise HoursError(f"{expression!r} is not valid opening_hours syntax")
     if INDEFINITE_TIME.search(expression):

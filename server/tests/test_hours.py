@@ -75,3 +75,20 @@ def test_daily_range_keeps_its_start_and_duration(start, duration):
     times = [f"{minute // 60 % 24:02}:{minute % 60:02}" for minute in (start, start + duration)]
 
     assert get_weekly("-".join(times)) == [[(start, start + duration)]] * 7
+
+
+@pytest.mark.parametrize(
+    ("spelling", "expression"),
+    [
+        ("08.00-16.00", "08:00-16:00"),
+        ("Mon- Sun 12:00 - 23:30", "Mo-Su 12:00-23:30"),
+        ("Open Daily 11:00-20:00", "11:00-20:00"),
+        ("07:30-18:00, Wednesday closed", "07:30-18:00; We off"),
+        (
+            "Mon-Fri 17.00-22.00 Sat 11.00-15.00 17.00-22.00",
+            "Mo-Fr 17:00-22:00; Sa 11:00-15:00,17:00-22:00",
+        ),
+    ],
+)
+def test_common_misspelling_is_understood(spelling, expression):
+    assert get_weekly(spelling) == get_weekly(expression)

@@ -3,7 +3,8 @@ from flask.cli import AppGroup
 
 from longtail.catalog.transaction import publish_on_success
 from longtail.config import get_settings
-from longtail.photos.service import import_photo_files
+from longtail.open_data.service import import_region_data
+from longtail.packs.tasks import queue_map_builds
 from longtail.regions.service import list_live_regions
 
 open_data_commands = AppGroup("open-data", help="Manage third-party open data.")
@@ -15,7 +16,12 @@ def import_open_data() -> None:
     directory = get_settings().open_data_directory
     if directory is None or not directory.is_dir():
         raise click.ClickException(f"OPEN_DATA_DIRECTORY must be a directory, got {directory}")
+    content_directory = get_settings().content_directory
     with publish_on_success():
         for region in list_live_regions():
-            photo_count = import_photo_files(region, directory / region.id / "photos")
-            click.echo(f"{region.id}: {photo_count} photos")
+            counts = import_region_data(
+                region, directory / region.id, content_directory / region.id
+            )
+            summary = ", ".join(f"{count} {kind}" for kind, count in counts.items())
+            click.echo(f"{region.id}: {summary}")
+    queue_map_builds()

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from longtail.content_files import SourcedFact, load_records
 from longtail.extensions import db
 from longtail.photos.service import replace_photo_credits
+from longtail.places.duplicates import withdraw_curated_duplicates
 from longtail.places.models import Place
 from longtail.places.records import PlaceRecord
 from longtail.regions.models import Region
@@ -60,6 +61,8 @@ def import_places(region: Region, region_directory: Path) -> int:
 
     for loaded in loaded_places:
         record = loaded.record
+        if record.id.startswith("osm-"):
+            raise loaded.build_error("id", "the prefix osm- is reserved for directory entries")
         area_id = area_index.find_area_id(record.lat, record.lng)
         if area_id is None:
             raise loaded.build_error("lat", f"({record.lat}, {record.lng}) is outside every area")
@@ -77,5 +80,6 @@ def import_places(region: Region, region_directory: Path) -> int:
         if place.region_id == region.id:
             place.is_withdrawn = True
     db.session.flush()
+    withdraw_curated_duplicates(region)
     replace_photo_credits(region, {item.record.id: item.record.photos for item in loaded_places})
     return len(loaded_places)

@@ -19,6 +19,9 @@ from longtail.photos.records import PhotoRecord
 from longtail.places.enums import Category, Cuisine, DressCode, MonsoonExposure, TimeOfDay
 from longtail.regions.models import Scene
 
+OSM_ID_PATTERN = r"^(node|way|relation)/[0-9]+$"
+PHONE_PATTERN = r"^\+?[0-9 ()-]{4,20}$"
+
 
 class HoursFact(SourcedFact):
     value: str
@@ -59,9 +62,9 @@ class PlaceRecord(ContentRecord):
     tip: LocalizedText | None = None
     lat: Latitude
     lng: Longitude
-    phone: str | None = Field(default=None, pattern=r"^\+?[0-9 ()-]{4,20}$")
+    phone: str | None = Field(default=None, pattern=PHONE_PATTERN)
     website: WebUrl | None = None
-    osm_id: str | None = Field(default=None, pattern=r"^(node|way|relation)/[0-9]+$")
+    osm_id: str | None = Field(default=None, pattern=OSM_ID_PATTERN)
 
     hours: HoursFact | None = None
     price_level: PriceLevelFact | None = None

@@ -22,6 +22,11 @@ def list_places(region: Region, *, is_withdrawn: bool = False) -> Sequence[Place
     return db.session.scalars(statement).all()
 
 
+def list_curated_places(region: Region) -> Sequence[Place]:
+    statement = select(Place).filter_by(region_id=region.id, is_curated=True, is_withdrawn=False)
+    return db.session.scalars(statement.order_by(Place.priority.desc(), Place.id)).all()
+
+
 def get_hours(place: Place, today: date) -> Hours | None:
     """Return None for unknown hours, which includes an expression whose dates have all passed."""
     try:

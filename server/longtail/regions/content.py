@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Annotated, Any
 from zoneinfo import ZoneInfo
 
-from pydantic import Field, field_validator
+from pydantic import AfterValidator, Field, field_validator
 from shapely import MultiPolygon, Polygon, is_valid_reason
 from shapely.geometry import mapping
 from sqlalchemy import update
@@ -18,9 +18,23 @@ from longtail.content_files import (
     load_records,
 )
 from longtail.extensions import db
+from longtail.geodata.mercator import Bounds
 from longtail.regions.models import Area, Region, RegionStatus, Scene
 
+# Web Mercator ends at this latitude.
+MAX_MAP_LAT = 85
+
 Ring = Annotated[list[tuple[Longitude, Latitude]], Field(min_length=3)]
+
+
+def validate_bbox(bbox: Bounds) -> Bounds:
+    west, south, east, north = bbox
+    if not (-180 <= west < east <= 180 and -MAX_MAP_LAT <= south < north <= MAX_MAP_LAT):
+        raise ValueError(f"expected [west, south, east, north] in degrees, got {list(bbox)}")
+    return bbox
+
+
+Bbox = Annotated[Bounds, AfterValidator(validate_bbox)]
 
 
 class NamedRecord(ContentRecord):
@@ -35,6 +49,7 @@ class NamedRecord(ContentRecord):
 class RegionRecord(NamedRecord):
     status: Choice[RegionStatus]
     time_zone: ZoneInfo
+    bbox: Bbox | None = None
 
 
 class AreaRecord(NamedRecord):
@@ -61,6 +76,7 @@ def import_regions(content_directory: Path) -> list[Region]:
     for sort_index, loaded in enumerate(loaded_regions):
         values: dict[str, Any] = loaded.record.model_dump(exclude_none=True)
         values["time_zone"] = loaded.record.time_zone.key
+        values["bbox"] = loaded.record.bbox
         regions.append(db.session.merge(Region(sort_index=sort_index, **values)))
     unlisted = Region.id.not_in([region.id for region in regions])
     db.session.execute(update(Region).where(unlisted).values(status=RegionStatus.COMING_SOON))

@@ -1,7 +1,7 @@
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ARRAY, Double, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from longtail.database import Model
@@ -45,6 +45,10 @@ class Region(Model):
     time_zone: Mapped[str]
     lat: Mapped[float]
     lng: Mapped[float]
+    # West, south, east, north of the map. A region without it has no tiles and no packs.
+    bbox: Mapped[tuple[float, float, float, float] | None] = mapped_column(
+        ARRAY(Double, as_tuple=True)
+    )
 
 
 class Area(Model):

@@ -1,3 +1,5 @@
+from pydantic import Field
+
 from longtail.regions.models import RegionStatus, Scene
 from longtail.schemas import ApiSchema
 
@@ -12,6 +14,9 @@ class Region(ApiSchema):
     time_zone: str
     lat: float
     lng: float
+    bbox: list[float] | None = Field(
+        default=None, description="West, south, east, north: the extent in which tiles are served."
+    )
 
 
 class Area(ApiSchema):

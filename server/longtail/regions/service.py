@@ -6,6 +6,7 @@ from shapely import Point, STRtree
 from shapely.geometry import shape
 from sqlalchemy import select
 
+from longtail.errors import ApiError
 from longtail.extensions import db
 from longtail.localization import Language, localize_text
 from longtail.regions import schemas
@@ -32,6 +33,13 @@ def list_live_regions() -> list[Region]:
     return [region for region in list_regions() if region.status is RegionStatus.LIVE]
 
 
+def get_live_region(region_id: str) -> Region:
+    region = db.session.get(Region, region_id)
+    if region is None or region.status is not RegionStatus.LIVE:
+        raise ApiError(404, "not_found")
+    return region
+
+
 def list_areas(region: Region) -> Sequence[Area]:
     statement = select(Area).where(Area.region_id == region.id, ~Area.is_withdrawn)
     return db.session.scalars(statement.order_by(Area.sort_index)).all()
@@ -52,6 +60,7 @@ def serialize_region(region: Region, language: Language) -> schemas.Region:
         time_zone=region.time_zone,
         lat=region.lat,
         lng=region.lng,
+        bbox=region.bbox,
     )
 
 

@@ -1,0 +1,28 @@
+# Names on the map besides those of areas and places. A record with an area's id replaces that
+# area's label. `side` moves the text clear of the app's pins while the whole island is in view.
+- { id: phuket-town, kind: city, name: Phuket Town, name_th: เมืองภูเก็ต, lat: 7.885, lng: 98.385, min_zoom: 9, max_zoom: 12, side: east }
+- { id: andaman-sea, kind: sea, name: Andaman Sea, lat: 7.99, lng: 98.15, min_zoom: 9, max_zoom: 10 }
+- { id: andaman-sea-inshore, kind: sea, name: Andaman Sea, lat: 8.005, lng: 98.245, min_zoom: 11, max_zoom: 13 }
+- { id: phang-nga-bay, kind: sea, name: Phang Nga Bay, lat: 8.005, lng: 98.495, min_zoom: 10, max_zoom: 13 }
+- { id: chalong-bay, kind: sea, name: Chalong Bay, lat: 7.812, lng: 98.363, min_zoom: 12, max_zoom: 15 }
+- { id: patong-bay, kind: sea, name: Patong Bay, lat: 7.903, lng: 98.277, min_zoom: 13, max_zoom: 15 }
+- { id: bang-tao-bay, kind: sea, name: Bang Tao Bay, lat: 8.008, lng: 98.275, min_zoom: 13, max_zoom: 15 }
+- { id: patong, kind: area, name: Patong, name_th: ป่าตอง, lat: 7.8935, lng: 98.298, min_zoom: 10, max_zoom: 14, side: west }
+- { id: kata, kind: area, name: Kata, name_th: กะตะ, lat: 7.8206, lng: 98.2995, min_zoom: 10, max_zoom: 14, side: west }
+- { id: karon, kind: area, name: Karon, name_th: กะรน, lat: 7.8465, lng: 98.2955, min_zoom: 11, max_zoom: 14, side: west }
+- { id: kamala, kind: area, name: Kamala, name_th: กมลา, lat: 7.951, lng: 98.2835, min_zoom: 10, max_zoom: 14, side: west }
+- { id: rawai, kind: area, name: Rawai, name_th: ราไวย์, lat: 7.7765, lng: 98.3255, min_zoom: 10, max_zoom: 14, side: east }
+- { id: nai-harn, kind: area, name: Nai Harn, name_th: ในหาน, lat: 7.7785, lng: 98.3065, min_zoom: 11, max_zoom: 14, side: west }
+- { id: surin, kind: area, name: Surin, name_th: สุรินทร์, lat: 7.9775, lng: 98.2805, min_zoom: 11, max_zoom: 14, side: west }
+- { id: nai-yang, kind: area, name: Nai Yang, name_th: ในยาง, lat: 8.089, lng: 98.3, min_zoom: 10, max_zoom: 14, side: west }
+- { id: mai-khao, kind: area, name: Mai Khao, name_th: ไม้ขาว, lat: 8.146, lng: 98.302, min_zoom: 10, max_zoom: 14, side: west }
+- { id: panwa, kind: area, name: Cape Panwa, name_th: แหลมพันวา, lat: 7.8075, lng: 98.4055, min_zoom: 11, max_zoom: 14, side: east }
+- { id: old-town, kind: area, name: Old Town, name_th: เมืองเก่าภูเก็ต, lat: 7.8848, lng: 98.389, min_zoom: 13, max_zoom: 14 }
+- { id: east-coast, kind: area, name: Ko Kaeo, name_th: เกาะแก้ว, lat: 7.9625, lng: 98.385, min_zoom: 11, max_zoom: 14 }
+- { id: islands, kind: island, name: Coral Island, lat: 7.7425, lng: 98.3745, min_zoom: 11, max_zoom: 12, side: east }
+- { id: ko-lon, kind: island, name: Ko Lon, lat: 7.787, lng: 98.372, min_zoom: 12, max_zoom: 15 }
+- { id: ko-yao-yai, kind: island, name: Ko Yao Yai, lat: 7.955, lng: 98.59, min_zoom: 10, max_zoom: 15 }
+- { id: ko-yao-noi, kind: island, name: Ko Yao Noi, lat: 8.135, lng: 98.614, min_zoom: 10, max_zoom: 15 }
+- { id: phang-nga, kind: island, name: Phang Nga, lat: 8.25, lng: 98.38, min_zoom: 9, max_zoom: 12 }
+- { id: nakkerd-hills, kind: nature, name: Nakkerd Hills, lat: 7.858, lng: 98.312, min_zoom: 13, max_zoom: 15 }
+- { id: khao-phra-thaeo, kind: nature, name: Khao Phra Thaeo, lat: 8.055, lng: 98.378, min_zoom: 12, max_zoom: 15 }

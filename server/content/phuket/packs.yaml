@@ -1,0 +1,16 @@
+# Offline packs with street-level tiles. `bbox` is [west, south, east, north].
+- id: phuket-old-town
+  name: { en: Old Town and Phuket Town, th: เมืองเก่าและตัวเมืองภูเก็ต }
+  bbox: [98.364, 7.866, 98.407, 7.908]
+
+- id: phuket-patong
+  name: { en: Patong, th: ป่าตอง }
+  bbox: [98.26, 7.87, 98.314, 7.919]
+
+- id: phuket-kata-karon
+  name: { en: 'Kata, Karon and the Big Buddha', th: กะตะ กะรน และพระใหญ่ }
+  bbox: [98.283, 7.795, 98.34, 7.859]
+
+- id: phuket-rawai-nai-harn
+  name: { en: Rawai and Nai Harn, th: ราไวย์และในหาน }
+  bbox: [98.283, 7.756, 98.34, 7.8]

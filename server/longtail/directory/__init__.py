@@ -1,0 +1,1 @@
+"""The directory: uncurated places from OpenStreetMap."""

@@ -1,0 +1,1 @@
+"""What tiles and routing share: projection, the basemap reader, storage and process pools."""

@@ -1,0 +1,1 @@
+"""Offline packs: versioned archives of tiles, cover photos and the walking graph."""

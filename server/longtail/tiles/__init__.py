@@ -1,0 +1,1 @@
+"""Raster map tiles in our own cartography."""
