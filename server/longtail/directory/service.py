@@ -47,20 +47,20 @@ def merge_duplicates(entries: Iterable[Entry]) -> list[Entry]:
 
 
 def store_entries(region: Region, entries: Sequence[Entry]) -> int:
-    """Upsert the entries inside the region's areas and withdraw the others. Returns their number."""
+    """Upsert the entries inside the region's areas and withdraw the rest. Returns their number."""
     stored_places = db.session.scalars(select(Place).where(~Place.is_curated))
     places_by_id = {place.id: place for place in stored_places}
     listed_ids = {place.id for place in places_by_id.values() if not place.is_withdrawn}
     area_index = AreaIndex(list_areas(region))
     curated_index = build_curated_index(region)
     area_ids = {entry.id: area_index.find_area_id(entry.lat, entry.lng) for entry in entries}
-    new_entries = [
+    candidates = [
         entry for entry in entries if area_ids[entry.id] and not curated_index.find_duplicate(entry)
     ]
     # Among duplicates the listed entry survives, because members' records may refer to it.
-    new_entries.sort(key=lambda entry: (entry.id not in listed_ids, len(entry.id), entry.id))
+    candidates.sort(key=lambda entry: (entry.id not in listed_ids, len(entry.id), entry.id))
 
-    entries_by_id = {entry.id: entry for entry in merge_duplicates(new_entries)}
+    entries_by_id = {entry.id: entry for entry in merge_duplicates(candidates)}
     for entry in entries_by_id.values():
         place = places_by_id.get(entry.id) or Place(is_curated=False)
         values = {"region_id": region.id, "area_id": area_ids[entry.id], "is_withdrawn": False}

@@ -42,12 +42,12 @@ class Tile(NamedTuple):
 
 def project_coordinates(lng_lat_pairs: ArrayLike) -> Coordinates:
     lng, lat = np.radians(np.asarray(lng_lat_pairs, dtype=np.float64)).T
-    return np.stack([lng, np.arcsinh(np.tan(lat))], axis=-1) * EARTH_RADIUS_M
+    return np.asarray(np.stack([lng, np.arcsinh(np.tan(lat))], axis=-1) * EARTH_RADIUS_M)
 
 
 def unproject_coordinates(coordinates: ArrayLike) -> Coordinates:
     x, y = (np.asarray(coordinates, dtype=np.float64) / EARTH_RADIUS_M).T
-    return np.degrees(np.stack([x, np.arctan(np.sinh(y))], axis=-1))
+    return np.asarray(np.degrees(np.stack([x, np.arctan(np.sinh(y))], axis=-1)))
 
 
 def project_geometry(geometry: BaseGeometry) -> BaseGeometry:

@@ -2,13 +2,12 @@ from celery import shared_task
 from flask import current_app
 
 from longtail.extensions import db
-from longtail.jobs import MAP_QUEUE
 from longtail.packs.builder import build_pack, delete_outdated_archives
 from longtail.packs.service import list_packs
 from longtail.tiles.tasks import refresh_tile_cache
 
 
-@shared_task(queue=MAP_QUEUE)
+@shared_task
 def build_outdated_packs() -> None:
     """Each pack is published as soon as it is built, and one that fails does not stop the rest."""
     for pack in list_packs():

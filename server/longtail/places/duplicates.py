@@ -26,23 +26,18 @@ GENERIC_WORDS = re.compile(
 )
 
 
-class Listing(Protocol):
-    @property
-    def osm_id(self) -> str | None: ...
-    @property
-    def name(self) -> str: ...
-    @property
-    def name_th(self) -> str | None: ...
-    @property
-    def aliases(self) -> list[str]: ...
-    @property
-    def category(self) -> Category: ...
-    @property
-    def lat(self) -> float: ...
-    @property
-    def lng(self) -> float: ...
+class UnsavedPlace(Protocol):
+    osm_id: str
+    name: str
+    name_th: str | None
+    aliases: list[str]
+    category: Category
+    lat: float
+    lng: float
 
 
+# A stored place, or a directory entry that is about to become one.
+Listing = Place | UnsavedPlace
 ListingT = TypeVar("ListingT", bound=Listing)
 
 

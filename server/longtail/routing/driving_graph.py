@@ -6,6 +6,7 @@ from functools import lru_cache
 from io import BytesIO
 from itertools import combinations, pairwise
 from pathlib import Path
+from typing import Any
 
 import numpy as np
 import shapely
@@ -73,7 +74,7 @@ class DrivingGraph:
         ratios = shapely.line_locate_point(lines, points, normalized=True)
         distances_m = shapely.distance(lines, points)
 
-        rows = [
+        rows: list[tuple[Any, ...]] = [
             (self._node_count + index, junction, edge, ratios[index], end_ratio)
             for index, edge in enumerate(edges)
             for end_ratio, junction in enumerate(self._network.edge_nodes[edge])
@@ -121,10 +122,10 @@ class DrivingGraph:
         """Return the Mercator line along the roads and its seconds, or None without a route."""
         links, access_durations_s = self.link_positions([origin, destination])
         origin_node, destination_node = self._node_count, self._node_count + 1
-        durations_s, next_nodes = dijkstra(
+        [durations_s], [next_nodes] = dijkstra(
             self.build_adjacency(links),
             directed=False,
-            indices=destination_node,
+            indices=[destination_node],
             return_predecessors=True,
         )
         duration_s = float(durations_s[origin_node] + access_durations_s.sum())

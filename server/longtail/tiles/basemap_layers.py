@@ -3,6 +3,7 @@
 from collections import defaultdict
 
 import shapely
+from shapely.geometry.base import BaseGeometry
 
 from longtail.geodata.basemap import Basemap, Feature
 from longtail.geodata.mercator import Geometries
@@ -58,7 +59,7 @@ def find_layer(source_layer: str, feature: Feature) -> Layer | None:
 
 
 def build_basemap_layers(basemap: Basemap) -> dict[Layer, Geometries]:
-    geometries_by_layer = defaultdict(list, {Layer.LAND: []})
+    geometries_by_layer: dict[Layer, list[BaseGeometry]] = defaultdict(list, {Layer.LAND: []})
     for source_layer, features in basemap.features_by_layer.items():
         for feature in features:
             if layer := find_layer(source_layer, feature):

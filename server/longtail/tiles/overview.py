@@ -6,7 +6,7 @@ from pathlib import Path
 
 import numpy as np
 import shapely
-from numpy.typing import NDArray
+from numpy.typing import ArrayLike, NDArray
 from scipy import ndimage
 from shapely.errors import ShapelyError
 from shapely.geometry import shape
@@ -108,9 +108,9 @@ def build_ridge_grid(ridges: list[RidgeRecord], land: BaseGeometry) -> HeightGri
     return HeightGrid(x, y, ndimage.gaussian_filter(heights_m, 2))
 
 
-def measure_distances(mask: NDArray[np.bool_]) -> NDArray[np.float64]:
+def measure_distances(mask: ArrayLike) -> NDArray[np.float64]:
     """Return each cell's distance in metres to the nearest cell that is false."""
-    return np.asarray(ndimage.distance_transform_edt(mask, sampling=GRID_CELL_SIZE_M))
+    return np.asarray(ndimage.distance_transform_edt(np.asarray(mask), sampling=GRID_CELL_SIZE_M))
 
 
 def build_overview_layers(

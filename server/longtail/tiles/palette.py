@@ -81,8 +81,11 @@ def build_palette_image(style: Style) -> Image.Image:
     ]
     # Most edges lie between colours close to that of the land.
     edge_blends.sort(key=lambda colour: measure_difference(colour, colours["land"]))
+    # Pillow rounds channels down to a multiple of 4 before it looks for the nearest entry.
+    reserved = [(red & ~3, green & ~3, blue & ~3) for red, green, blue in entries]
     for candidate in text_blends + edge_blends:
-        if all(measure_difference(candidate, entry) >= MIN_CHANNEL_DIFFERENCE for entry in entries):
+        differences = (measure_difference(candidate, other) for other in entries + reserved)
+        if min(differences) >= MIN_CHANNEL_DIFFERENCE:
             entries.append(candidate)
     image = Image.new("P", (1, 1))
     image.putpalette([channel for entry in entries[:PALETTE_SIZE] for channel in entry])

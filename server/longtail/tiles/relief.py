@@ -87,8 +87,8 @@ def build_band_layers(grid: HeightGrid, land: shapely.Geometry) -> dict[Layer, G
         polygons = []
         for points, offsets in zip(*generator.filled(height_m, np.inf), strict=True):
             shell, *holes = np.split(points, offsets[1:-1])
-            polygons.append(shapely.Polygon(shell, holes).simplify(SIMPLIFY_TOLERANCE_M))
-        band = shapely.make_valid(shapely.MultiPolygon(polygons))
+            polygons.append(shapely.Polygon(shell, holes))
+        band = shapely.make_valid(shapely.MultiPolygon(polygons).simplify(SIMPLIFY_TOLERANCE_M))
         layers[layer] = extract_parts([shapely.intersection(band, land)], dimension=2)
     return layers
 

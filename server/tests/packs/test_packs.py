@@ -57,7 +57,10 @@ def test_job_builds_every_pack_and_the_base_is_listed_first(open_data, content, 
 
 
 def test_import_queues_a_build_on_the_map_queue(open_data, app):
-    query = "SELECT name, payload FROM kombu_message m JOIN kombu_queue q ON q.id = queue_id ORDER BY m.id DESC LIMIT 2"
+    query = """
+        SELECT name, payload FROM kombu_message message
+        JOIN kombu_queue queue ON queue.id = queue_id ORDER BY message.id DESC LIMIT 2
+    """
     with app.app_context():
         queue_name, payload = db.session.execute(text(query)).all()[1]
 

@@ -66,10 +66,9 @@ export function getSpanLine(graph, {edge, startM, endM}) {
   const line = decodeEdgeLine(graph, edge);
   const nearM = Math.min(startM, endM);
   const farM = Math.max(startM, endM);
-  const isWholeEdge = nearM === 0 && farM === getLengthM(edge);
-  const points = isWholeEdge
-    ? line
-    : graph.ruler.lineSliceAlong(nearM, farM, line);
+  // The stored length is rounded, so slicing up to it could stop short of the junction.
+  const stopM = farM === getLengthM(edge) ? Infinity : farM;
+  const points = graph.ruler.lineSliceAlong(nearM, stopM, line);
   return startM <= endM ? points : points.reverse();
 }
 
