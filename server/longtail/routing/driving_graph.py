@@ -41,7 +41,7 @@ class Links:
 
 
 def find_needed_links(link_nodes: Indexes, first_position_node: int) -> NDArray[np.bool_]:
-    """Exclude dead ends that lead to no position; they are about half of all links."""
+    """Exclude dead ends that lead to no position; a search from many positions repays it."""
     is_needed = np.ones(len(link_nodes), dtype=bool)
     while True:
         is_dead_end = (
@@ -99,21 +99,24 @@ class DrivingGraph:
         durations_s: Durations = self._edge_durations_s[links.edge_indexes] * shares
         return durations_s.clip(min=MIN_LINK_DURATION_S)
 
-    def build_adjacency(self, links: Links) -> csr_array:
+    def build_adjacency(self, links: Links, indexes: Indexes) -> csr_array:
         durations_s = self.measure_links(links)
-        indexes = np.flatnonzero(find_needed_links(links.nodes, self._node_count))
         indexes = indexes[np.argsort(durations_s[indexes])]
         # SciPy would add up parallel links, so only the fastest of each pair of nodes is kept.
-        pairs, first_indexes = np.unique(np.sort(links.nodes[indexes]), axis=0, return_index=True)
         size = int(links.nodes.max()) + 1
-        weights = durations_s[indexes[first_indexes]]
-        return csr_array((weights, (pairs[:, 0], pairs[:, 1])), shape=(size, size))
+        rows, columns = np.sort(links.nodes[indexes]).T
+        _, kept = np.unique(rows * size + columns, return_index=True)
+        weights = durations_s[indexes[kept]]
+        return csr_array((weights, (rows[kept], columns[kept])), shape=(size, size))
 
     def compute_durations(self, positions: Sequence[Position]) -> Durations:
         """Return the seconds between all `positions`; infinite where there is no route."""
         links, access_durations_s = self.link_positions(positions)
         nodes = self._node_count + np.arange(len(positions))
-        durations_s = dijkstra(self.build_adjacency(links), directed=False, indices=nodes)[:, nodes]
+        needed_indexes = np.flatnonzero(find_needed_links(links.nodes, self._node_count))
+        durations_s = dijkstra(
+            self.build_adjacency(links, needed_indexes), directed=False, indices=nodes
+        )[:, nodes]
         return durations_s + np.add.outer(access_durations_s, access_durations_s)
 
     def find_route(
@@ -123,7 +126,7 @@ class DrivingGraph:
         links, access_durations_s = self.link_positions([origin, destination])
         origin_node, destination_node = self._node_count, self._node_count + 1
         [durations_s], [next_nodes] = dijkstra(
-            self.build_adjacency(links),
+            self.build_adjacency(links, np.arange(len(links.nodes))),
             directed=False,
             indices=[destination_node],
             return_predecessors=True,

@@ -94,6 +94,4 @@ RULES: list[Fill | Dots | Stroke] = [
     SECONDARY_ROAD,
     PRIMARY_ROAD,
     COARSE_ROAD,
-    Stroke(Layer.LANDMARK, "land", {15: 9}),
-    Stroke(Layer.LANDMARK, "footpath", {15: 5.5}),
 ]

@@ -52,7 +52,6 @@ class Layer(StrEnum):
     COARSE_ROAD = auto()
     GRID_AREA = auto()
     WATERLINE = auto()
-    LANDMARK = auto()
 
 
 class LabelKind(StrEnum):
@@ -81,6 +80,7 @@ class Label(NamedTuple):
     max_zoom: int = MAX_ZOOM
     second_line: str | None = None
     side: Side | None = None
+    has_dot: bool = False
     # A road's label: the direction and length of the straight stretch that is centred on (x, y).
     angle_degrees: float = 0
     max_length_m: float | None = None

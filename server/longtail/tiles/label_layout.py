@@ -46,6 +46,7 @@ LABEL_STYLES = {
     LabelKind.MINOR_ROAD: LabelStyle(REGULAR_FONT, 9.5, "label_muted", padding_pt=4),
     LabelKind.VENUE: LabelStyle(REGULAR_FONT, 10, "label_muted"),
 }
+DOT_STYLE = LabelStyle(BOLD_FONT, 20, "footpath", padding_pt=3)
 PRECEDENCE = {kind: index for index, kind in enumerate(LabelKind)}
 SECOND_LINE_MIN_ZOOM = 12
 SECOND_LINE_SIZE_RATIO = 0.9
@@ -111,12 +112,25 @@ def build_candidates(label: Label, zoom: int) -> list[PositionedLabel]:
     return candidates
 
 
+def build_dot(label: Label, zoom: int) -> PositionedLabel:
+    pixel_size_m = WORLD_SIZE_M / 2**zoom / TILE_SIZE_PX
+    x = round((WORLD_SIZE_M / 2 + label.x) / pixel_size_m)
+    y = round((WORLD_SIZE_M / 2 - label.y) / pixel_size_m)
+    line = shape_text("•", DOT_STYLE.font_name, DOT_STYLE.size_pt * PIXELS_PER_POINT)
+    box = shapely.Point(x, y).buffer(DOT_STYLE.padding_pt * PIXELS_PER_POINT)
+    return PositionedLabel(DOT_STYLE, [line], line.size_px, x, y, 0, box)
+
+
 def list_covered_tiles(label: PositionedLabel) -> list[tuple[int, int]]:
     # Glyphs and their halo can reach beyond a tight box.
     left, top, right, bottom = expand_bounds(label.box.bounds, label.line_height_px / 2)
     x_range = range(int(left // TILE_SIZE_PX), int(right // TILE_SIZE_PX) + 1)
     y_range = range(int(top // TILE_SIZE_PX), int(bottom // TILE_SIZE_PX) + 1)
     return list(product(x_range, y_range))
+
+
+def has_collision(label: PositionedLabel, others: list[PositionedLabel]) -> bool:
+    return any(shapely.intersects(label.box, [other.box for other in others]))
 
 
 def lay_out_labels(labels: list[Label], zoom: int) -> dict[tuple[int, int], list[PositionedLabel]]:
@@ -131,12 +145,14 @@ def lay_out_labels(labels: list[Label], zoom: int) -> dict[tuple[int, int], list
         repeat_distance_m = LABEL_STYLES[label.kind].repeat_distance_pt * point_size_m
         if any(math.dist(other, (label.x, label.y)) < repeat_distance_m for other in positions):
             continue
+        dots = [build_dot(label, zoom)] if label.has_dot else []
         for candidate in build_candidates(label, zoom):
-            tiles = list_covered_tiles(candidate)
-            other_boxes = [other.box for tile in tiles for other in labels_by_tile[tile]]
-            if not any(shapely.intersects(candidate.box, other_boxes)):
-                for tile in tiles:
-                    labels_by_tile[tile].append(candidate)
+            parts = [
+                (tile, part) for part in (candidate, *dots) for tile in list_covered_tiles(part)
+            ]
+            if not any(has_collision(part, labels_by_tile[tile]) for tile, part in parts):
+                for tile, part in parts:
+                    labels_by_tile[tile].append(part)
                 positions.append((label.x, label.y))
                 break
     return dict(labels_by_tile)

@@ -2,6 +2,7 @@
 
 import json
 from collections.abc import Sequence
+from itertools import permutations
 from pathlib import Path
 
 import numpy as np
@@ -31,6 +32,8 @@ PATCH_BLEND_RADIUS_M = 150
 BEACH_RADIUS_M = 800
 BEACH_WIDTH_M = 70
 URBAN_RADIUS_M = 240
+MAX_ROAD_GAP_M = 300
+MAX_PIER_LENGTH_M = 1000
 GRID_CELL_SIZE_M = 80
 # Hills fall to sea level within this distance of the coast.
 COASTAL_SLOPE_M = 700
@@ -113,6 +116,20 @@ def measure_distances(mask: ArrayLike) -> NDArray[np.float64]:
     return np.asarray(ndimage.distance_transform_edt(np.asarray(mask), sampling=GRID_CELL_SIZE_M))
 
 
+def build_roads(records: list[RoadRecord]) -> Geometries:
+    """Smooth the roads, and extend each end to the nearby road that smoothing moved it off."""
+    lines = [
+        smooth_line(shapely.LineString(project_coordinates(item.waypoints))) for item in records
+    ]
+    extensions = [
+        shapely.shortest_line(end, other)
+        for line, other in permutations(lines, 2)
+        for end in shapely.get_parts(line.boundary)
+        if end.distance(other) < MAX_ROAD_GAP_M
+    ]
+    return extract_parts([*lines, *extensions], dimension=1)
+
+
 def build_overview_layers(
     directory: Path, areas: Sequence[Area], places: Sequence[Place]
 ) -> dict[Layer, Geometries]:
@@ -125,20 +142,22 @@ def build_overview_layers(
     shore = land.boundary.intersection(beach_surroundings)
     venue_points = points[[place.category.kind is not Kind.DO for place in places]]
     urban = shapely.union_all(shapely.buffer(venue_points, 2 * URBAN_RADIUS_M))
+    # Shrinking by more than the growth keeps groups of venues and drops single ones.
+    urban = urban.buffer(-2.1 * URBAN_RADIUS_M).buffer(1.2 * URBAN_RADIUS_M)
     roads = load_map_records(directory, "roads.yaml", RoadRecord)
-    road_lines = [shapely.LineString(project_coordinates(road.waypoints)) for road in roads]
+    pier_points = points[[place.category is Category.TRANSPORT for place in places]]
+    piers = shapely.shortest_line(
+        pier_points[shapely.distance(pier_points, land) < MAX_PIER_LENGTH_M], land
+    )
     waterlines = [land.buffer(distance_m).boundary for distance_m in WATERLINE_DISTANCES_M]
 
     layers = {
         Layer.LAND: extract_parts([land], dimension=2),
         Layer.GRID_AREA: extract_parts([land], dimension=2),
         Layer.SAND: extract_parts([shore.buffer(BEACH_WIDTH_M) & land], dimension=2),
-        Layer.URBAN: extract_parts([urban.buffer(-URBAN_RADIUS_M) & land], dimension=2),
-        Layer.COARSE_ROAD: extract_parts(map(smooth_line, road_lines), dimension=1),
-        # A line this short is drawn as its round caps: a dot of the same size at every zoom.
-        Layer.LANDMARK: extract_parts(
-            [shapely.LineString([(p.x, p.y), (p.x + 0.1, p.y)]) for p in points], dimension=1
-        ),
+        Layer.URBAN: extract_parts([urban & land], dimension=2),
+        Layer.COARSE_ROAD: build_roads(roads),
+        Layer.PIER: piers[shapely.length(piers) > 0],
         Layer.WATERLINE: extract_parts(waterlines, dimension=1),
     }
     if ridges := load_map_records(directory, "ridges.yaml", RidgeRecord):

@@ -13,7 +13,7 @@ from scipy import ndimage
 from longtail.geodata.mercator import Bounds, Geometries, Tile, expand_bounds, project_bbox
 from longtail.tiles.canvas import PIXELS_PER_POINT, TILE_SIZE_PX, Canvas
 from longtail.tiles.cartography import RULES, Dots, Fill, Stroke
-from longtail.tiles.features import Layer, MapFeatures, load_features
+from longtail.tiles.features import LabelKind, Layer, MapFeatures, load_features
 from longtail.tiles.label_layout import PositionedLabel, lay_out_labels
 from longtail.tiles.palette import Rgb, Style, build_palette_image, get_colours
 from longtail.tiles.text import rasterize_lines
@@ -137,7 +137,11 @@ def load_renderer(inputs: RenderInputs) -> Renderer:
     overview = load_features(inputs.overview_path)
     bounds = project_bbox(inputs.bbox)
     if inputs.basemap_path is None:
-        return Renderer(MapFeatures(bounds, overview.layers, overview.labels))
+        # Without streets, only a dot shows where a landmark is.
+        labels = [
+            item._replace(has_dot=item.kind is LabelKind.LANDMARK) for item in overview.labels
+        ]
+        return Renderer(MapFeatures(bounds, overview.layers, labels))
     basemap = load_features(inputs.basemap_path)
     covered_bounds = shapely.box(*bounds).intersection(shapely.box(*basemap.bounds)).bounds
     return Renderer(MapFeatures(covered_bounds, basemap.layers, overview.labels + basemap.labels))
