@@ -117,7 +117,7 @@ def build_dot(label: Label, zoom: int) -> PositionedLabel:
     x = round((WORLD_SIZE_M / 2 + label.x) / pixel_size_m)
     y = round((WORLD_SIZE_M / 2 - label.y) / pixel_size_m)
     line = shape_text("•", DOT_STYLE.font_name, DOT_STYLE.size_pt * PIXELS_PER_POINT)
-    box = shapely.Point(x, y).buffer(DOT_STYLE.padding_pt * PIXELS_PER_POINT)
+    box = shapely.box(*expand_bounds((x, y, x, y), DOT_STYLE.padding_pt * PIXELS_PER_POINT))
     return PositionedLabel(DOT_STYLE, [line], line.size_px, x, y, 0, box)
 
 

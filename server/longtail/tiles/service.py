@@ -14,7 +14,7 @@ from longtail.tiles.features import MAX_ZOOM, MIN_ZOOM
 from longtail.tiles.models import TileSource
 from longtail.tiles.palette import Style
 from longtail.tiles.renderer import RenderInputs
-from longtail.tiles.sources import get_feature_directory, get_feature_path, get_renderer_digest
+from longtail.tiles.sources import RENDERER_DIGEST, get_feature_directory, get_feature_path
 
 PRERENDERED_ZOOMS = range(MIN_ZOOM, 13)
 MAX_RENDER_PROCESS_COUNT = 3
@@ -44,7 +44,7 @@ def get_tile_sets_by_region_id() -> dict[str, TileSet]:
         inputs = RenderInputs(
             bbox, get_feature_path(directory, source.overview_digest), basemap_path
         )
-        digest = compute_digest(get_renderer_digest(), source.overview_digest, basemap_digest or "")
+        digest = compute_digest(RENDERER_DIGEST, source.overview_digest, basemap_digest or "")
         tile_sets[source.region_id] = TileSet(digest, inputs, get_cache_directory())
     return tile_sets
 

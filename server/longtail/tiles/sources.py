@@ -1,6 +1,5 @@
 """Imports that store a region's map features under MEDIA_DIRECTORY."""
 
-from functools import cache
 from pathlib import Path
 
 import shapely
@@ -22,12 +21,11 @@ from longtail.tiles.models import TileSource
 from longtail.tiles.overview import build_overview_layers
 from longtail.tiles.relief import build_band_layers, build_contour_layers, read_height_grid
 
-
-@cache
-def get_renderer_digest() -> str:
-    """Digest of this package's code and fonts, so that new cartography needs no version bump."""
-    directory = Path(__file__).parent
-    return compute_file_digest([*directory.glob("*.py"), *directory.glob("fonts/*.ttf")])
+PACKAGE_DIRECTORY = Path(__file__).parent
+# Covers the loaded code and the fonts, so that new cartography needs no version bump.
+RENDERER_DIGEST = compute_file_digest(
+    [*PACKAGE_DIRECTORY.glob("*.py"), *PACKAGE_DIRECTORY.glob("fonts/*.ttf")]
+)
 
 
 def get_feature_directory() -> Path:
@@ -45,7 +43,7 @@ def import_overview(region: Region, directory: Path) -> int:
     areas, places = list_areas(region), list_curated_places(region)
     labels = build_content_labels(directory, areas, places)
     digest = compute_digest(
-        get_renderer_digest(),
+        RENDERER_DIGEST,
         compute_file_digest(path for path in directory.glob("*") if path.is_file()),
         repr([region.bbox, labels, [area.boundary for area in areas]]),
         repr([place.category for place in places]),
@@ -61,7 +59,7 @@ def import_overview(region: Region, directory: Path) -> int:
 def store_basemap_features(basemap: Basemap, elevation_path: Path, directory: Path) -> str:
     """Write the street-level features to `directory` unless they exist. Returns their digest."""
     elevation_data = elevation_path.read_bytes() if elevation_path.is_file() else b""
-    digest = compute_digest(get_renderer_digest(), basemap.digest, elevation_data)
+    digest = compute_digest(RENDERER_DIGEST, basemap.digest, elevation_data)
     path = get_feature_path(directory, digest)
     if not path.is_file():
         layers = build_basemap_layers(basemap)
