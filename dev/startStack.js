@@ -30,6 +30,11 @@ const PROCESSES = [
     command:
       'celery --quiet --app wsgi:celery_app worker --concurrency 2 --beat --schedule "$STATE_DIRECTORY/beat-schedule"',
   },
+  {
+    name: 'maps',
+    command:
+      'celery --quiet --app wsgi:celery_app worker --queues maps --concurrency 1 --hostname maps@%h',
+  },
   {name: 'mailbox', command: 'python ../dev/services/mailbox_server.py'},
   {
     name: 'preview',

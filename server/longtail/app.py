@@ -14,8 +14,12 @@ from longtail.health.routes import blueprint as health_blueprint
 from longtail.jobs import create_celery_app
 from longtail.open_data.commands import open_data_commands
 from longtail.openapi import flatten_schema_names
+from longtail.packs.commands import pack_commands
+from longtail.packs.routes import blueprint as packs_blueprint
 from longtail.photos.routes import blueprint as photos_blueprint
+from longtail.routing.routes import blueprint as routing_blueprint
 from longtail.schemas import SlugConverter, StrictJsonProvider
+from longtail.tiles.routes import blueprint as tiles_blueprint
 
 # Upload routes raise this limit for their own request.
 MAX_REQUEST_BYTE_COUNT = 1024 * 1024
@@ -26,11 +30,15 @@ BLUEPRINTS = [
     catalog_blueprint,
     favourites_blueprint,
     health_blueprint,
+    packs_blueprint,
     photos_blueprint,
+    routing_blueprint,
+    tiles_blueprint,
 ]
 COMMAND_GROUPS = [
     content_commands,
     open_data_commands,
+    pack_commands,
 ]
 
 

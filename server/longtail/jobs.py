@@ -12,11 +12,16 @@ from longtail.config import Settings
 from longtail.extensions import db
 
 POLLING_INTERVAL_S = 0.1
+# Tile and pack builds have their own worker, so that they never delay another job.
+TASK_ROUTES = {"longtail.packs.*": {"queue": "maps"}, "longtail.tiles.*": {"queue": "maps"}}
 
 TASK_INTERVALS = {
     "longtail.jobs.delete_consumed_messages": timedelta(minutes=10),
     "longtail.accounts.tasks.delete_expired_credentials": timedelta(hours=1),
     "longtail.catalog.tasks.refresh_catalogs": timedelta(hours=6),
+    "longtail.packs.tasks.build_outdated_packs": timedelta(minutes=1),
+    "longtail.routing.tasks.delete_outdated_graphs": timedelta(hours=6),
+    "longtail.tiles.tasks.refresh_tile_cache": timedelta(minutes=30),
 }
 
 
@@ -33,6 +38,7 @@ def create_celery_app(app: Flask, settings: Settings) -> Celery:
         broker_url=f"sqla+{settings.sqlalchemy_url.render_as_string(hide_password=False)}",
         broker_connection_retry_on_startup=True,
         task_ignore_result=True,
+        task_routes=TASK_ROUTES,
         imports=sorted({name.rpartition(".")[0] for name in TASK_INTERVALS}),
         beat_schedule={
             name: {"task": name, "schedule": interval} for name, interval in TASK_INTERVALS.items()

@@ -12,6 +12,7 @@ from tests.support.content import ContentDirectory
 from tests.support.database import drop_database, recreate_database
 from tests.support.mailbox import Mailbox
 from tests.support.members import create_member_client
+from tests.support.open_data import OpenData
 
 
 @pytest.fixture(scope="session")
@@ -96,3 +97,8 @@ def mailbox(smtp_server):
 def content(app, settings):
     """A content directory with the region `phuket` and the area `kata`, not yet imported."""
     return ContentDirectory(app, settings.content_directory)
+
+
+@pytest.fixture
+def open_data(content, settings):
+    return OpenData(content, settings)

@@ -4,6 +4,7 @@ from flask.cli import AppGroup
 from longtail.catalog.transaction import publish_on_success
 from longtail.config import get_settings
 from longtail.content.service import import_content
+from longtail.packs.tasks import queue_map_builds
 from longtail.photos.originals import fetch_missing_originals
 from longtail.regions.service import list_live_regions
 
@@ -15,6 +16,7 @@ def import_curated_content() -> None:
     """Load CONTENT_DIRECTORY in one transaction and publish the catalogs."""
     with publish_on_success():
         counts_by_region_id = import_content(get_settings().content_directory)
+    queue_map_builds()
     for region_id, counts in counts_by_region_id.items():
         click.echo(f"{region_id}: {', '.join(f'{count} {kind}' for kind, count in counts.items())}")
 
