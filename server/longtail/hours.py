@@ -28,6 +28,8 @@ SPELLING_CORRECTIONS = [
     (rf"\b({WEEKDAY})(?:n|es?|d|dnes|u|urs|i|t|tur)(?:day)?\b", r"\1"),
     (r"^(?:open )?(?:daily|every ?day) ", ""),
     (rf", ({WEEKDAY} (?:closed|off))\b", r"; \1"),
+    # The library reads `Mo-Th, Su 11:00-23:00` as two rules, the first of them open all day.
+    (rf"\b({WEEKDAY}|PH|[a-z]{{3}} \d{{1,2}}), ", r"\1,"),
     (rf"(:\d{{2}}) ({WEEKDAY})\b", r"\1; \2"),
     (r"(-\d{1,2}:\d{2}) (\d{1,2}:\d{2})", r"\1,\2"),
 ]

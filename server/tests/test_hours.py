@@ -92,3 +92,13 @@ def test_daily_range_keeps_its_start_and_duration(start, duration):
 )
 def test_common_misspelling_is_understood(spelling, expression):
     assert get_weekly(spelling) == get_weekly(expression)
+
+
+def test_space_in_a_weekday_list_does_not_open_the_first_days_all_day():
+    assert get_weekly("Mo-Th, Su 11:00-23:00") == get_weekly("Mo-Th,Su 11:00-23:00")
+
+
+def test_space_in_a_date_list_keeps_both_closures():
+    hours = normalize_hours("09:00-17:00; 2027 Feb 02, 2027 Feb 17 off", TODAY)
+
+    assert [closure.start_date.day for closure in hours.closures] == [2, 17]

@@ -1,11 +1,10 @@
-import gzip
-
 from apiflask import APIBlueprint
-from flask import Response, request
+from flask import Response
 
 from longtail.catalog.cache import find_snapshot
 from longtail.catalog.schemas import Catalog, CatalogQuery
 from longtail.errors import ApiError
+from longtail.responses import build_snapshot_response
 
 blueprint = APIBlueprint("catalog", __name__)
 
@@ -19,17 +18,4 @@ def get_catalog(region_id: str, query_data: CatalogQuery) -> Response:
     snapshot = find_snapshot(region_id, query_data.language)
     if snapshot is None:
         raise ApiError(404, "not_found")
-
-    # The ETag is weak because the gzipped and the plain body share it.
-    headers = {
-        "ETag": f'W/"{snapshot.etag}"',
-        "Cache-Control": "no-cache",
-        "Vary": "Accept-Encoding",
-    }
-    if request.if_none_match.contains_weak(snapshot.etag):
-        return Response(status=304, headers=headers)
-    if request.accept_encodings["gzip"]:
-        headers["Content-Encoding"] = "gzip"
-        return Response(snapshot.gzipped_body, headers=headers, mimetype="application/json")
-    body = gzip.decompress(snapshot.gzipped_body)
-    return Response(body, headers=headers, mimetype="application/json")
+    return build_snapshot_response(snapshot.gzipped_body, snapshot.etag)

@@ -1,11 +1,10 @@
-import gzip
-
 from apiflask import APIBlueprint
-from flask import Response, request
+from flask import Response
 
 from longtail.errors import ApiError
 from longtail.extensions import db, limiter
 from longtail.regions.service import get_live_region
+from longtail.responses import build_snapshot_response
 from longtail.routing import service
 from longtail.routing.schemas import Directions, DirectionsQuery, WalkingGraph, parse_position
 
@@ -34,13 +33,4 @@ def get_walking_graph(region_id: str) -> Response:
     if path is None:
         raise ApiError(404, "walking_graph_unavailable")
 
-    # The ETag is weak because the gzipped and the plain body share it.
-    headers = {"ETag": f'W/"{path.name}"', "Cache-Control": "no-cache", "Vary": "Accept-Encoding"}
-    if request.if_none_match.contains_weak(path.name):
-        return Response(status=304, headers=headers)
-    if request.accept_encodings["gzip"]:
-        headers["Content-Encoding"] = "gzip"
-        return Response(path.read_bytes(), headers=headers, mimetype="application/json")
-    return Response(
-        gzip.decompress(path.read_bytes()), headers=headers, mimetype="application/json"
-    )
+    return build_snapshot_response(path.read_bytes(), path.name)

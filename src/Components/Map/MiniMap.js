@@ -13,7 +13,8 @@ import {ListRow} from '../Common/ListRow';
 import {BaseMap} from './BaseMap';
 import {buildPinMarker} from './markers';
 
-const SPAN_M = 800;
+// The side of the square that fits the map's height: about zoom 14, which the base pack holds.
+const SPAN_M = 1300;
 
 /**
  * A still map that opens full screen. `location` is `{name, lat, lng, icon, color}`.
