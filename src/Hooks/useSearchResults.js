@@ -2,7 +2,7 @@ import {useDeferredValue, useEffect, useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {selectCatalog} from '../Reducers/catalogSlice';
 import {getSearchIndex} from '../Services/Search/catalogSearch';
-import {searchDocuments} from '../Services/Search/searchIndex';
+import {searchDocuments} from '../Services/Search/searchQuery';
 
 /** Returns the catalog's search index, or null while it is being built. */
 export function useSearchIndex() {

@@ -1,5 +1,5 @@
 import {getSearchIndex} from '../../../src/Services/Search/catalogSearch';
-import {searchDocuments} from '../../../src/Services/Search/searchIndex';
+import {searchDocuments} from '../../../src/Services/Search/searchQuery';
 import {buildArea, buildCatalog, buildPlace} from '../../support/builders';
 
 const CATALOG = buildCatalog({

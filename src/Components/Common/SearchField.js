@@ -1,7 +1,7 @@
 import {StyleSheet, TextInput, View} from 'react-native';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
-import {MAX_QUERY_LENGTH} from '../../Services/Search/searchIndex';
+import {MAX_QUERY_LENGTH} from '../../Services/Search/searchQuery';
 import {RADII, SPACING} from '../../Theme/layout';
 import {INPUT_FONT} from '../../Theme/typography';
 import {Icon} from './Icon';
