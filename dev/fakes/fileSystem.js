@@ -1,19 +1,23 @@
-import {unzipSync} from 'fflate';
+import {strFromU8, strToU8, unzipSync} from 'fflate';
 
 const FREE_BYTE_COUNT = 2 ** 33;
 
 /**
- * Stand-in for the fileSystem adapter: `store` maps paths to Blobs.
+ * Stand-in for the fileSystem adapter: `store` maps paths to bytes.
  * `fetchUrl` behaves like fetch, and `createUri` turns a Blob into an image source.
  */
 export function createFakeFileSystem({store, fetchUrl, createUri}) {
-  async function readBlob(path) {
-    const blob = await store.get(path);
-    if (!blob) {
+  async function readBytes(path) {
+    const bytes = await store.get(path);
+    if (!bytes) {
       throw new Error(`ENOENT: no such file: ${path}`);
     }
-    return blob;
+    return bytes;
   }
+
+  const readBlob = async path => new Blob([await readBytes(path)]);
+  const writeBlob = async (path, blob) =>
+    store.set(path, new Uint8Array(await blob.arrayBuffer()));
 
   /** Returns `path` if it is a file, or the files under it if it is a directory. */
   async function listFilePaths(path) {
@@ -23,8 +27,8 @@ export function createFakeFileSystem({store, fetchUrl, createUri}) {
 
   return {
     exists: async path => (await listFilePaths(path)).length > 0,
-    readText: async path => (await readBlob(path)).text(),
-    writeText: (path, text) => store.set(path, new Blob([text])),
+    readText: async path => strFromU8(await readBytes(path)),
+    writeText: (path, text) => store.set(path, strToU8(text)),
     getUri: async path => createUri(await readBlob(path)),
     getUploadPart: async path => new File([await readBlob(path)], 'upload'),
     async listNames(directory) {
@@ -36,7 +40,7 @@ export function createFakeFileSystem({store, fetchUrl, createUri}) {
       ];
     },
     async remove(path) {
-      await Promise.all((await listFilePaths(path)).map(store.delete));
+      await store.deleteMany(await listFilePaths(path));
     },
     async move(sourcePath, targetPath) {
       if ((await listFilePaths(targetPath)).length > 0) {
