@@ -24,7 +24,8 @@ module.exports = defineConfig({
         process.env.CHROMIUM_PATH ??
         which.sync('chromium', {nothrow: true}) ??
         undefined,
-      args: ['--disable-quic'],
+      // Emulating a GPU on the CPU costs far more than compositing in software.
+      args: ['--disable-gpu', '--disable-quic'],
     },
   },
   projects: [

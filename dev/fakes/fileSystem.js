@@ -46,35 +46,33 @@ export function createFakeFileSystem({store, fetchUrl, createUri}) {
       if ((await listFilePaths(targetPath)).length > 0) {
         throw new Error(`EEXIST: iOS does not overwrite ${targetPath}`);
       }
-      for (const path of await listFilePaths(sourcePath)) {
-        await store.set(
+      const paths = await listFilePaths(sourcePath);
+      const contents = await store.getMany(paths);
+      await store.setMany(
+        paths.map((path, index) => [
           targetPath + path.slice(sourcePath.length),
-          await store.get(path),
-        );
-        await store.delete(path);
-      }
+          contents[index],
+        ]),
+      );
+      await store.deleteMany(paths);
     },
     async copyFromUri(uri, path) {
-      await store.set(path, await (await fetch(uri)).blob());
+      await writeBlob(path, await (await fetch(uri)).blob());
     },
     getFreeByteCount: async () => FREE_BYTE_COUNT,
     async calculateSha256(path) {
       const digest = await crypto.subtle.digest(
         'SHA-256',
-        await (await readBlob(path)).arrayBuffer(),
+        await readBytes(path),
       );
       return [...new Uint8Array(digest)]
         .map(byte => byte.toString(16).padStart(2, '0'))
         .join('');
     },
     async unzip(path, directory) {
-      const entries = unzipSync(
-        new Uint8Array(await (await readBlob(path)).arrayBuffer()),
-      );
-      await Promise.all(
-        Object.entries(entries).map(([name, bytes]) =>
-          store.set(`${directory}/${name}`, new Blob([bytes])),
-        ),
+      const entries = Object.entries(unzipSync(await readBytes(path)));
+      await store.setMany(
+        entries.map(([name, bytes]) => [`${directory}/${name}`, bytes]),
       );
     },
     /** Like Android, this leaves a partial file when the connection fails. */
@@ -94,7 +92,7 @@ export function createFakeFileSystem({store, fetchUrl, createUri}) {
           onProgress?.(byteCount);
         }
       } finally {
-        await store.set(path, new Blob(chunks));
+        await writeBlob(path, new Blob(chunks));
       }
       return {statusCode: response.status};
     },

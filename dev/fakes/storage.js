@@ -1,4 +1,4 @@
-/** `store` is any object with asynchronous get, set, delete and listKeys. */
+/** The in-memory counterpart of the preview's IndexedDB store. */
 export function createMemoryStore() {
   const values = new Map();
   return {
@@ -9,6 +9,9 @@ export function createMemoryStore() {
     delete: async key => {
       values.delete(key);
     },
+    getMany: async keys => keys.map(key => values.get(key)),
+    setMany: async entries => entries.forEach(entry => values.set(...entry)),
+    deleteMany: async keys => keys.forEach(key => values.delete(key)),
     listKeys: async () => [...values.keys()],
   };
 }

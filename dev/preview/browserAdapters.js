@@ -1,5 +1,14 @@
 import axios, {AxiosError} from 'axios';
-import {createStore, del, get, keys, set} from 'idb-keyval';
+import {
+  createStore,
+  del,
+  delMany,
+  get,
+  getMany,
+  keys,
+  set,
+  setMany,
+} from 'idb-keyval';
 import {createDeviceAdapters} from '../fakes/deviceAdapters';
 import {createFakeFileSystem} from '../fakes/fileSystem';
 import {createFakeStorage} from '../fakes/storage';
@@ -11,6 +20,9 @@ function createIndexedDbStore(name) {
     get: key => get(key, store),
     set: (key, value) => set(key, value, store),
     delete: key => del(key, store),
+    getMany: items => getMany(items, store),
+    setMany: entries => setMany(entries, store),
+    deleteMany: items => delMany(items, store),
     listKeys: () => keys(store),
   };
 }
