@@ -56,3 +56,12 @@ test('dark theme uses light tiles from a pack', () => {
     buildTileSource({apiUrl: '', isDark: true, pack: BASE_PACK}).urlTemplate,
   ).toContain('/light/');
 });
+
+test('cluster is represented by its pin of the highest priority', () => {
+  const highlight = {...KATA, priority: 5};
+  const index = buildClusterIndex([KATA, highlight, {...KATA, priority: 2}]);
+
+  const [{cluster}] = listVisibleItems(index, getBoundsAround(KATA, 50000), 10);
+
+  expect(cluster.topPin).toBe(highlight);
+});

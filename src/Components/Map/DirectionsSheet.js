@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {Platform} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {useHandoff} from '../../Hooks/useHandoff';
 import {useLocale} from '../../Hooks/useLocale';
 import {buildDirectionsUrl} from '../../Services/links';
 import {ROUTES} from '../../Services/routeNames';
-import {RowGroup} from '../Common/Card';
 import {Icon} from '../Common/Icon';
 import {IconTile} from '../Common/IconTile';
 import {ListRow} from '../Common/ListRow';
@@ -40,7 +39,7 @@ export function DirectionsSheet({isVisible, destination, onClose}) {
           message={t('facts.boatOnly.detail')}
         />
       )}
-      <RowGroup>
+      <View style={styles.rows}>
         {!destination.isBoatOnly && (
           <ListRow
             leading={<IconTile icon="walk-outline" />}
@@ -58,7 +57,12 @@ export function DirectionsSheet({isVisible, destination, onClose}) {
           }
           onPress={openMapApp}
         />
-      </RowGroup>
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Cancels the rows' own padding, so that they align with the title.
+  rows: {marginHorizontal: -14},
+});

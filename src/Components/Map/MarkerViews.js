@@ -58,31 +58,29 @@ export function DropPin({icon, text, color}) {
   );
 }
 
-export function ClusterBubble({count}) {
+/** A cluster with a curated place takes that place's `icon` and `color`; others show only a count. */
+export function ClusterBubble({count, icon, color}) {
   const {colors} = useTheme();
-  const size = Math.min(27 + 5 * String(count).length, 44);
+  const badgeColors = {
+    backgroundColor: colors.surface,
+    borderColor: colors[color ?? 'borderStrong'],
+  };
 
   return (
     <View style={styles.cluster}>
+      {icon && <RoundPin icon={icon} color={color} />}
       <View
         style={[
-          styles.halo,
-          {backgroundColor: colors.primaryStrong + HALO_ALPHA_HEX},
+          styles.count,
+          icon ? styles.countOnPin : styles.countAlone,
+          badgeColors,
         ]}>
-        <View
-          style={[
-            styles.disc,
-            {
-              width: size,
-              height: size,
-              backgroundColor: colors.primaryStrong,
-              borderColor: colors.markerOutline,
-            },
-          ]}>
-          <Text variant="micro" color="onPrimary" allowFontScaling={false}>
-            {count}
-          </Text>
-        </View>
+        <Text
+          variant="micro"
+          allowFontScaling={false}
+          style={icon && styles.smallCount}>
+          {count}
+        </Text>
       </View>
     </View>
   );
@@ -128,11 +126,20 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   cluster: {
-    width: 52,
-    height: 52,
+    width: 72,
+    height: 48,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  halo: {padding: 4, borderRadius: RADII.pill},
+  count: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 4,
+    borderWidth: 1,
+    borderRadius: RADII.pill,
+  },
+  countOnPin: {position: 'absolute', top: 0, left: 36, minWidth: 17},
+  countAlone: {minWidth: 28, height: 28},
+  smallCount: {fontSize: 10, lineHeight: 14},
   dot: {width: 20, height: 20, borderWidth: 3, borderRadius: RADII.pill},
 });

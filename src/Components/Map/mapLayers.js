@@ -32,6 +32,7 @@ export function buildPin(type, record, language) {
     record,
     lat: record.lat,
     lng: record.lng,
+    priority: record.priority,
     ...MAP_LAYERS[type].describePin(record, language),
   };
 }

@@ -4,7 +4,7 @@ import {MIN_TARGET_SIZE} from '../../Theme/layout';
 
 const DROP_PIN_SIZE = {width: 48, height: 58};
 const TARGET_SIZE = {width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE};
-const CLUSTER_SIZE = {width: 52, height: 52};
+const CLUSTER_SIZE = {width: 72, height: 48};
 
 /** `pin` is `{id, lat, lng, name, color}` with either an `icon` or a short `text` such as a number. */
 export function buildPinMarker(pin, {isSelected = false, onPress} = {}) {
@@ -32,15 +32,19 @@ export function buildPinMarker(pin, {isSelected = false, onPress} = {}) {
       };
 }
 
-export function buildClusterMarker({id, count, lat, lng}, {label, onPress}) {
+export function buildClusterMarker(
+  {id, count, lat, lng, topPin},
+  {label, onPress},
+) {
+  const {icon, color} = topPin.priority ? topPin : {};
   return {
-    id: `cluster:${id}:${count}`,
+    id: `cluster:${id}:${count}:${icon}`,
     lat,
     lng,
     label,
     onPress,
     ...CLUSTER_SIZE,
-    content: <ClusterBubble count={count} />,
+    content: <ClusterBubble count={count} icon={icon} color={color} />,
   };
 }
 
