@@ -1,7 +1,13 @@
+from longtail.buses.schemas import BusLine
+from longtail.day_passes.schemas import DayPass
+from longtail.events.schemas import Event
+from longtail.guides.schemas import Guide
+from longtail.listings.schemas import WithdrawnListing
 from longtail.localization import Language
 from longtail.places.schemas import Place, WithdrawnPlace
 from longtail.regions.schemas import Area, Region
 from longtail.schemas import ApiSchema
+from longtail.videos.schemas import Cam, Video
 
 
 class CatalogQuery(ApiSchema):
@@ -17,3 +23,11 @@ class Catalog(ApiSchema):
     areas: list[Area]
     places: list[Place]
     withdrawn_places: list[WithdrawnPlace]
+    events: list[Event] = []
+    withdrawn_events: list[WithdrawnListing] = []
+    day_passes: list[DayPass] = []
+    withdrawn_day_passes: list[WithdrawnListing] = []
+    guides: list[Guide] = []
+    videos: list[Video] = []
+    cams: list[Cam] = []
+    bus_lines: list[BusLine] = []

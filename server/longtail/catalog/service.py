@@ -5,15 +5,23 @@ import hashlib
 
 from sqlalchemy import delete, func, select
 
+from longtail.buses.service import serialize_bus_lines
 from longtail.catalog.models import CatalogSnapshot
 from longtail.catalog.schemas import Catalog
+from longtail.day_passes.models import DayPass
+from longtail.day_passes.service import serialize_day_passes
+from longtail.events.models import Event
+from longtail.events.service import serialize_events
 from longtail.extensions import db
+from longtail.guides.service import serialize_guides
+from longtail.listings.service import serialize_withdrawn
 from longtail.localization import Language
 from longtail.photos.service import serialize_photos_by_place_id
 from longtail.places.schemas import WithdrawnPlace
 from longtail.places.service import list_places, serialize_place
 from longtail.regions import service as regions
 from longtail.regions.models import Region
+from longtail.videos.service import serialize_cams, serialize_videos
 
 ETAG_LENGTH = 32
 PUBLISH_LOCK_ID = 1
@@ -34,6 +42,14 @@ def build_catalog(region: Region, language: Language) -> Catalog:
         withdrawn_places=[
             WithdrawnPlace.model_validate(place) for place in list_places(region, is_withdrawn=True)
         ],
+        events=serialize_events(region, language, today),
+        withdrawn_events=serialize_withdrawn(Event, region, language),
+        day_passes=serialize_day_passes(region, language, today),
+        withdrawn_day_passes=serialize_withdrawn(DayPass, region, language),
+        guides=serialize_guides(region, language),
+        videos=serialize_videos(region, language),
+        cams=serialize_cams(region, language),
+        bus_lines=serialize_bus_lines(region, language),
     )
 
 

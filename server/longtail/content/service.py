@@ -1,11 +1,16 @@
 from pathlib import Path
 
+from longtail.buses.content import import_bus_lines
+from longtail.day_passes.content import import_day_passes
+from longtail.events.content import import_events
+from longtail.guides.content import import_guides
 from longtail.packs.content import import_packs
 from longtail.photos.service import import_photo_files
 from longtail.places.content import import_places
 from longtail.regions.content import import_areas, import_regions
 from longtail.regions.models import Region, RegionStatus
 from longtail.tiles.sources import import_overview
+from longtail.videos.content import import_cams, import_videos
 
 
 def import_region_content(region: Region, region_directory: Path) -> dict[str, int]:
@@ -16,6 +21,12 @@ def import_region_content(region: Region, region_directory: Path) -> dict[str, i
         "own photos": import_photo_files(region, region_directory / "photos"),
         "map labels": import_overview(region, region_directory / "map"),
         "packs": import_packs(region, region_directory),
+        "events": import_events(region, region_directory),
+        "day passes": import_day_passes(region, region_directory),
+        "guides": import_guides(region, region_directory),
+        "videos": import_videos(region, region_directory),
+        "cams": import_cams(region, region_directory),
+        "bus lines": import_bus_lines(region, region_directory),
     }
 
 

@@ -10,6 +10,8 @@ from longtail.database import Model, get_utc_now
 
 class TargetType(StrEnum):
     PLACE = "place"
+    EVENT = "event"
+    DAY_PASS = "daypass"  # noqa: S105
 
 
 class Favourite(Model):

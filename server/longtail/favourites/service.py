@@ -5,7 +5,9 @@ from sqlalchemy.dialects.postgresql import insert
 
 from longtail.accounts.models import Profile
 from longtail.database import Model
+from longtail.day_passes.models import DayPass
 from longtail.errors import ApiError
+from longtail.events.models import Event
 from longtail.extensions import db
 from longtail.favourites.models import Favourite, TargetType
 from longtail.places.models import Place
@@ -15,6 +17,8 @@ MAX_FAVOURITE_COUNT = 5000
 
 TARGET_MODELS: dict[TargetType, type[Model]] = {
     TargetType.PLACE: Place,
+    TargetType.EVENT: Event,
+    TargetType.DAY_PASS: DayPass,
 }
 
 

@@ -1,0 +1,1 @@
+"""Bus lines and their timetables."""

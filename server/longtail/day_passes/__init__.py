@@ -1,0 +1,1 @@
+"""Day passes for pools, beach clubs and spas."""

@@ -1,0 +1,1 @@
+"""Addresses that editors register, and the last good value fetched from each."""

@@ -1,0 +1,1 @@
+"""Guides, written in Markdown."""
