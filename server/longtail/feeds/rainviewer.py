@@ -4,7 +4,6 @@ from pydantic import AwareDatetime, BaseModel, Field, HttpUrl
 
 from longtail.feeds.schemas import Radar, RadarFrame
 
-MAX_ZOOM = 7
 MAX_FRAME_COUNT = 13
 # 256-pixel tiles in colour scheme 2, smoothed, with snow shown.
 TILE_PATH = "/256/{z}/{x}/{y}/2/1_1.png"
@@ -34,5 +33,4 @@ def parse_radar(body: bytes) -> Radar:
             RadarFrame(time=frame.time, tile_url=f"{host}{frame.path}{TILE_PATH}")
             for frame in frames
         ],
-        max_zoom=MAX_ZOOM,
     )

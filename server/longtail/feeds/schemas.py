@@ -70,9 +70,8 @@ class AirQuality(ApiSchema):
 
 class RadarFrame(ApiSchema):
     time: AwareDatetime
-    tile_url: str = Field(description="A template with {z}, {x} and {y}.")
+    tile_url: str = Field(description="A template with {z}, {x} and {y}, up to zoom 7.")
 
 
 class Radar(ApiSchema):
     frames: list[RadarFrame] = Field(min_length=1)
-    max_zoom: int

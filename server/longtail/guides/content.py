@@ -18,11 +18,15 @@ PLACE_SCHEME = "place:"
 EXTERNAL_SCHEMES = ("https://", "tel:")
 
 
+class SourceRecord(SourcedFact):
+    title: LocalizedText
+
+
 class GuideRecord(ListingRecord):
     topic: Choice[GuideTopic]
     scene: Choice[Scene]
     summary: LocalizedText
-    sources: list[SourcedFact] = []
+    sources: list[SourceRecord] = []
 
 
 def validate_links(region: Region, body: str, loaded: LoadedRecord[GuideRecord]) -> None:
@@ -57,7 +61,12 @@ def import_guides(region: Region, region_directory: Path) -> int:
             "summary": record.summary.to_translations(),
             "body": read_bodies(region, loaded),
             "sources": [
-                {"url": source.source_url, "date": source.source_date} for source in record.sources
+                {
+                    "title": source.title.to_translations(),
+                    "url": source.source_url,
+                    "date": source.source_date,
+                }
+                for source in record.sources
             ],
         }
 

@@ -1,4 +1,5 @@
 from enum import StrEnum
+from typing import Any
 
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
@@ -23,5 +24,5 @@ class Guide(Listing):
     scene: Mapped[Scene]
     summary: Mapped[dict[str, str]]
     body: Mapped[dict[str, str]]
-    # `{url, date}` of each page behind the guide's prices and legal facts.
-    sources: Mapped[list[dict[str, str]]] = mapped_column(JSONB)
+    # `{title, url, date}` of each page behind the guide's prices and legal facts.
+    sources: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)

@@ -7,6 +7,10 @@ from longtail.regions.models import Scene
 from longtail.schemas import ApiSchema
 
 
+class GuideSource(Source):
+    title: str
+
+
 class Guide(ApiSchema):
     id: str
     title: str
@@ -15,4 +19,4 @@ class Guide(ApiSchema):
     summary: str
     body: str = Field(description="Markdown. A link to `place:<id>` opens that place.")
     language: Language = Field(description="The language of `body`.")
-    sources: list[Source]
+    sources: list[GuideSource]

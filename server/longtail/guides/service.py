@@ -15,7 +15,10 @@ def serialize_guides(region: Region, language: Language) -> list[schemas.Guide]:
             summary=localize_text(guide.summary, language),
             body=localize_text(guide.body, language),
             language=language if language in guide.body else Language.ENGLISH,
-            sources=guide.sources,
+            sources=[
+                source | {"title": localize_text(source["title"], language)}
+                for source in guide.sources
+            ],
         )
         for guide in list_listings(Guide, region)
     ]

@@ -12,8 +12,8 @@ from longtail.regions.models import Area
 from longtail.weather import schemas
 from longtail.weather.models import DiveReport
 
-# The tide curve starts in the past, and a phone without a signal keeps using the hours ahead.
-PAST_WINDOW = timedelta(hours=6)
+# Past hours serve the tide curve and a phone whose clock is behind; future ones, a phone offline.
+PAST_WINDOW = timedelta(hours=24)
 FUTURE_WINDOW = timedelta(hours=48)
 
 ReportT = TypeVar("ReportT", bound=schemas.FeedOrigin)
