@@ -9,8 +9,13 @@ import {
 const INTL_LOCALES = {en: 'en-GB', th: 'th-TH'};
 const DAY_FORMATS = {
   weekday: {weekday: 'long'},
+  shortWeekday: {weekday: 'short'},
+  dayOfMonth: {day: 'numeric'},
   shortMonth: {month: 'short'},
   dayMonth: {day: 'numeric', month: 'long'},
+  dayShortMonth: {day: 'numeric', month: 'short'},
+  shortDate: {weekday: 'short', day: 'numeric', month: 'short'},
+  longDate: {weekday: 'long', day: 'numeric', month: 'long'},
   monthYear: {month: 'short', year: 'numeric'},
   date: {day: 'numeric', month: 'short', year: 'numeric'},
 };
@@ -36,6 +41,16 @@ export function formatDay(day, language, formatName) {
       }),
   );
   return formatter.format(day * MS_PER_DAY);
+}
+
+/** Returns "Today", "Tomorrow", or else `day` in the format `formatName`. */
+export function formatRelativeDay(day, today, {t, language}, formatName) {
+  if (day === today) {
+    return t('days.today');
+  }
+  return day === today + 1
+    ? t('days.tomorrow')
+    : formatDay(day, language, formatName);
 }
 
 /** Formats `YYYY-MM-DD`, or `YYYY-MM` without inventing a day. */

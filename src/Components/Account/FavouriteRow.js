@@ -1,12 +1,20 @@
 import {useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
 import {
+  selectDayPass,
+  selectEvent,
+  selectWithdrawnDayPass,
+  selectWithdrawnEvent,
+} from '../../Reducers/listingSelectors';
+import {
   selectPlace,
   selectWithdrawnPlacesById,
 } from '../../Reducers/placeSelectors';
 import {getDisplayName} from '../../Services/names';
 import {PlaceRow} from '../Cards/PlaceRow';
 import {RowCard} from '../Cards/RowCard';
+import {DayPassRow} from '../DayPasses/DayPassCard';
+import {EventRow} from '../Events/EventRow';
 
 /** A favourite whose record is not in the catalog. It stays until the member removes it. */
 function UnlistedFavourite({target, name}) {
@@ -39,7 +47,37 @@ function FavouritePlace({target}) {
   );
 }
 
-const ROWS_BY_TARGET_TYPE = {place: FavouritePlace};
+function FavouriteEvent({target}) {
+  const event = useSelector(state => selectEvent(state, target.targetId));
+  const withdrawn = useSelector(state =>
+    selectWithdrawnEvent(state, target.targetId),
+  );
+
+  return event ? (
+    <EventRow event={event} />
+  ) : (
+    <UnlistedFavourite target={target} name={withdrawn?.title} />
+  );
+}
+
+function FavouriteDayPass({target}) {
+  const dayPass = useSelector(state => selectDayPass(state, target.targetId));
+  const withdrawn = useSelector(state =>
+    selectWithdrawnDayPass(state, target.targetId),
+  );
+
+  return dayPass ? (
+    <DayPassRow dayPass={dayPass} />
+  ) : (
+    <UnlistedFavourite target={target} name={withdrawn?.title} />
+  );
+}
+
+const ROWS_BY_TARGET_TYPE = {
+  place: FavouritePlace,
+  event: FavouriteEvent,
+  daypass: FavouriteDayPass,
+};
 
 export function FavouriteRow({favourite: {targetType, targetId}}) {
   // A newer version of the app on another phone can save a type that this one does not know.

@@ -1,13 +1,22 @@
+import {StyleSheet} from 'react-native';
 import {useHandoff} from '../../Hooks/useHandoff';
 import {useLocale} from '../../Hooks/useLocale';
 import {buildPhoneUrl, getHostName} from '../../Services/links';
 import {listPracticalFacts} from '../../Services/placeFacts';
+import {SCREEN_MARGIN} from '../../Theme/layout';
 import {RowGroup} from '../Common/Card';
 import {Section} from '../Common/Section';
 import {FactRow} from '../Detail/FactRow';
 import {WeekHours} from '../Detail/WeekHours';
+import {
+  AlcoholBanNotice,
+  NIGHTLIFE_CATEGORIES,
+} from '../Events/AlcoholBanNotice';
+import {SeaGuidance} from '../Weather/SeaGuidance';
 
-export function PlaceFacts({place}) {
+const SEASIDE_CATEGORIES = ['beach', 'island'];
+
+function GoodToKnow({place}) {
   const locale = useLocale();
   const {t} = locale;
   const {openUrl} = useHandoff();
@@ -47,3 +56,19 @@ export function PlaceFacts({place}) {
     </Section>
   );
 }
+
+export function PlaceFacts({place}) {
+  return (
+    <>
+      {NIGHTLIFE_CATEGORIES.includes(place.category) && (
+        <AlcoholBanNotice style={styles.notice} />
+      )}
+      <GoodToKnow place={place} />
+      {SEASIDE_CATEGORIES.includes(place.category) && <SeaGuidance />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {marginHorizontal: SCREEN_MARGIN},
+});

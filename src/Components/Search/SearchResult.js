@@ -7,6 +7,9 @@ import {PlaceRow} from '../Cards/PlaceRow';
 import {Card} from '../Common/Card';
 import {IconTile} from '../Common/IconTile';
 import {ListRow} from '../Common/ListRow';
+import {DayPassRow} from '../DayPasses/DayPassCard';
+import {EventRow} from '../Events/EventRow';
+import {GuideRow} from '../Guides/GuideRow';
 
 function AreaResult({area, onOpen}) {
   const {t, language} = useLocale();
@@ -36,6 +39,12 @@ export function SearchResult({result: {type, record}, onOpen}) {
       return <AreaResult area={record} onOpen={onOpen} />;
     case 'place':
       return <PlaceRow place={record} onOpen={onOpen} />;
+    case 'event':
+      return <EventRow event={record} onOpen={onOpen} />;
+    case 'daypass':
+      return <DayPassRow dayPass={record} onOpen={onOpen} />;
+    case 'guide':
+      return <GuideRow guide={record} onOpen={onOpen} />;
     default:
       throw new Error(`Unknown search document type: ${type}`);
   }

@@ -1,16 +1,24 @@
+import {useNavigation} from '@react-navigation/native';
+import {Fragment} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {useCurrentWeather} from '../../Hooks/useCurrentWeather';
+import {useInstantFormatter} from '../../Hooks/useInstantFormatter';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectLocalTime, selectSunTimes} from '../../Reducers/regionSelectors';
-import {formatClockTime} from '../../Services/formatting';
+import {formatClockTime, joinDetails} from '../../Services/formatting';
+import {ROUTES} from '../../Services/routeNames';
+import {getSeaState} from '../../Services/sea';
+import {formatTemperature, isDaylight} from '../../Services/weather';
 import {SCREEN_MARGIN, SPACING} from '../../Theme/layout';
 import {Divider} from '../Common/Card';
 import {Icon} from '../Common/Icon';
 import {Text} from '../Common/Text';
+import {Touchable} from '../Common/Touchable';
 
-function Condition({icon, color, value, label}) {
+function Condition({icon, color = 'primary', value, label}) {
   return (
-    <View accessible style={styles.condition}>
+    <View style={styles.condition}>
       <Icon name={icon} size={24} color={color} />
       <View style={styles.texts}>
         <Text variant="subheading">{value}</Text>
@@ -22,43 +30,93 @@ function Condition({icon, color, value, label}) {
   );
 }
 
-export function ConditionsStrip() {
+/** Returns three conditions. The local time and the sun stand in for missing weather. */
+function useConditions({conditions, seaConditions, skyIcon, skyLabel}) {
   const {t} = useLocale();
   const {minute} = useSelector(selectLocalTime);
-  const {sunriseMinute, sunsetMinute} = useSelector(selectSunTimes);
+  const sunTimes = useSelector(selectSunTimes);
+  const waveHeightM = seaConditions?.waveHeightM ?? null;
+  const sunrise = {
+    icon: 'mdi:weather-sunset-up',
+    color: 'temple',
+    value: formatClockTime(sunTimes.sunriseMinute),
+    label: t('explore.sunrise'),
+  };
+  const sunset = {
+    icon: 'mdi:weather-sunset-down',
+    color: 'viewpoint',
+    value: formatClockTime(sunTimes.sunsetMinute),
+    label: t('explore.sunset'),
+  };
+  if (!conditions) {
+    const label = t('explore.localTime');
+    const clock = {icon: 'time-outline', value: formatClockTime(minute), label};
+    return [clock, sunrise, sunset];
+  }
+  const sky = {
+    icon: skyIcon,
+    value: formatTemperature(conditions.temperatureC),
+    label: skyLabel,
+  };
+  if (waveHeightM === null) {
+    return [sky, sunrise, sunset];
+  }
+  const sea = {
+    icon: 'mdi:waves',
+    value: t('units.metres', {value: waveHeightM.toFixed(1)}),
+    label: t(`sea.states.${getSeaState(waveHeightM)}`),
+  };
+  return [sky, sea, isDaylight(minute, sunTimes) ? sunset : sunrise];
+}
+
+export function ConditionsStrip() {
+  const {t} = useLocale();
+  const navigation = useNavigation();
+  const formatTime = useInstantFormatter();
+  const current = useCurrentWeather();
+  const items = useConditions(current);
+  const forecast = current.conditions && current.weather.forecast;
+  const origin =
+    forecast &&
+    joinDetails(
+      current.areaName,
+      t('weather.updated', {when: formatTime(forecast.fetchedAt)}),
+      forecast.credit,
+    );
+  const spokenItems = items.map(({value, label}) => `${label} ${value}`);
 
   return (
-    <View style={styles.strip}>
-      <Condition
-        icon="time-outline"
-        color="primary"
-        value={formatClockTime(minute)}
-        label={t('explore.localTime')}
-      />
-      <Divider isVertical />
-      <Condition
-        icon="mdi:weather-sunset-up"
-        color="temple"
-        value={formatClockTime(sunriseMinute)}
-        label={t('explore.sunrise')}
-      />
-      <Divider isVertical />
-      <Condition
-        icon="mdi:weather-sunset-down"
-        color="viewpoint"
-        value={formatClockTime(sunsetMinute)}
-        label={t('explore.sunset')}
-      />
-    </View>
+    <Touchable
+      aria-label={joinDetails(t('weather.title'), ...spokenItems, origin)}
+      onPress={() => navigation.navigate(ROUTES.WEATHER)}
+      style={styles.strip}>
+      <View style={styles.conditions}>
+        {items.map((item, index) => (
+          <Fragment key={item.icon}>
+            {index > 0 && <Divider isVertical />}
+            <Condition {...item} />
+          </Fragment>
+        ))}
+      </View>
+      {origin && (
+        <Text variant="caption" color="textSecondary" style={styles.origin}>
+          {origin}
+        </Text>
+      )}
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   strip: {
+    minHeight: 44,
+    gap: SPACING.xs,
+    paddingHorizontal: SCREEN_MARGIN + SPACING.xs,
+  },
+  conditions: {
     flexDirection: 'row',
     justifyContent: 'space-between',
     gap: SPACING.sm,
-    paddingHorizontal: SCREEN_MARGIN + SPACING.xs,
   },
   condition: {
     flexShrink: 1,
@@ -67,4 +125,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   texts: {flexShrink: 1},
+  origin: {fontSize: 11, textAlign: 'center'},
 });

@@ -9,18 +9,12 @@ import {selectIsOnline} from '../../Reducers/deviceSlice';
 import {selectRegion, selectTimeOfDay} from '../../Reducers/regionSelectors';
 import {getDisplayName} from '../../Services/names';
 import {ROUTES} from '../../Services/routeNames';
-import {
-  MIN_TARGET_SIZE,
-  RADII,
-  SCREEN_MARGIN,
-  SPACING,
-} from '../../Theme/layout';
+import {SCREEN_MARGIN, SPACING} from '../../Theme/layout';
 import {Artwork} from '../Common/Artwork';
-import {Icon} from '../Common/Icon';
+import {HeaderPill} from '../Common/HeaderPill';
 import {IconButton} from '../Common/IconButton';
 import {SearchButton} from '../Common/SearchField';
 import {Text} from '../Common/Text';
-import {Touchable} from '../Common/Touchable';
 import {RegionSheet} from './RegionSheet';
 
 const HEIGHT_BELOW_STATUS_BAR = 261;
@@ -34,7 +28,7 @@ const PALETTES_BY_TIME_OF_DAY = {
 };
 
 export function ExploreHero() {
-  const {colors, isDark} = useTheme();
+  const {isDark} = useTheme();
   const {t, language} = useLocale();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -61,19 +55,19 @@ export function ExploreHero() {
           style={StyleSheet.absoluteFill}
         />
         <View style={styles.controls}>
-          <Touchable
+          <HeaderPill
+            hasChevron
+            variant="subheading"
+            icon="location"
+            label={regionName}
             aria-label={t('regions.change', {region: regionName})}
             onPress={() => setIsRegionSheetVisible(true)}
-            style={[
-              styles.regionButton,
-              {backgroundColor: colors.headerControl},
-            ]}>
-            <Icon name="location" size={16} color="accent" />
-            <Text variant="subheading" color="onHeader">
-              {regionName}
-            </Text>
-            <Icon name="chevron-down" size={16} color="onHeader" />
-          </Touchable>
+          />
+          <HeaderPill
+            icon="medkit"
+            label={t('emergency.title')}
+            onPress={() => navigation.navigate(ROUTES.EMERGENCY)}
+          />
         </View>
         <Text
           variant={language === 'th' ? 'title' : 'display'}
@@ -112,14 +106,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: SPACING.xxxl,
   },
-  controls: {flexDirection: 'row', justifyContent: 'space-between'},
-  regionButton: {
-    minHeight: MIN_TARGET_SIZE,
+  controls: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 14,
-    borderRadius: RADII.pill,
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
   },
   search: {marginTop: -SEARCH_OVERLAP, marginHorizontal: SCREEN_MARGIN},
 });

@@ -1,32 +1,32 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {CatalogGate} from '../../Components/Common/CatalogGate';
 import {CatalogNotice} from '../../Components/Common/CatalogNotice';
 import {ChipRow} from '../../Components/Common/Chip';
 import {PullToRefresh} from '../../Components/Common/PullToRefresh';
 import {Screen, ScreenScroll} from '../../Components/Common/Screen';
+import {StatusBarCover} from '../../Components/Common/StatusBarCover';
 import {AreaCarousel} from '../../Components/Sections/AreaCarousel';
 import {CategoryChips} from '../../Components/Sections/CategoryChips';
+import {ComingUp} from '../../Components/Sections/ComingUp';
 import {ConditionsStrip} from '../../Components/Sections/ConditionsStrip';
+import {DayPassCarousel} from '../../Components/Sections/DayPassCarousel';
 import {ExploreHero} from '../../Components/Sections/ExploreHero';
 import {ExploreSkeleton} from '../../Components/Sections/ExploreSkeleton';
 import {GoodRightNow} from '../../Components/Sections/GoodRightNow';
 import {Highlights} from '../../Components/Sections/Highlights';
 import {LocationPrompt} from '../../Components/Sections/LocationPrompt';
+import {VisitorLinks} from '../../Components/Sections/VisitorLinks';
 import {useLocale} from '../../Hooks/useLocale';
 import {useSearchIndex} from '../../Hooks/useSearchResults';
-import {useTheme} from '../../Hooks/useTheme';
 import {selectLocationPermission} from '../../Reducers/deviceSlice';
 import {SCREEN_MARGIN} from '../../Theme/layout';
 
 const STATUS_BAR_COVER_OFFSET = 24;
 
 export function ExploreScreen() {
-  const {colors} = useTheme();
   const {t} = useLocale();
-  const insets = useSafeAreaInsets();
   const canAskForLocation =
     useSelector(selectLocationPermission) === 'undetermined';
   const [isScrolled, setIsScrolled] = useState(false);
@@ -55,6 +55,8 @@ export function ExploreScreen() {
           <GoodRightNow />
           {canAskForLocation && <LocationPrompt style={styles.inset} />}
           <AreaCarousel />
+          <ComingUp />
+          <DayPassCarousel />
           <Highlights
             title={t('explore.firstVisit')}
             categories={['attraction', 'temple', 'viewpoint', 'island']}
@@ -63,16 +65,10 @@ export function ExploreScreen() {
             title={t('explore.whereToEat')}
             categories={['restaurant']}
           />
+          <VisitorLinks style={styles.inset} />
         </CatalogGate>
       </ScreenScroll>
-      {isScrolled && (
-        <View
-          style={[
-            styles.statusBarCover,
-            {height: insets.top, backgroundColor: colors.headerStart},
-          ]}
-        />
-      )}
+      {isScrolled && <StatusBarCover />}
     </Screen>
   );
 }
@@ -80,5 +76,4 @@ export function ExploreScreen() {
 const styles = StyleSheet.create({
   content: {paddingTop: 0},
   inset: {marginHorizontal: SCREEN_MARGIN},
-  statusBarCover: {position: 'absolute', top: 0, left: 0, right: 0},
 });

@@ -1,7 +1,10 @@
 import {LANGUAGES, RESOURCES} from '../../Localization/resources';
+import {withVenuePosition} from '../events';
 import {buildSearchIndex} from './searchIndex';
 
 const AREA_PRIORITY = 6;
+// The lowest curated priority, so that a venue ranks above its events and passes.
+const LISTING_PRIORITY = 1;
 const indexesByCatalog = new WeakMap();
 
 const listNames = record =>
@@ -17,6 +20,42 @@ function listLabels(place) {
       ...(place.cuisines ?? []).map(cuisine => labels.cuisine[cuisine]),
     ];
   });
+}
+
+function listListingDocuments({events = [], dayPasses = [], guides = []}) {
+  const listInAllLanguages = selectLabels =>
+    LANGUAGES.flatMap(language => selectLabels(RESOURCES[language]));
+  return [
+    ...events
+      .filter(event => event.dates.length > 0)
+      .map(event => ({
+        type: 'event',
+        record: withVenuePosition(event),
+        names: [event.title],
+        keywords: [
+          event.venue?.name ?? '',
+          ...listInAllLanguages(({events: labels}) => [
+            labels.title,
+            labels.categories[event.category],
+          ]),
+        ],
+      })),
+    ...dayPasses.map(dayPass => ({
+      type: 'daypass',
+      record: dayPass,
+      names: [dayPass.title],
+      keywords: [
+        dayPass.venue.name,
+        ...listInAllLanguages(labels => labels.dayPasses.title),
+      ],
+    })),
+    ...guides.map(guide => ({
+      type: 'guide',
+      record: guide,
+      names: [guide.title],
+      keywords: [guide.summary],
+    })),
+  ].map(entry => ({...entry, priority: LISTING_PRIORITY}));
 }
 
 /** @returns {import('./searchIndex').SearchDocument[]} */
@@ -39,6 +78,7 @@ export function listSearchDocuments(catalog) {
       keywords: [...listLabels(place), ...areaNamesById.get(place.areaId)],
       priority: place.priority ?? 0,
     })),
+    ...listListingDocuments(catalog),
   ];
 }
 

@@ -1,0 +1,71 @@
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../../Hooks/useTheme';
+import {RADII, SPACING} from '../../Theme/layout';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+const VARIANTS = {
+  header: {
+    track: 'headerControl',
+    thumb: 'onHeader',
+    selectedText: 'headerStart',
+    text: 'onHeader',
+  },
+  plain: {
+    track: 'surfaceMuted',
+    thumb: 'primaryStrong',
+    selectedText: 'onPrimary',
+    text: 'textSecondary',
+  },
+};
+
+/** Switches between a few views. `options` are `{value, label}`. */
+export function SegmentedControl({
+  options,
+  value,
+  onChange,
+  variant = 'plain',
+}) {
+  const {colors} = useTheme();
+  const {track, thumb, selectedText, text} = VARIANTS[variant];
+
+  return (
+    <View
+      role="tablist"
+      style={[styles.track, {backgroundColor: colors[track]}]}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            hitSlop={SPACING.xs}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              isSelected && {backgroundColor: colors[thumb]},
+            ]}>
+            <Text
+              variant="label"
+              color={isSelected ? selectedText : text}
+              align="center">
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {flexDirection: 'row', padding: SPACING.xs, borderRadius: RADII.sheet},
+  segment: {
+    flex: 1,
+    minHeight: 40,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.sheet - SPACING.xs,
+  },
+});

@@ -1,0 +1,99 @@
+import {Fragment} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useCurrentWeather} from '../../Hooks/useCurrentWeather';
+import {useLocale} from '../../Hooks/useLocale';
+import {getSeaState, listTidePoints} from '../../Services/sea';
+import {formatTemperature} from '../../Services/weather';
+import {SPACING} from '../../Theme/layout';
+import {SEA_STATE_TONES} from '../../Theme/weatherTheme';
+import {Badge} from '../Common/Badge';
+import {Card, Divider} from '../Common/Card';
+import {Icon} from '../Common/Icon';
+import {Text} from '../Common/Text';
+import {ReportOrigin} from './ReportOrigin';
+import {TideChart} from './TideChart';
+
+function SeaMetrics({conditions}) {
+  const {t} = useLocale();
+  const {waveHeightM, wavePeriodS, waterTemperatureC} = conditions;
+  const metrics = [
+    waveHeightM !== null && {
+      label: t('sea.surf'),
+      value: t('units.metres', {value: waveHeightM.toFixed(1)}),
+    },
+    wavePeriodS !== null && {
+      label: t('sea.period'),
+      value: t('sea.seconds', {value: Math.round(wavePeriodS)}),
+    },
+    waterTemperatureC !== null && {
+      label: t('sea.water'),
+      value: formatTemperature(waterTemperatureC),
+    },
+  ].filter(Boolean);
+
+  return (
+    <View style={styles.metrics}>
+      {metrics.map(({label, value}, index) => (
+        <Fragment key={label}>
+          {index > 0 && <Divider isVertical />}
+          <View accessible style={styles.fill}>
+            <Text variant="metric">{value}</Text>
+            <Text variant="caption" color="textSecondary">
+              {label}
+            </Text>
+          </View>
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+export function SeaCard() {
+  const {t} = useLocale();
+  const {weather, nowMs, areaName, seaConditions} = useCurrentWeather();
+  const sea = weather?.sea;
+  const waveHeightM = seaConditions?.waveHeightM ?? null;
+  const state = waveHeightM !== null && getSeaState(waveHeightM);
+  const tidePoints = sea ? listTidePoints(sea.hours, nowMs) : [];
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <Text variant="heading" role="heading" style={styles.fill}>
+          {sea?.isRegional === false
+            ? t('sea.atArea', {area: areaName})
+            : t('sea.regional')}
+        </Text>
+        {state && (
+          <Badge
+            icon="mdi:waves"
+            tone={SEA_STATE_TONES[state]}
+            label={t(`sea.states.${state}`)}
+          />
+        )}
+      </View>
+      {seaConditions ? (
+        <SeaMetrics conditions={seaConditions} />
+      ) : (
+        <Text color="textSecondary">{t('sea.unavailable')}</Text>
+      )}
+      {tidePoints.length > 0 && <TideChart points={tidePoints} nowMs={nowMs} />}
+      <View>
+        <View style={styles.row}>
+          <Icon name="flag-outline" size={16} color="danger" />
+          <Text variant="caption" color="textSecondary" style={styles.fill}>
+            {t('sea.followFlags')}
+          </Text>
+        </View>
+        {sea && <ReportOrigin report={sea} />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING.md, padding: SPACING.lg},
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  fill: {flex: 1},
+  metrics: {flexDirection: 'row', gap: SPACING.lg},
+});

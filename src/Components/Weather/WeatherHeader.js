@@ -1,0 +1,106 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {useCurrentWeather} from '../../Hooks/useCurrentWeather';
+import {useInstantFormatter} from '../../Hooks/useInstantFormatter';
+import {useLocale} from '../../Hooks/useLocale';
+import {selectAreas} from '../../Reducers/regionSelectors';
+import {
+  chooseWeatherArea,
+  selectChosenAreaId,
+} from '../../Reducers/weatherSlice';
+import {joinDetails} from '../../Services/formatting';
+import {formatTemperature} from '../../Services/weather';
+import {SPACING} from '../../Theme/layout';
+import {AreaSheet} from '../Common/AreaSheet';
+import {HeaderPill} from '../Common/HeaderPill';
+import {Icon} from '../Common/Icon';
+import {ScreenHeader} from '../Common/ScreenHeader';
+import {Text} from '../Common/Text';
+import {HourlyForecast} from './HourlyForecast';
+
+function CurrentConditions({conditions, skyIcon, skyLabel}) {
+  const {t} = useLocale();
+  const {temperatureC, feelsLikeC, windKmh} = conditions;
+
+  return (
+    <View accessible style={styles.current}>
+      <Text variant="metricLarge" color="onHeader">
+        {formatTemperature(temperatureC)}
+      </Text>
+      <View style={styles.texts}>
+        <Text variant="subheading" color="onHeader">
+          {skyLabel}
+        </Text>
+        <Text variant="caption" color="onHeaderMuted">
+          {joinDetails(
+            feelsLikeC !== null &&
+              t('weather.feelsLike', {value: formatTemperature(feelsLikeC)}),
+            windKmh !== null && t('weather.wind', {value: Math.round(windKmh)}),
+          )}
+        </Text>
+      </View>
+      <Icon name={skyIcon.replace('-outline', '')} size={44} color="accent" />
+    </View>
+  );
+}
+
+export function WeatherHeader() {
+  const {t} = useLocale();
+  const dispatch = useDispatch();
+  const formatTime = useInstantFormatter();
+  const areas = useSelector(selectAreas);
+  const chosenAreaId = useSelector(selectChosenAreaId);
+  const current = useCurrentWeather();
+  const {weather, areaName, conditions} = current;
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  return (
+    <>
+      <ScreenHeader
+        title={t('weather.title')}
+        subtitle={
+          weather?.forecast
+            ? joinDetails(
+                t('weather.updated', {
+                  when: formatTime(weather.forecast.fetchedAt),
+                }),
+                weather.forecast.credit,
+              )
+            : t('weather.noForecast')
+        }
+        trailing={
+          areaName && (
+            <HeaderPill
+              hasChevron
+              label={areaName}
+              aria-label={t('weather.changeArea', {area: areaName})}
+              onPress={() => setIsSheetVisible(true)}
+              style={styles.area}
+            />
+          )
+        }>
+        {conditions && (
+          <>
+            <CurrentConditions {...current} />
+            <HourlyForecast forecast={weather.forecast} now={conditions} />
+          </>
+        )}
+      </ScreenHeader>
+      <AreaSheet
+        isVisible={isSheetVisible}
+        areas={areas}
+        areaId={chosenAreaId}
+        noAreaLabel={t('weather.nearMe')}
+        onChange={areaId => dispatch(chooseWeatherArea(areaId))}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: {maxWidth: '36%'},
+  current: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  texts: {flex: 1},
+});
