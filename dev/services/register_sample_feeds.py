@@ -29,7 +29,13 @@ def register_feed(kind: FeedKind, region: Region, area: Area | None = None) -> N
     url = f"http://127.0.0.1:{os.environ['FEED_PORT']}/{kind}?latitude={(area or region).lat}"
     area_options = [f"--area={area.id}"] if area else []
     run_command(
-        "feeds", "set", kind, url, f"--region={region.id}", f"--credit={CREDIT}", *area_options
+        "feeds",
+        "set",
+        kind.value,
+        url,
+        f"--region={region.id}",
+        f"--credit={CREDIT}",
+        *area_options,
     )
 
 

@@ -42,7 +42,11 @@ export function findTideTurns(points) {
   return points.slice(1, -1).flatMap((point, index) => {
     const rise = point.levelM - points[index].levelM;
     const nextRise = points[index + 2].levelM - point.levelM;
-    if (rise === 0 || rise * nextRise > 0) {
+    // Rounding can repeat a level, so the next different one decides the direction.
+    const later = points
+      .slice(index + 2)
+      .find(({levelM}) => levelM !== point.levelM);
+    if (!later || rise * (later.levelM - point.levelM) >= 0) {
       return [];
     }
     const offsetHours = (rise + nextRise) / (2 * (rise - nextRise));

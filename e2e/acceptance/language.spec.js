@@ -1,0 +1,17 @@
+const {expect, test} = require('../support/fixtures');
+
+test('acceptance 12: switching to Thai shows the interface and guides in Thai', async ({
+  app,
+  page,
+}) => {
+  await app.launchLoaded();
+  await app.openFromMore('Language');
+
+  await page.getByRole('radio', {name: 'ไทย'}).click();
+  await page.getByRole('dialog').waitFor({state: 'detached'});
+
+  await app.openTab('ชุมชน');
+  await app.getCard('วีซ่าและการเข้าเมือง').click();
+  await expect(app.getHeading('พำนักได้นานเท่าไร')).toBeVisible();
+  await expect(app.getHeading('แหล่งข้อมูล')).toBeVisible();
+});
