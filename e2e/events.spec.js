@@ -22,6 +22,7 @@ test('filters narrow the events by period, category and area', async ({
 
 test('event detail has a venue map, directions and sharing', async ({app}) => {
   await launchWithDatedEvents(app);
+  await app.press('All events: Coming up');
   await app.getCard('Sunday Walking Street Sun').click();
   await expect(app.getButton('Open the map of Thalang Road')).toBeVisible();
 

@@ -24,6 +24,7 @@ export function useCurrentWeather() {
     areaName: area && getDisplayName(area, language),
     conditions,
     seaConditions: findConditions(weather?.sea, nowMs),
+    sky,
     skyIcon: getSkyIcon(sky, isDay),
     skyLabel: t(`weather.skies.${sky}`, {context: isDay ? 'day' : undefined}),
   };

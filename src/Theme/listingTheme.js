@@ -16,9 +16,9 @@ export const DAY_PASS_THEMES = {
   water_park: {icon: 'mdi:waves', scene: 'pool'},
 };
 
-export function pickEventIllustration(event) {
+export function pickEventIllustration(event, previous) {
   const scene = event.scene ?? EVENT_THEMES[event.category].scene;
-  return pickIllustration(scene, event.id);
+  return pickIllustration(scene, event.id, previous);
 }
 
 export function pickDayPassIllustration(dayPass) {

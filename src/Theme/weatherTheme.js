@@ -17,8 +17,9 @@ export function getSkyIcon(sky, isDay) {
   return isDay ? day : night;
 }
 
-export function getSkyColor(sky) {
-  return SKY_ICONS[sky].night ? 'viewpoint' : 'primary';
+/** True for the skies whose icon shows the sun or the moon. */
+export function isFairSky(sky) {
+  return 'night' in SKY_ICONS[sky];
 }
 
 /** Calm is not green, which would read as "safe to swim". */

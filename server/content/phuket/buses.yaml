@@ -12,7 +12,7 @@
     - { day_count: 10, price_thb: 1000 }
     - { day_count: 30, price_thb: 1990 }
   note:
-    en: Extra airport buses start at Kata Palm at 05:20, 06:20, 07:45, 08:45 and 09:45.
+    en: Towards the airport, extra buses start at Kata Palm at 05:20, 06:20, 07:45, 08:45 and 09:45.
     th: มีรถเสริมไปสนามบินออกจากกะตะปาล์ม เวลา 05:20, 06:20, 07:45, 08:45 และ 09:45 น.
   directions:
     - title: { en: To Rawai, th: ไปราไวย์ }

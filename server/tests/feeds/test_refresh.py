@@ -22,7 +22,7 @@ FAILED_RESPONSES = {
 
 
 @pytest.fixture(autouse=True)
-def clock(content):
+def fake_clock(content):
     content.run_import()
     with time_machine.travel(FETCH_TIME, tick=False) as traveller:
         yield traveller
@@ -73,26 +73,26 @@ def test_feed_is_not_fetched_before_its_interval(good_forecast, httpserver, fetc
     assert len(httpserver.log) == 1
 
 
-def test_due_feed_gets_a_new_value(good_forecast, httpserver, fetch_forecast, clock):
+def test_due_feed_gets_a_new_value(good_forecast, httpserver, fetch_forecast, fake_clock):
     httpserver.expect_request("/feed").respond_with_data(build_forecast_body(temperature=25))
-    clock.shift(timedelta(hours=1))
+    fake_clock.shift(timedelta(hours=1))
 
     assert fetch_forecast()["current"]["temperatureC"] == 25
 
 
 @pytest.mark.parametrize("response", FAILED_RESPONSES.values(), ids=FAILED_RESPONSES)
 def test_failed_response_keeps_the_last_good_value(
-    response, good_forecast, httpserver, fetch_forecast, clock
+    response, good_forecast, httpserver, fetch_forecast, fake_clock
 ):
     httpserver.expect_request("/feed").respond_with_response(response)
-    clock.shift(timedelta(hours=1))
+    fake_clock.shift(timedelta(hours=1))
 
     assert fetch_forecast() == good_forecast
     assert len(httpserver.log) == 2
 
 
 def test_timeout_keeps_the_last_good_value(
-    good_forecast, httpserver, fetch_forecast, clock, monkeypatch
+    good_forecast, httpserver, fetch_forecast, fake_clock, monkeypatch
 ):
     job_finished = Event()
 
@@ -102,7 +102,7 @@ def test_timeout_keeps_the_last_good_value(
 
     monkeypatch.setattr(service, "TIMEOUT_S", 0.05)
     httpserver.expect_request("/feed").respond_with_handler(respond_after_job)
-    clock.shift(timedelta(hours=1))
+    fake_clock.shift(timedelta(hours=1))
 
     try:
         assert fetch_forecast() == good_forecast

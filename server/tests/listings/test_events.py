@@ -13,7 +13,7 @@ NOW = datetime(2027, 1, 12, 18, tzinfo=UTC)
 
 
 @pytest.fixture(autouse=True)
-def clock():
+def fake_clock():
     with time_machine.travel(NOW) as traveller:
         yield traveller
 
@@ -29,8 +29,8 @@ def test_weekly_rule_is_expanded_for_half_a_year(content):
     assert (dates[0], dates[1], dates[-1]) == ("2027-01-17", "2027-01-24", "2027-07-11")
 
 
-def test_weekly_market_still_has_dates_years_later(content, clock):
-    clock.move_to(NOW.replace(year=2032))
+def test_weekly_market_still_has_dates_years_later(content, fake_clock):
+    fake_clock.move_to(NOW.replace(year=2032))
 
     assert publish_event(content)["dates"][0] == "2032-01-18"
 

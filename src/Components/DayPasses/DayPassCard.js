@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useAreaName} from '../../Hooks/useAreaName';
+import {useVenuePhotos} from '../../Hooks/useVenuePhotos';
 import {joinDetails} from '../../Services/formatting';
 import {ROUTES} from '../../Services/routeNames';
 import {pickDayPassIllustration} from '../../Theme/listingTheme';
@@ -9,9 +10,11 @@ import {DayPassPrice} from './DayPassPrice';
 
 function useCardProps(dayPass, onOpen) {
   const navigation = useNavigation();
+  const photos = useVenuePhotos(dayPass.venue);
 
   return {
     title: dayPass.venue.name,
+    photo: photos?.[0],
     illustration: pickDayPassIllustration(dayPass),
     target: {targetType: 'daypass', targetId: dayPass.id},
     children: <DayPassPrice dayPass={dayPass} />,

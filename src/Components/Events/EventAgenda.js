@@ -7,22 +7,26 @@ import {selectLocalTime} from '../../Reducers/regionSelectors';
 import {getListedDay, listAgenda} from '../../Services/events';
 import {formatRelativeDay} from '../../Services/formatting';
 import {SPACING} from '../../Theme/layout';
+import {pickEventIllustration} from '../../Theme/listingTheme';
 import {Text} from '../Common/Text';
 import {ListingList} from '../Listings/ListingList';
 import {EventRow} from './EventRow';
 
 /** Inserts a heading item before the first occurrence of each day. */
 function toItems(occurrences, now) {
-  return occurrences.flatMap((occurrence, index) => {
+  const items = [];
+  let previous = null;
+  for (const occurrence of occurrences) {
+    const {event, firstDay} = occurrence;
     const day = getListedDay(occurrence, now);
-    const row = {
-      id: `${occurrence.event.id}:${occurrence.firstDay}`,
-      occurrence,
-    };
-    const isFirstOfDay =
-      index === 0 || getListedDay(occurrences[index - 1], now) !== day;
-    return isFirstOfDay ? [{id: `day:${day}`, day}, row] : [row];
-  });
+    if (day !== previous?.day) {
+      items.push({id: `day:${day}`, day});
+    }
+    const illustration = pickEventIllustration(event, previous?.illustration);
+    previous = {id: `${event.id}:${firstDay}`, day, occurrence, illustration};
+    items.push(previous);
+  }
+  return items;
 }
 
 export function EventAgenda({filters, emptyView}) {
@@ -34,9 +38,15 @@ export function EventAgenda({filters, emptyView}) {
     [events, filters, now],
   );
 
-  function renderItem({item: {occurrence, day}, index}) {
+  function renderItem({item: {occurrence, illustration, day}, index}) {
     if (occurrence) {
-      return <EventRow event={occurrence.event} occurrence={occurrence} />;
+      return (
+        <EventRow
+          event={occurrence.event}
+          occurrence={occurrence}
+          illustration={illustration}
+        />
+      );
     }
     return (
       <Text variant="heading" role="heading" style={index > 0 && styles.day}>

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
+import {useVenuePhotos} from '../../Hooks/useVenuePhotos';
 import {selectLocalTime} from '../../Reducers/regionSelectors';
 import {findNextOccurrence} from '../../Services/events';
 import {formatWhen, getVenueName} from '../../Services/eventText';
@@ -11,10 +12,16 @@ import {RowCard} from '../Cards/RowCard';
 import {EventBadges} from './EventBadges';
 
 /** Shows `occurrence`, or else the event's next one. `onOpen` runs before the detail opens. */
-export function EventRow({event, occurrence, onOpen}) {
+export function EventRow({
+  event,
+  occurrence,
+  illustration = pickEventIllustration(event),
+  onOpen,
+}) {
   const locale = useLocale();
   const navigation = useNavigation();
   const now = useSelector(selectLocalTime);
+  const photos = useVenuePhotos(event.venue);
   const shownOccurrence = occurrence ?? findNextOccurrence(event, now);
 
   function handlePress() {
@@ -33,7 +40,8 @@ export function EventRow({event, occurrence, onOpen}) {
         locale.t(`events.categories.${event.category}`),
         getVenueName(event, locale),
       )}
-      illustration={pickEventIllustration(event)}
+      photo={photos?.[0]}
+      illustration={illustration}
       target={{targetType: 'event', targetId: event.id}}
       onPress={handlePress}>
       <EventBadges occurrence={shownOccurrence} />

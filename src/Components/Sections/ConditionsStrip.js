@@ -10,7 +10,7 @@ import {formatClockTime, joinDetails} from '../../Services/formatting';
 import {ROUTES} from '../../Services/routeNames';
 import {getSeaState} from '../../Services/sea';
 import {formatTemperature, isDaylight} from '../../Services/weather';
-import {SCREEN_MARGIN, SPACING} from '../../Theme/layout';
+import {MIN_TARGET_SIZE, SCREEN_MARGIN, SPACING} from '../../Theme/layout';
 import {Divider} from '../Common/Card';
 import {Icon} from '../Common/Icon';
 import {Text} from '../Common/Text';
@@ -99,7 +99,7 @@ export function ConditionsStrip() {
         ))}
       </View>
       {origin && (
-        <Text variant="caption" color="textSecondary" style={styles.origin}>
+        <Text variant="caption" color="textSecondary" align="center">
           {origin}
         </Text>
       )}
@@ -109,7 +109,7 @@ export function ConditionsStrip() {
 
 const styles = StyleSheet.create({
   strip: {
-    minHeight: 44,
+    minHeight: MIN_TARGET_SIZE,
     gap: SPACING.xs,
     paddingHorizontal: SCREEN_MARGIN + SPACING.xs,
   },
@@ -125,5 +125,4 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   texts: {flexShrink: 1},
-  origin: {fontSize: 11, textAlign: 'center'},
 });

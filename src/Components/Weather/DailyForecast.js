@@ -9,7 +9,7 @@ import {
   listUpcomingDays,
 } from '../../Services/weather';
 import {SPACING} from '../../Theme/layout';
-import {getSkyColor, getSkyIcon} from '../../Theme/weatherTheme';
+import {getSkyIcon, isFairSky} from '../../Theme/weatherTheme';
 import {RowGroup} from '../Common/Card';
 import {Icon} from '../Common/Icon';
 import {ListRow} from '../Common/ListRow';
@@ -25,7 +25,11 @@ function DayRow({entry, today}) {
     <ListRow
       accessible
       leading={
-        <Icon name={getSkyIcon(sky, true)} size={24} color={getSkyColor(sky)} />
+        <Icon
+          name={getSkyIcon(sky, true)}
+          size={24}
+          color={isFairSky(sky) ? 'viewpoint' : 'primary'}
+        />
       }
       title={formatRelativeDay(entry.day, today, locale, 'weekday')}
       subtitle={joinDetails(

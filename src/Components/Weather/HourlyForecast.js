@@ -40,9 +40,12 @@ function Column({time, icon, iconColor = 'onHeader', value, sky, rainPercent}) {
         {value}
       </Text>
       {hasRain && (
-        <Text variant="micro" color="onHeaderMuted">
-          {rainPercent}%
-        </Text>
+        <View style={styles.rain}>
+          <Icon name="water" size={10} color="onHeaderMuted" />
+          <Text variant="micro" color="onHeaderMuted">
+            {rainPercent}%
+          </Text>
+        </View>
       )}
     </View>
   );
@@ -101,5 +104,6 @@ export function HourlyForecast({forecast, now}) {
 const styles = StyleSheet.create({
   scroll: {marginHorizontal: -SCREEN_MARGIN},
   content: {gap: SPACING.lg, paddingHorizontal: SCREEN_MARGIN},
+  rain: {flexDirection: 'row', alignItems: 'center', gap: 1},
   column: {minWidth: 40, alignItems: 'center', gap: SPACING.xs},
 });

@@ -1,4 +1,3 @@
-import {Fragment} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useCurrentWeather} from '../../Hooks/useCurrentWeather';
 import {useLocale} from '../../Hooks/useLocale';
@@ -7,8 +6,9 @@ import {formatTemperature} from '../../Services/weather';
 import {SPACING} from '../../Theme/layout';
 import {SEA_STATE_TONES} from '../../Theme/weatherTheme';
 import {Badge} from '../Common/Badge';
-import {Card, Divider} from '../Common/Card';
+import {Card} from '../Common/Card';
 import {Icon} from '../Common/Icon';
+import {MetricRow} from '../Common/MetricRow';
 import {Text} from '../Common/Text';
 import {ReportOrigin} from './ReportOrigin';
 import {TideChart} from './TideChart';
@@ -31,21 +31,7 @@ function SeaMetrics({conditions}) {
     },
   ].filter(Boolean);
 
-  return (
-    <View style={styles.metrics}>
-      {metrics.map(({label, value}, index) => (
-        <Fragment key={label}>
-          {index > 0 && <Divider isVertical />}
-          <View accessible style={styles.fill}>
-            <Text variant="metric">{value}</Text>
-            <Text variant="caption" color="textSecondary">
-              {label}
-            </Text>
-          </View>
-        </Fragment>
-      ))}
-    </View>
-  );
+  return <MetricRow metrics={metrics} />;
 }
 
 export function SeaCard() {
@@ -95,5 +81,4 @@ const styles = StyleSheet.create({
   card: {gap: SPACING.md, padding: SPACING.lg},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   fill: {flex: 1},
-  metrics: {flexDirection: 'row', gap: SPACING.lg},
 });

@@ -12,6 +12,7 @@ import {
 import {joinDetails} from '../../Services/formatting';
 import {formatTemperature} from '../../Services/weather';
 import {SPACING} from '../../Theme/layout';
+import {isFairSky} from '../../Theme/weatherTheme';
 import {AreaSheet} from '../Common/AreaSheet';
 import {HeaderPill} from '../Common/HeaderPill';
 import {Icon} from '../Common/Icon';
@@ -19,7 +20,7 @@ import {ScreenHeader} from '../Common/ScreenHeader';
 import {Text} from '../Common/Text';
 import {HourlyForecast} from './HourlyForecast';
 
-function CurrentConditions({conditions, skyIcon, skyLabel}) {
+function CurrentConditions({conditions, sky, skyIcon, skyLabel}) {
   const {t} = useLocale();
   const {temperatureC, feelsLikeC, windKmh} = conditions;
 
@@ -40,7 +41,11 @@ function CurrentConditions({conditions, skyIcon, skyLabel}) {
           )}
         </Text>
       </View>
-      <Icon name={skyIcon.replace('-outline', '')} size={44} color="accent" />
+      <Icon
+        name={skyIcon.replace('-outline', '')}
+        size={44}
+        color={isFairSky(sky) ? 'accent' : 'onHeader'}
+      />
     </View>
   );
 }

@@ -16,6 +16,7 @@ import {VenueSection} from '../../Components/Listings/VenueSection';
 import {useAreaName} from '../../Hooks/useAreaName';
 import {useHandoff} from '../../Hooks/useHandoff';
 import {useLocale} from '../../Hooks/useLocale';
+import {useVenuePhotos} from '../../Hooks/useVenuePhotos';
 import {selectDayPass} from '../../Reducers/listingSelectors';
 import {joinDetails} from '../../Services/formatting';
 import {buildDirectionsUrl} from '../../Services/links';
@@ -30,6 +31,7 @@ export function DayPassDetailScreen({route: {params}}) {
   const {openUrl} = useHandoff();
   const dayPass = useSelector(state => selectDayPass(state, params.dayPassId));
   const areaName = useAreaName(dayPass?.venue.areaId);
+  const photos = useVenuePhotos(dayPass?.venue);
   if (!dayPass) {
     return <NotFoundScreen />;
   }
@@ -41,12 +43,13 @@ export function DayPassDetailScreen({route: {params}}) {
   return (
     <DetailLayout
       title={venue.name}
-      cover={<Gallery illustration={illustration} />}
+      cover={<Gallery photos={photos} illustration={illustration} />}
       actions={
         <ListingActions
           targetType="daypass"
           targetId={dayPass.id}
           name={venue.name}
+          photo={photos?.[0]}
           illustration={illustration}
           shareMessage={`${joinDetails(venue.name, dayPass.title)}\n${dayPass.bookingUrl}`}
         />

@@ -15,6 +15,7 @@ import {VenueSection} from '../../Components/Listings/VenueSection';
 import {DirectionsSheet} from '../../Components/Map/DirectionsSheet';
 import {useAreaName} from '../../Hooks/useAreaName';
 import {useLocale} from '../../Hooks/useLocale';
+import {useVenuePhotos} from '../../Hooks/useVenuePhotos';
 import {selectEvent} from '../../Reducers/listingSelectors';
 import {selectLocalTime} from '../../Reducers/regionSelectors';
 import {listOccurrences} from '../../Services/events';
@@ -35,6 +36,7 @@ export function EventDetailScreen({route: {params}}) {
   const now = useSelector(selectLocalTime);
   const event = useSelector(state => selectEvent(state, params.eventId));
   const areaName = useAreaName(event?.venue?.areaId);
+  const photos = useVenuePhotos(event?.venue);
   if (!event) {
     return <NotFoundScreen />;
   }
@@ -54,12 +56,13 @@ export function EventDetailScreen({route: {params}}) {
   return (
     <DetailLayout
       title={event.title}
-      cover={<Gallery illustration={illustration} />}
+      cover={<Gallery photos={photos} illustration={illustration} />}
       actions={
         <ListingActions
           targetType="event"
           targetId={event.id}
           name={event.title}
+          photo={photos?.[0]}
           illustration={illustration}
           shareMessage={buildEventShareText(event, occurrence, locale)}
         />

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {CatalogGate} from '../../Components/Common/CatalogGate';
@@ -18,18 +17,17 @@ import {GoodRightNow} from '../../Components/Sections/GoodRightNow';
 import {Highlights} from '../../Components/Sections/Highlights';
 import {LocationPrompt} from '../../Components/Sections/LocationPrompt';
 import {VisitorLinks} from '../../Components/Sections/VisitorLinks';
+import {useIsScrolled} from '../../Hooks/useIsScrolled';
 import {useLocale} from '../../Hooks/useLocale';
 import {useSearchIndex} from '../../Hooks/useSearchResults';
 import {selectLocationPermission} from '../../Reducers/deviceSlice';
 import {SCREEN_MARGIN} from '../../Theme/layout';
 
-const STATUS_BAR_COVER_OFFSET = 24;
-
 export function ExploreScreen() {
   const {t} = useLocale();
   const canAskForLocation =
     useSelector(selectLocationPermission) === 'undetermined';
-  const [isScrolled, setIsScrolled] = useState(false);
+  const {isScrolled, scrollProps} = useIsScrolled();
   // Builds the index in the background, so that it is ready when the search screen opens.
   useSearchIndex();
 
@@ -38,12 +36,7 @@ export function ExploreScreen() {
       <ScreenScroll
         isFullBleed
         refreshControl={<PullToRefresh />}
-        onScroll={event =>
-          setIsScrolled(
-            event.nativeEvent.contentOffset.y > STATUS_BAR_COVER_OFFSET,
-          )
-        }
-        scrollEventThrottle={32}
+        {...scrollProps}
         contentContainerStyle={styles.content}>
         <ExploreHero />
         <ConditionsStrip />

@@ -13,6 +13,7 @@ import {SeaGuidance} from '../../Components/Weather/SeaGuidance';
 import {WeatherHeader} from '../../Components/Weather/WeatherHeader';
 import {WeatherNotice} from '../../Components/Weather/WeatherNotice';
 import {WeatherSkeleton} from '../../Components/Weather/WeatherSkeleton';
+import {useIsScrolled} from '../../Hooks/useIsScrolled';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectCams} from '../../Reducers/listingSelectors';
 import {
@@ -31,6 +32,7 @@ export function WeatherScreen({navigation}) {
   const failure = useSelector(selectWeatherFailure);
   const areaId = useSelector(selectWeatherArea)?.id;
   const cams = useSelector(selectCams);
+  const {isScrolled, scrollProps} = useIsScrolled();
   const camsOfAreaFirst = [
     ...cams.filter(cam => cam.areaId === areaId),
     ...cams.filter(cam => cam.areaId !== areaId),
@@ -41,6 +43,7 @@ export function WeatherScreen({navigation}) {
       <ScreenScroll
         isFullBleed
         refreshControl={<PullToRefresh />}
+        {...scrollProps}
         contentContainerStyle={styles.content}>
         <WeatherHeader />
         <CatalogGate skeleton={<WeatherSkeleton />}>
@@ -65,7 +68,7 @@ export function WeatherScreen({navigation}) {
           )}
         </CatalogGate>
       </ScreenScroll>
-      <StatusBarCover />
+      {isScrolled && <StatusBarCover />}
     </Screen>
   );
 }
