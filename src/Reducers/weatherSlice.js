@@ -6,13 +6,16 @@ import {
   selectLocalPosition,
 } from './regionSelectors';
 
+// Each area's weather adds about 20 kB to the persisted state.
+const MAX_STORED_AREA_COUNT = 3;
+
 export const weatherSlice = createSlice({
   name: 'weather',
   initialState: {
     // Null follows the phone's position.
     chosenAreaId: null,
-    byAreaId: {},
-    lastAreaId: null,
+    // One per area, most recently fetched first.
+    reports: [],
     failure: null,
   },
   reducers: {
@@ -21,8 +24,10 @@ export const weatherSlice = createSlice({
       state.failure = null;
     },
     receiveWeather(state, {payload: weather}) {
-      state.byAreaId[weather.areaId] = weather;
-      state.lastAreaId = weather.areaId;
+      const others = state.reports.filter(
+        ({areaId}) => areaId !== weather.areaId,
+      );
+      state.reports = [weather, ...others].slice(0, MAX_STORED_AREA_COUNT);
       state.failure = null;
     },
     failWeatherRefresh(state, {payload: failure}) {
@@ -56,12 +61,12 @@ export const selectTargetAreaId = createSelector(
  * @returns {import('../Services/Api/schema').Weather | undefined}
  */
 export function selectWeather(state) {
-  const {byAreaId, chosenAreaId, lastAreaId} = weatherSlice.selectSlice(state);
-  const canUseLastArea =
-    chosenAreaId === null && selectAreasById(state).has(lastAreaId);
+  const {reports, chosenAreaId} = weatherSlice.selectSlice(state);
+  const targetAreaId = selectTargetAreaId(state);
+  const areasById = selectAreasById(state);
   return (
-    byAreaId[selectTargetAreaId(state)] ??
-    (canUseLastArea ? byAreaId[lastAreaId] : undefined)
+    reports.find(({areaId}) => areaId === targetAreaId) ??
+    reports.find(({areaId}) => chosenAreaId === null && areasById.has(areaId))
   );
 }
 

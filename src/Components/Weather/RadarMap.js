@@ -12,7 +12,7 @@ import {MapScreenLayout} from '../Map/MapScreenLayout';
 import {RadarControls} from './RadarControls';
 import {ReportOrigin} from './ReportOrigin';
 
-const SPAN_M = 80000;
+const SPAN_M = 55000;
 const STALE_AGE_MS = 45 * MS_PER_MINUTE;
 
 export function RadarMap({radar}) {
