@@ -23,6 +23,7 @@ function getPorts(stackName) {
     api: firstPort + 1,
     smtp: firstPort + 2,
     mailbox: firstPort + 3,
+    feeds: firstPort + 4,
   };
 }
 
@@ -38,6 +39,7 @@ function buildEnvironment(stackName) {
     PATH: [path.join(SERVER_DIRECTORY, '.venv/bin'), process.env.PATH].join(
       path.delimiter,
     ),
+    PYTHONPATH: SERVER_DIRECTORY,
     PYTHONUNBUFFERED: '1',
     STACK_NAME: stackName,
     STATE_DIRECTORY: stateDirectory,
@@ -48,6 +50,7 @@ function buildEnvironment(stackName) {
     SMTP_PORT: String(ports.smtp),
     SMTP_SECURITY: 'none',
     MAILBOX_PORT: String(ports.mailbox),
+    FEED_PORT: String(ports.feeds),
   };
 }
 

@@ -36,6 +36,10 @@ function prepareDatabase(environment) {
   if (environment.OPEN_DATA_DIRECTORY) {
     runServerCommand(['flask', 'open-data', 'import'], environment);
   }
+  runServerCommand(
+    ['python', '../dev/services/register_sample_feeds.py'],
+    environment,
+  );
 }
 
 module.exports = {prepareDatabase, runServerCommand};

@@ -35,6 +35,7 @@ const PROCESSES = [
     command:
       'celery --quiet --app wsgi:celery_app worker --queues maps --concurrency 1 --hostname maps@%h',
   },
+  {name: 'feeds', command: 'python ../dev/services/feed_server.py'},
   {name: 'mailbox', command: 'python ../dev/services/mailbox_server.py'},
   {
     name: 'preview',

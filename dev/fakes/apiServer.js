@@ -95,7 +95,7 @@ export function createFakeApiServer({catalog}) {
     if (request.path.endsWith('/catalog')) {
       return getCatalog(request);
     }
-    if (request.path.startsWith('/regions/')) {
+    if (/^\/(areas|regions)\//.test(request.path)) {
       return buildErrorResponse(404, 'not_found', 'We couldn’t find that.');
     }
     const member = membersByToken.get(request.token);

@@ -7,6 +7,8 @@ export const INITIAL_DEVICE_STATE = {
   language: 'en',
   position: KATA_POSITION,
   permissions: {location: 'granted'},
+  // How a web view's page turns out: 'loaded', 'loading' or 'failed'.
+  webViewStatus: 'loaded',
   // What the app last handed to another app: {type: 'link' | 'share' | 'settings', value}.
   lastHandoff: null,
 };

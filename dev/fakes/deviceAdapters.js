@@ -1,3 +1,5 @@
+import {createFakeWebView} from './webView';
+
 const CLOCK_TICK_INTERVAL_MS = 15000;
 
 /** Stand-ins for the adapters that only reflect the state of `device`. */
@@ -53,5 +55,6 @@ export function createDeviceAdapters(device) {
     },
     linking: {openUrl: url => recordHandoff('link', url)},
     share: {shareText: text => recordHandoff('share', text)},
+    WebView: createFakeWebView(device),
   };
 }

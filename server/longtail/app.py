@@ -10,6 +10,7 @@ from longtail.content.commands import content_commands
 from longtail.errors import register_error_handlers
 from longtail.extensions import db, limiter, migrate
 from longtail.favourites.routes import blueprint as favourites_blueprint
+from longtail.feeds.commands import feed_commands
 from longtail.health.routes import blueprint as health_blueprint
 from longtail.jobs import create_celery_app
 from longtail.open_data.commands import open_data_commands
@@ -20,6 +21,8 @@ from longtail.photos.routes import blueprint as photos_blueprint
 from longtail.routing.routes import blueprint as routing_blueprint
 from longtail.schemas import SlugConverter, StrictJsonProvider
 from longtail.tiles.routes import blueprint as tiles_blueprint
+from longtail.weather.commands import weather_commands
+from longtail.weather.routes import blueprint as weather_blueprint
 
 # Upload routes raise this limit for their own request.
 MAX_REQUEST_BYTE_COUNT = 1024 * 1024
@@ -34,11 +37,14 @@ BLUEPRINTS = [
     photos_blueprint,
     routing_blueprint,
     tiles_blueprint,
+    weather_blueprint,
 ]
 COMMAND_GROUPS = [
     content_commands,
+    feed_commands,
     open_data_commands,
     pack_commands,
+    weather_commands,
 ]
 
 

@@ -22,6 +22,7 @@ TASK_INTERVALS = {
     "longtail.packs.tasks.build_outdated_packs": timedelta(minutes=1),
     "longtail.routing.tasks.delete_outdated_graphs": timedelta(hours=6),
     "longtail.tiles.tasks.refresh_tile_cache": timedelta(minutes=30),
+    "longtail.feeds.tasks.refresh_due_feeds": timedelta(minutes=1),
 }
 
 

@@ -13,6 +13,7 @@ import {permissions} from './permissions';
 import {secureStorage} from './secureStorage';
 import {share} from './share';
 import {splashScreen} from './splashScreen';
+import {WebView} from './WebView';
 
 export function createNativeAdapters() {
   if (!Config.API_URL) {
@@ -35,5 +36,6 @@ export function createNativeAdapters() {
     secureStorage,
     share,
     splashScreen,
+    WebView,
   };
 }

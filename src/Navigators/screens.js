@@ -1,3 +1,13 @@
+import {BusesScreen} from '../Screens/Buses/BusesScreen';
+import {BusLineScreen} from '../Screens/Buses/BusLineScreen';
+import {CommunityScreen} from '../Screens/Community/CommunityScreen';
+import {GuideScreen} from '../Screens/Community/GuideScreen';
+import {VideoPlayerScreen} from '../Screens/Community/VideoPlayerScreen';
+import {DayPassDetailScreen} from '../Screens/DayPasses/DayPassDetailScreen';
+import {DayPassesScreen} from '../Screens/DayPasses/DayPassesScreen';
+import {EmergencyScreen} from '../Screens/Emergency/EmergencyScreen';
+import {EventDetailScreen} from '../Screens/Events/EventDetailScreen';
+import {EventsScreen} from '../Screens/Events/EventsScreen';
 import {AreasScreen} from '../Screens/Explore/AreasScreen';
 import {ExploreScreen} from '../Screens/Explore/ExploreScreen';
 import {SearchScreen} from '../Screens/Explore/SearchScreen';
@@ -14,6 +24,10 @@ import {DriverCardScreen} from '../Screens/Places/DriverCardScreen';
 import {PhotoViewerScreen} from '../Screens/Places/PhotoViewerScreen';
 import {PlaceDetailScreen} from '../Screens/Places/PlaceDetailScreen';
 import {PlaceListScreen} from '../Screens/Places/PlaceListScreen';
+import {CamPlayerScreen} from '../Screens/Weather/CamPlayerScreen';
+import {CamsScreen} from '../Screens/Weather/CamsScreen';
+import {RadarScreen} from '../Screens/Weather/RadarScreen';
+import {WeatherScreen} from '../Screens/Weather/WeatherScreen';
 import {ROUTES} from '../Services/routeNames';
 
 // Native modal presentation would cover the sheets and the toast, so these slide up as cards.
@@ -29,6 +43,12 @@ export const TABS = [
   },
   {name: ROUTES.MAP, component: MapScreen, titleKey: 'tabs.map', icon: 'map'},
   {
+    name: ROUTES.COMMUNITY,
+    component: CommunityScreen,
+    titleKey: 'community.title',
+    icon: 'people',
+  },
+  {
     name: ROUTES.MORE,
     component: MoreScreen,
     titleKey: 'tabs.more',
@@ -40,6 +60,9 @@ export const TABS = [
 export const IN_TAB_SCREENS = [
   {name: ROUTES.AREAS, component: AreasScreen},
   {name: ROUTES.ATTRIBUTIONS, component: AttributionsScreen},
+  {name: ROUTES.BUSES, component: BusesScreen},
+  {name: ROUTES.DAY_PASSES, component: DayPassesScreen},
+  {name: ROUTES.EVENTS, component: EventsScreen},
   {name: ROUTES.FAVOURITES, component: FavouritesScreen},
   {name: ROUTES.PLACE_LIST, component: PlaceListScreen},
   {name: ROUTES.SEARCH, component: SearchScreen},
@@ -48,11 +71,21 @@ export const IN_TAB_SCREENS = [
 
 /** Screens that cover the tab bar. They open from anywhere. */
 export const FULL_SCREENS = [
+  {name: ROUTES.BUS_LINE, component: BusLineScreen},
+  {name: ROUTES.CAM_PLAYER, component: CamPlayerScreen, options: SLIDE_UP},
+  {name: ROUTES.CAMS, component: CamsScreen},
+  {name: ROUTES.DAY_PASS_DETAIL, component: DayPassDetailScreen},
   {name: ROUTES.DRIVER_CARD, component: DriverCardScreen, options: SLIDE_UP},
   {name: ROUTES.EDIT_PROFILE, component: EditProfileScreen},
+  {name: ROUTES.EMERGENCY, component: EmergencyScreen},
+  {name: ROUTES.EVENT_DETAIL, component: EventDetailScreen},
+  {name: ROUTES.GUIDE, component: GuideScreen},
   {name: ROUTES.LOCATION_MAP, component: LocationMapScreen},
   {name: ROUTES.OFFLINE_PACKS, component: OfflinePacksScreen},
   {name: ROUTES.PHOTO_VIEWER, component: PhotoViewerScreen, options: SLIDE_UP},
   {name: ROUTES.PLACE_DETAIL, component: PlaceDetailScreen},
   {name: ROUTES.WALKING_ROUTE, component: WalkingRouteScreen},
+  {name: ROUTES.RADAR, component: RadarScreen},
+  {name: ROUTES.VIDEO_PLAYER, component: VideoPlayerScreen, options: SLIDE_UP},
+  {name: ROUTES.WEATHER, component: WeatherScreen},
 ];

@@ -13,6 +13,7 @@ import {signInSlice} from './signInSlice';
 import {syncQueueSlice} from './syncQueueSlice';
 import {toastSlice} from './toastSlice';
 import {walkingGraphSlice} from './walkingGraphSlice';
+import {weatherSlice} from './weatherSlice';
 
 /** Persisted, and erased at sign-out. */
 const MEMBER_SLICES = [
@@ -22,7 +23,7 @@ const MEMBER_SLICES = [
   syncQueueSlice,
 ];
 /** Persisted, and kept at sign-out. */
-const PHONE_SLICES = [packListSlice, settingsSlice];
+const PHONE_SLICES = [packListSlice, settingsSlice, weatherSlice];
 const TRANSIENT_SLICES = [
   catalogSlice,
   deviceSlice,

@@ -14,6 +14,7 @@ import {watchProfile} from './profileSaga';
 import {restoreSession, watchSession} from './sessionSaga';
 import {watchSyncQueue} from './syncSaga';
 import {watchWalkingGraph} from './walkingGraphSaga';
+import {watchWeather} from './weatherSaga';
 
 const RESTART_DELAY_MS = 5000;
 
@@ -27,6 +28,7 @@ const WATCHERS = [
   watchSession,
   watchSyncQueue,
   watchWalkingGraph,
+  watchWeather,
 ];
 
 function* reportError(error) {

@@ -43,7 +43,8 @@ export function MapSearch({trailing, onSelect}) {
   const {t} = useLocale();
   const [query, setQuery] = useState('');
   const results = useSearchResults(query)?.filter(
-    ({type}) => type === 'area' || type in MAP_LAYERS,
+    ({type, record}) =>
+      type === 'area' || (type in MAP_LAYERS && record.lat !== undefined),
   );
 
   function selectResult(result) {

@@ -1,6 +1,7 @@
 import {selectPlaces} from '../../Reducers/placeSelectors';
 import {getDisplayName} from '../../Services/names';
 import {CATEGORY_THEMES} from '../../Theme/categoryTheme';
+import {EVENT_MAP_LAYER} from '../Events/eventMapLayer';
 import {PlacePinCard} from './PlacePinCard';
 
 /**
@@ -23,6 +24,7 @@ export const MAP_LAYERS = {
     },
     Card: PlacePinCard,
   },
+  event: EVENT_MAP_LAYER,
 };
 
 export function buildPin(type, record, language) {

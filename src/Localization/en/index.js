@@ -1,13 +1,23 @@
 import account from './account.json';
+import buses from './buses.json';
 import common from './common.json';
+import community from './community.json';
+import emergency from './emergency.json';
 import explore from './explore.json';
+import listings from './listings.json';
 import map from './map.json';
 import places from './places.json';
+import weather from './weather.json';
 
 export default {
   ...account,
+  ...buses,
   ...common,
+  ...community,
+  ...emergency,
   ...explore,
+  ...listings,
   ...map,
   ...places,
+  ...weather,
 };

@@ -4,6 +4,7 @@ import {AccountHeader} from '../../Components/Account/AccountHeader';
 import {LanguageSheet} from '../../Components/Account/LanguageSheet';
 import {SignOutSheet} from '../../Components/Account/SignOutSheet';
 import {SyncNotice} from '../../Components/Account/SyncNotice';
+import {ToolGrid} from '../../Components/Account/ToolGrid';
 import {RowGroup} from '../../Components/Common/Card';
 import {ListRow} from '../../Components/Common/ListRow';
 import {Screen, ScreenScroll} from '../../Components/Common/Screen';
@@ -26,6 +27,7 @@ export function MoreScreen({navigation}) {
       <AccountHeader />
       <ScreenScroll>
         <SyncNotice />
+        <ToolGrid />
         <RowGroup>
           <ListRow
             icon="heart-outline"

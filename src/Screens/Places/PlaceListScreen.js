@@ -8,6 +8,10 @@ import {Screen} from '../../Components/Common/Screen';
 import {ScreenHeader} from '../../Components/Common/ScreenHeader';
 import {StateView} from '../../Components/Common/StateView';
 import {MissingPositionNotice} from '../../Components/Map/MissingPositionNotice';
+import {
+  AlcoholBanNotice,
+  NIGHTLIFE_CATEGORIES,
+} from '../../Components/Events/AlcoholBanNotice';
 import {FilterBar} from '../../Components/Places/FilterBar';
 import {FilterSheet} from '../../Components/Places/FilterSheet';
 import {PlaceList} from '../../Components/Places/PlaceList';
@@ -45,6 +49,9 @@ export function PlaceListScreen({navigation, route: {params = {}}}) {
     isNearestFirst ? selectLocalPosition(state) : null,
   );
   const {matches, unconfirmed} = useFilteredPlaces(filters, origin);
+  const isNightlife = filters.categories.some(category =>
+    NIGHTLIFE_CATEGORIES.includes(category),
+  );
 
   const emptyView = (
     <StateView
@@ -95,6 +102,11 @@ export function PlaceListScreen({navigation, route: {params = {}}}) {
           places={matches}
           unconfirmedPlaces={unconfirmed}
           scrollResetKey={JSON.stringify([filters, isNearestFirst])}
+          ListHeaderComponent={
+            isNightlife ? (
+              <AlcoholBanNotice isUpcomingOnly style={styles.banNotice} />
+            ) : null
+          }
           ListEmptyComponent={emptyView}
         />
         <FilterSheet
@@ -112,4 +124,5 @@ export function PlaceListScreen({navigation, route: {params = {}}}) {
 const styles = StyleSheet.create({
   controls: {paddingTop: SPACING.md},
   notice: {marginHorizontal: SCREEN_MARGIN},
+  banNotice: {marginBottom: SPACING.md},
 });
