@@ -1,0 +1,1 @@
+"""Members' itineraries, and the job that generates them."""

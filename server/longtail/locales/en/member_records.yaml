@@ -1,0 +1,1 @@
+record_deleted: That was deleted on another device.
