@@ -9,6 +9,8 @@ import {Touchable} from '../Common/Touchable';
 
 const MAX_TAB_WIDTH = 104;
 const MAX_LABEL_SCALE = 1.3;
+const ICON_HEIGHT = 28;
+const RAISED_SIZE = 60;
 
 function TabIcon({icon, isSelected}) {
   const {colors} = useTheme();
@@ -28,7 +30,24 @@ function TabIcon({icon, isSelected}) {
   );
 }
 
-/** The floating bar. Each tab's options hold its `title` and its Ionicons name as `icon`. */
+function RaisedTabIcon({icon, isSelected}) {
+  const {colors} = useTheme();
+
+  return (
+    <View
+      style={[
+        styles.raisedDisc,
+        {
+          backgroundColor: isSelected ? colors.headerStart : colors.accent,
+          borderColor: colors.surface,
+        },
+      ]}>
+      <Icon name={icon} size={24} color={isSelected ? 'accent' : 'onAccent'} />
+    </View>
+  );
+}
+
+/** The floating bar. A tab's options are `title`, an Ionicons name as `icon`, and `isRaised`. */
 export function TabBar({state, descriptors, navigation}) {
   const {colors, shadows} = useTheme();
   const insets = useSafeAreaInsets();
@@ -63,8 +82,9 @@ export function TabBar({state, descriptors, navigation}) {
           },
         ]}>
         {state.routes.map((route, index) => {
-          const {title, icon} = descriptors[route.key].options;
+          const {title, icon, isRaised} = descriptors[route.key].options;
           const isSelected = index === state.index;
+          const IconComponent = isRaised ? RaisedTabIcon : TabIcon;
           return (
             <Touchable
               key={route.key}
@@ -73,7 +93,7 @@ export function TabBar({state, descriptors, navigation}) {
               aria-selected={isSelected}
               onPress={() => selectTab(route, isSelected)}
               style={styles.tab}>
-              <TabIcon icon={icon} isSelected={isSelected} />
+              <IconComponent icon={icon} isSelected={isSelected} />
               <Text
                 variant="micro"
                 color={isSelected ? 'primaryStrong' : 'textSecondary'}
@@ -108,9 +128,19 @@ const styles = StyleSheet.create({
   tab: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2},
   iconPill: {
     width: 48,
-    height: 28,
+    height: ICON_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 14,
+    borderRadius: ICON_HEIGHT / 2,
+  },
+  raisedDisc: {
+    width: RAISED_SIZE,
+    height: RAISED_SIZE,
+    // Takes the height of the other icons, so that all labels share one line.
+    marginTop: ICON_HEIGHT - RAISED_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 4,
+    borderRadius: RAISED_SIZE / 2,
   },
 });

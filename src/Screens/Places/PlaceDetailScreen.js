@@ -14,6 +14,7 @@ import {MiniMap} from '../../Components/Map/MiniMap';
 import {NearbyPlaces} from '../../Components/Places/NearbyPlaces';
 import {PlaceFacts} from '../../Components/Places/PlaceFacts';
 import {PlaceHeading} from '../../Components/Places/PlaceHeading';
+import {AddToTripButton} from '../../Components/Plan/AddToTripButton';
 import {useHandoff} from '../../Hooks/useHandoff';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectPlace} from '../../Reducers/placeSelectors';
@@ -77,6 +78,7 @@ export function PlaceDetailScreen({navigation, route}) {
         <>
           <PlaceHeading place={place} />
           <KeyFacts facts={listKeyFacts(place, locale)} />
+          <AddToTripButton place={place} />
           {place.description && <Text>{place.description}</Text>}
           {place.tip && (
             <Notice

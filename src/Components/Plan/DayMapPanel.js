@@ -1,0 +1,93 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useLocale} from '../../Hooks/useLocale';
+import {formatClockTime, joinDetails} from '../../Services/formatting';
+import {getDisplayName} from '../../Services/names';
+import {describeLeg, describeStop} from '../../Services/Plan/planText';
+import {ROUTES} from '../../Services/routeNames';
+import {CATEGORY_THEMES} from '../../Theme/categoryTheme';
+import {pickPlaceIllustration} from '../../Theme/illustrations';
+import {RADII, SPACING} from '../../Theme/layout';
+import {Artwork} from '../Common/Artwork';
+import {Button} from '../Common/Button';
+import {IconButton} from '../Common/IconButton';
+import {Text} from '../Common/Text';
+import {Touchable} from '../Common/Touchable';
+import {DirectionsSheet} from '../Map/DirectionsSheet';
+import {StopWarnings} from './StopCard';
+
+/** The selected stop of the day map. `onStep` receives -1 or 1. */
+export function DayMapPanel({entry, number, onStep}) {
+  const locale = useLocale();
+  const {t, language} = locale;
+  const navigation = useNavigation();
+  const [isDirectionsVisible, setIsDirectionsVisible] = useState(false);
+  const {place, leg, startMinute} = entry;
+  const {lat, lng, isBoatOnly} = place;
+  const {icon, color} = CATEGORY_THEMES[place.category];
+  const name = getDisplayName(place, language);
+
+  return (
+    <>
+      <Touchable
+        onPress={() =>
+          navigation.navigate(ROUTES.PLACE_DETAIL, {placeId: place.id})
+        }
+        style={styles.row}>
+        <Artwork
+          photo={place.photos?.[0]}
+          illustration={pickPlaceIllustration(place)}
+          style={styles.image}
+        />
+        <View style={styles.fill}>
+          <Text variant="subheading" numberOfLines={1}>
+            {`${number}. ${name}`}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {joinDetails(
+              formatClockTime(startMinute),
+              describeStop(entry, locale),
+            )}
+          </Text>
+          {leg && (
+            <Text variant="caption" color="textSecondary">
+              {describeLeg(leg, {isFromStay: number === 1, locale})}
+            </Text>
+          )}
+          <StopWarnings entry={entry} />
+        </View>
+      </Touchable>
+      <View style={styles.row}>
+        <IconButton
+          icon="chevron-back"
+          label={t('plan.previousStop')}
+          onPress={() => onStep(-1)}
+        />
+        <Button
+          isSmall
+          icon="navigate-outline"
+          label={t('places.directions')}
+          onPress={() => setIsDirectionsVisible(true)}
+          style={styles.fill}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label={t('plan.nextStop')}
+          onPress={() => onStep(1)}
+        />
+      </View>
+      <DirectionsSheet
+        isVisible={isDirectionsVisible}
+        destination={{name, lat, lng, icon, color, isBoatOnly}}
+        onClose={() => setIsDirectionsVisible(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  image: {width: 72, height: 72, borderRadius: RADII.thumbnail},
+  fill: {flex: 1},
+});

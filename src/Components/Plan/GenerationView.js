@@ -1,0 +1,143 @@
+import {useNavigation} from '@react-navigation/native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {useLocale} from '../../Hooks/useLocale';
+import {useTheme} from '../../Hooks/useTheme';
+import {refreshContent, selectIsOnline} from '../../Reducers/deviceSlice';
+import {
+  getItineraryRecordKey,
+  saveItinerary,
+} from '../../Reducers/itinerariesSlice';
+import {selectQueuedRecordKeys} from '../../Reducers/syncQueueSlice';
+import {describeFailure} from '../../Services/formatting';
+import {buildGenerationRequest} from '../../Services/Plan/choices';
+import {formatTripDates} from '../../Services/Plan/planText';
+import {ROUTES} from '../../Services/routeNames';
+import {SPACING} from '../../Theme/layout';
+import {SyncNotice} from '../Account/SyncNotice';
+import {Badge} from '../Common/Badge';
+import {Button} from '../Common/Button';
+import {ScreenScroll} from '../Common/Screen';
+import {StateView} from '../Common/StateView';
+import {Text} from '../Common/Text';
+
+function ChoiceBadges({itinerary}) {
+  const {t, language} = useLocale();
+
+  return (
+    <View style={styles.row}>
+      <Badge label={formatTripDates(itinerary, language)} />
+      <Badge label={t(`plan.budgets.${itinerary.budget}.label`)} />
+      <Badge
+        label={t('plan.interestCount', {count: itinerary.interests.length})}
+      />
+    </View>
+  );
+}
+
+function Progress({itinerary}) {
+  const {t} = useLocale();
+  const {colors} = useTheme();
+  const dispatch = useDispatch();
+  const isQueued = useSelector(selectQueuedRecordKeys).includes(
+    getItineraryRecordKey(itinerary.id),
+  );
+  const step = t(
+    isQueued ? 'plan.generation.sending' : 'plan.generation.planning',
+  );
+
+  return (
+    <ScreenScroll>
+      <SyncNotice />
+      <StateView
+        illustration={{scene: 'island', palette: 'morning'}}
+        icon="sparkles"
+        tone="warning"
+        title={t('plan.generation.title')}
+        message={t('plan.generation.message')}>
+        <ChoiceBadges itinerary={itinerary} />
+      </StateView>
+      <View accessible role="progressbar" aria-label={step} style={styles.row}>
+        <ActivityIndicator aria-hidden color={colors.primary} />
+        <Text variant="label">{step}</Text>
+      </View>
+      <Button
+        variant="link"
+        label={t('common.cancel')}
+        onPress={() => dispatch(saveItinerary({...itinerary, status: 'draft'}))}
+      />
+    </ScreenScroll>
+  );
+}
+
+function describeStoppage(itinerary, locale) {
+  const {t} = locale;
+  if (itinerary.status === 'draft') {
+    return t('plan.generation.draftMessage');
+  }
+  if (itinerary.rejection) {
+    return describeFailure(itinerary.rejection, locale);
+  }
+  return t(`plan.generation.failures.${itinerary.failureCode ?? 'offline'}`);
+}
+
+/** Everything before `ready`: the progress, or why it stopped and how to go on. */
+export function GenerationView({itinerary}) {
+  const locale = useLocale();
+  const {t} = locale;
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const isOnline = useSelector(selectIsOnline);
+  const {id, status, regionId} = itinerary;
+  const isDraft = status === 'draft';
+  if (status === 'generating' && isOnline) {
+    return <Progress itinerary={itinerary} />;
+  }
+
+  // A request that lost its connection is still queued, and needs no new one.
+  const retryGeneration = () =>
+    dispatch(
+      status === 'generating'
+        ? refreshContent()
+        : saveItinerary(buildGenerationRequest(itinerary, regionId)),
+    );
+
+  return (
+    <ScreenScroll>
+      <StateView
+        illustration={{scene: 'island', palette: isDraft ? 'midday' : 'dusk'}}
+        icon={isDraft ? 'create-outline' : 'alert-circle-outline'}
+        tone={isDraft ? 'info' : 'danger'}
+        title={t(
+          isDraft
+            ? 'plan.generation.draftTitle'
+            : 'plan.generation.failedTitle',
+        )}
+        message={describeStoppage(itinerary, locale)}>
+        <ChoiceBadges itinerary={itinerary} />
+      </StateView>
+      <Button
+        icon={isDraft ? 'sparkles-outline' : 'refresh'}
+        label={t(isDraft ? 'plan.generation.build' : 'common.tryAgain')}
+        onPress={retryGeneration}
+      />
+      <Button
+        isSmall
+        variant="link"
+        label={t('plan.generation.change')}
+        onPress={() => navigation.navigate(ROUTES.TRIP_FORM, {itineraryId: id})}
+      />
+    </ScreenScroll>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    marginTop: SPACING.sm,
+  },
+});

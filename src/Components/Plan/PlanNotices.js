@@ -1,0 +1,62 @@
+import {useSelector} from 'react-redux';
+import {useLocale} from '../../Hooks/useLocale';
+import {useSaveItinerary} from '../../Hooks/useSaveItinerary';
+import {useStopName} from '../../Hooks/useStopName';
+import {selectTripContents} from '../../Reducers/planSelectors';
+import {describeFailure} from '../../Services/formatting';
+import {Notice} from '../Common/Notice';
+
+function OmissionNotice({placeId, cause, onDismiss}) {
+  const {t} = useLocale();
+  const name = useStopName({placeId});
+
+  return (
+    <Notice
+      icon="heart-dislike-outline"
+      title={t('plan.omissions.title', {name})}
+      message={t(`plan.omissions.${cause}`)}
+      action={{label: t('plan.omissions.dismiss'), onPress: onDismiss}}
+    />
+  );
+}
+
+/** A write that the server refused, and the required places that the plan lacks. */
+export function PlanNotices({itinerary}) {
+  const locale = useLocale();
+  const {t} = locale;
+  const saveEdit = useSaveItinerary();
+  const {places} = useSelector(state => selectTripContents(state, itinerary));
+  const omissions = Object.entries(itinerary.omissionCauses).filter(
+    ([placeId]) => !places.some(place => place.id === placeId),
+  );
+
+  function dismissOmission(dismissedId) {
+    const remaining = omissions.filter(([placeId]) => placeId !== dismissedId);
+    saveEdit({...itinerary, omissionCauses: Object.fromEntries(remaining)});
+  }
+
+  return (
+    <>
+      {itinerary.rejection && (
+        <Notice
+          tone="danger"
+          icon="alert-circle-outline"
+          title={t('plan.rejected')}
+          message={describeFailure(itinerary.rejection, locale)}
+          action={{
+            label: t('common.retry'),
+            onPress: () => saveEdit(itinerary),
+          }}
+        />
+      )}
+      {omissions.map(([placeId, cause]) => (
+        <OmissionNotice
+          key={placeId}
+          placeId={placeId}
+          cause={cause}
+          onDismiss={() => dismissOmission(placeId)}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,162 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import Sortable from 'react-native-sortables';
+import {useSelector} from 'react-redux';
+import {useLocale} from '../../Hooks/useLocale';
+import {useStopName} from '../../Hooks/useStopName';
+import {selectAreasById} from '../../Reducers/regionSelectors';
+import {describeStop} from '../../Services/Plan/planText';
+import {describeReason} from '../../Services/Plan/reasons';
+import {isConflict} from '../../Services/Plan/warnings';
+import {ROUTES} from '../../Services/routeNames';
+import {pickPlaceIllustration} from '../../Theme/illustrations';
+import {MIN_TARGET_SIZE, RADII, SPACING} from '../../Theme/layout';
+import {Artwork} from '../Common/Artwork';
+import {Card} from '../Common/Card';
+import {Icon} from '../Common/Icon';
+import {IconButton} from '../Common/IconButton';
+import {Text} from '../Common/Text';
+import {Touchable} from '../Common/Touchable';
+
+const IMAGE_SIZE = 72;
+const WITHDRAWN_ILLUSTRATION = {scene: 'island', palette: 'dusk'};
+
+function StopRemark({icon, color, text}) {
+  return (
+    <View style={styles.remark}>
+      <View style={styles.remarkIcon}>
+        <Icon name={icon} size={14} color={color} />
+      </View>
+      <Text variant="caption" color={color} style={styles.fill}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function StopWarnings({entry: {place, warnings}}) {
+  const {t} = useLocale();
+
+  return warnings.map(warning => (
+    <StopRemark
+      key={warning}
+      icon={warning === 'hoursUnknown' ? 'help-circle-outline' : 'warning'}
+      color={
+        isConflict(warning) || warning === 'ripCurrents'
+          ? 'danger'
+          : 'textSecondary'
+      }
+      text={t(`plan.warnings.${warning}`, {age: place?.minimumAge})}
+    />
+  ));
+}
+
+export function StopCard({entry, timeline, itinerary, onOpenMenu}) {
+  const locale = useLocale();
+  const navigation = useNavigation();
+  const {stop, place, warnings} = entry;
+  const area = useSelector(selectAreasById).get(place?.areaId);
+  const name = useStopName(stop);
+
+  return (
+    <Card testID="stop">
+      <View style={styles.row}>
+        <Touchable
+          onPress={() =>
+            navigation.navigate(ROUTES.PLACE_DETAIL, {placeId: stop.placeId})
+          }
+          style={styles.summary}>
+          <Artwork
+            photo={place?.photos?.[0]}
+            illustration={
+              place ? pickPlaceIllustration(place) : WITHDRAWN_ILLUSTRATION
+            }
+            style={styles.image}
+          />
+          <View style={styles.texts}>
+            <Text testID="stop-name" variant="subheading" numberOfLines={2}>
+              {name}
+            </Text>
+            {place && (
+              <Text variant="caption" color="textSecondary">
+                {describeStop(entry, locale)}
+              </Text>
+            )}
+            {!warnings.some(isConflict) && (
+              <StopRemark
+                icon="sparkles"
+                color="accentText"
+                text={describeReason(entry, {
+                  timeline,
+                  itinerary,
+                  area,
+                  locale,
+                })}
+              />
+            )}
+          </View>
+        </Touchable>
+        <View style={styles.controls}>
+          {/* Screen readers reorder through the menu. */}
+          <Sortable.Handle>
+            <View aria-hidden testID="drag-handle" style={styles.handle}>
+              <Icon
+                name="reorder-two-outline"
+                size={22}
+                color="textSecondary"
+              />
+            </View>
+          </Sortable.Handle>
+          <IconButton
+            variant="plain"
+            icon="ellipsis-horizontal"
+            label={locale.t('plan.stop.menu', {name})}
+            onPress={onOpenMenu}
+          />
+        </View>
+      </View>
+      {(warnings.length > 0 || Boolean(stop.note)) && (
+        <View style={styles.footer}>
+          <StopWarnings entry={entry} />
+          {Boolean(stop.note) && (
+            <StopRemark
+              icon="create-outline"
+              color="textPrimary"
+              text={stop.note}
+            />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
+  fill: {flex: 1},
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: 10,
+    paddingVertical: SPACING.sm,
+    paddingLeft: SPACING.sm,
+    // The icons of the controls are narrower than their targets.
+    marginRight: -SPACING.sm,
+  },
+  image: {
+    width: IMAGE_SIZE,
+    minHeight: IMAGE_SIZE,
+    borderRadius: RADII.thumbnail,
+  },
+  texts: {flex: 1, justifyContent: 'center', gap: 1},
+  controls: {justifyContent: 'space-between'},
+  handle: {
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  footer: {gap: 2, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm},
+  remark: {flexDirection: 'row', gap: SPACING.xs},
+  remarkIcon: {paddingTop: 2},
+});

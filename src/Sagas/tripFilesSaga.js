@@ -1,0 +1,155 @@
+/** What a trip needs besides its record: roads, and for offline use, packs and photos. */
+import {
+  all,
+  call,
+  delay,
+  put,
+  race,
+  select,
+  take,
+  takeEvery,
+  takeLatest,
+} from 'redux-saga/effects';
+import {selectCatalog} from '../Reducers/catalogSlice';
+import {finishStartUp, refreshContent} from '../Reducers/deviceSlice';
+import {requestImage, selectImage} from '../Reducers/imagesSlice';
+import {
+  receiveItineraries,
+  saveItinerary,
+  selectItineraries,
+  selectItinerary,
+} from '../Reducers/itinerariesSlice';
+import {receivePackList, refreshPackList} from '../Reducers/packListSlice';
+import {downloadPack} from '../Reducers/packsSlice';
+import {selectNeededPacks, selectTripContents} from '../Reducers/planSelectors';
+import {
+  receiveRoads,
+  requestRoads,
+  selectRoadsByKey,
+} from '../Reducers/roadsSlice';
+import {clearMemberState} from '../Reducers/sessionSlice';
+import {fetchDirections} from '../Services/Api/directions';
+import {deleteUnusedRoads, readRoad, writeRoad} from '../Services/Plan/legs';
+import {callApi, getAdapters} from './effects';
+
+const ROAD_RETRY_DELAY_MS = 15000;
+const PACK_LIST_POLLING_INTERVAL_MS = 3000;
+
+function* listMissingRoads(requests) {
+  const roadsByKey = yield select(selectRoadsByKey);
+  return requests.filter(({key}) => !roadsByKey[key]);
+}
+
+function* restoreRoads(requests) {
+  const {fileSystem} = yield getAdapters();
+  const roads = yield all(
+    requests.map(({key}) => call(readRoad, fileSystem, key)),
+  );
+  const entries = requests
+    .map(({key}, index) => [key, roads[index]])
+    .filter(([, road]) => road);
+  if (entries.length > 0) {
+    yield put(receiveRoads(Object.fromEntries(entries)));
+  }
+}
+
+/** Returns false at the first failure, because the remaining requests would fail too. */
+function* downloadRoads(requests) {
+  const {fileSystem} = yield getAdapters();
+  try {
+    for (const {key, origin, destination} of requests) {
+      const road = yield call(callApi, fetchDirections, origin, destination);
+      yield call(writeRoad, fileSystem, key, road);
+      yield put(receiveRoads({[key]: road}));
+    }
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function* loadRoads(requests) {
+  yield call(restoreRoads, yield call(listMissingRoads, requests));
+  while (!(yield call(downloadRoads, yield call(listMissingRoads, requests)))) {
+    yield race([take(refreshContent), delay(ROAD_RETRY_DELAY_MS)]);
+  }
+}
+
+/** Sign-out deletes the member's directory, to which a late response must not write. */
+function* loadRoadsUntilSignOut(requests) {
+  yield race([call(loadRoads, requests), take(clearMemberState)]);
+}
+
+function* loadRequestedRoads({payload: requests}) {
+  yield call(loadRoadsUntilSignOut, requests);
+}
+
+function selectRoadRequests(state, itineraries) {
+  return itineraries.flatMap(
+    itinerary => selectTripContents(state, itinerary).roadRequests,
+  );
+}
+
+function* loadOfflineRoads() {
+  const itineraries = (yield select(selectItineraries)).filter(
+    itinerary => itinerary.offline,
+  );
+  yield call(
+    loadRoadsUntilSignOut,
+    yield select(selectRoadRequests, itineraries),
+  );
+}
+
+function* deleteObsoleteRoads() {
+  // Without a catalog, no stop has a position and every road would look unused.
+  if (yield select(selectCatalog)) {
+    const {fileSystem} = yield getAdapters();
+    const requests = yield select(
+      selectRoadRequests,
+      yield select(selectItineraries),
+    );
+    yield call(
+      deleteUnusedRoads,
+      fileSystem,
+      requests.map(({key}) => key),
+    );
+  }
+}
+
+function* storePhotos(itinerary) {
+  const {places} = yield select(selectTripContents, itinerary);
+  for (const {photos} of places) {
+    const source = photos?.[0].thumbnailUrl;
+    if (source && !(yield select(selectImage, source))) {
+      yield put(requestImage(source));
+    }
+  }
+}
+
+/** Runs only on the member's own save, so that a pack they deleted does not come back unasked. */
+function* downloadPacks({payload: {id}}) {
+  let itinerary;
+  while ((itinerary = yield select(selectItinerary, id))?.offline) {
+    yield call(storePhotos, itinerary);
+    const packs = yield select(selectNeededPacks, itinerary);
+    if (packs.some(pack => pack.kind === 'base')) {
+      for (const pack of packs.filter(item => !item.isInstalled)) {
+        yield put(downloadPack(pack.id));
+      }
+      return;
+    }
+    // A new server lists a pack once it has built it.
+    yield put(refreshPackList());
+    yield all([take(receivePackList), delay(PACK_LIST_POLLING_INTERVAL_MS)]);
+  }
+}
+
+export function* watchTripFiles() {
+  yield takeLatest(requestRoads, loadRequestedRoads);
+  yield takeLatest(
+    [finishStartUp, receiveItineraries, saveItinerary],
+    loadOfflineRoads,
+  );
+  yield takeEvery(finishStartUp, deleteObsoleteRoads);
+  yield takeEvery(saveItinerary, downloadPacks);
+}

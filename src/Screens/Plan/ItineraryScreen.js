@@ -1,0 +1,98 @@
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import {RowCardsSkeleton} from '../../Components/Cards/RowCard';
+import {CatalogGate} from '../../Components/Common/CatalogGate';
+import {IconButton} from '../../Components/Common/IconButton';
+import {Screen} from '../../Components/Common/Screen';
+import {ScreenHeader} from '../../Components/Common/ScreenHeader';
+import {DaySelector} from '../../Components/Plan/DaySelector';
+import {DayView} from '../../Components/Plan/DayView';
+import {GenerationView} from '../../Components/Plan/GenerationView';
+import {ItineraryGate} from '../../Components/Plan/ItineraryGate';
+import {TripSheet} from '../../Components/Plan/TripSheet';
+import {useLocale} from '../../Hooks/useLocale';
+import {selectLocalTime, selectRegion} from '../../Reducers/regionSelectors';
+import {formatTripDates, getTripTitle} from '../../Services/Plan/planText';
+import {countDays, findDayIndex} from '../../Services/Plan/tripDates';
+import {ROUTES} from '../../Services/routeNames';
+
+function ItineraryView({itinerary, navigation}) {
+  const locale = useLocale();
+  const {t, language} = locale;
+  const region = useSelector(selectRegion);
+  const today = useSelector(state => selectLocalTime(state).day);
+  const [chosenDayIndex, setChosenDayIndex] = useState(null);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const isReady = itinerary.status === 'ready';
+  const dayIndex = Math.min(
+    chosenDayIndex ?? findDayIndex(itinerary, today) ?? 0,
+    countDays(itinerary) - 1,
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={getTripTitle(itinerary, region, locale)}
+        subtitle={formatTripDates(itinerary, language)}
+        trailing={
+          <>
+            {isReady && (
+              <IconButton
+                variant="header"
+                icon="map-outline"
+                label={t('plan.dayMap')}
+                onPress={() =>
+                  navigation.navigate(ROUTES.DAY_MAP, {
+                    itineraryId: itinerary.id,
+                    dayIndex,
+                  })
+                }
+              />
+            )}
+            <IconButton
+              variant="header"
+              icon="ellipsis-horizontal"
+              label={t('plan.trip.menu')}
+              onPress={() => setIsMenuVisible(true)}
+            />
+          </>
+        }>
+        {itinerary.days.length > 1 && (
+          <DaySelector
+            variant="header"
+            itinerary={itinerary}
+            dayIndex={dayIndex}
+            onChange={setChosenDayIndex}
+          />
+        )}
+      </ScreenHeader>
+      {isReady ? (
+        <CatalogGate skeleton={<RowCardsSkeleton />}>
+          <DayView key={dayIndex} itinerary={itinerary} dayIndex={dayIndex} />
+        </CatalogGate>
+      ) : (
+        <GenerationView itinerary={itinerary} />
+      )}
+      <TripSheet
+        itinerary={itinerary}
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+      />
+    </Screen>
+  );
+}
+
+/** Route params: `itineraryId`. */
+export function ItineraryScreen({navigation, route}) {
+  return (
+    <ItineraryGate itineraryId={route.params.itineraryId}>
+      {itinerary => (
+        <ItineraryView
+          key={itinerary.id}
+          itinerary={itinerary}
+          navigation={navigation}
+        />
+      )}
+    </ItineraryGate>
+  );
+}
