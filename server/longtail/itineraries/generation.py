@@ -11,12 +11,12 @@ from longtail.extensions import db
 from longtail.itineraries.models import GenerationFailure, Itinerary, ItineraryStatus, ItineraryStop
 from longtail.places.models import Place
 from longtail.planner.enums import Interest
+from longtail.planner.quotas import MIN_STOP_COUNT_PER_DAY
 from longtail.planner.trip import PlannedStop, TripPlan, TripRequest
 
 LEASE_DURATION = timedelta(seconds=20)
 # Leaves time for a few leases, should workers be killed.
 GENERATION_TIMEOUT = timedelta(seconds=90)
-MIN_STOP_COUNT_PER_DAY = 2
 
 
 def start_generation(itinerary: Itinerary) -> None:

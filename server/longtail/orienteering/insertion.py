@@ -52,14 +52,16 @@ def fill_routes(
     *,
     is_penalty_first: bool,
 ) -> None:
-    """Insert visits until none fits. With `is_penalty_first`, absence penalties are lifted first."""
+    """Insert visits until none fits. `is_penalty_first` ranks absence penalties above gains."""
     get_rank = get_penalty_and_efficiency if is_penalty_first else get_efficiency
     insertions_by_route = {
         route_index: insertions
         for route_index, visits in enumerate(visits_by_route)
         if (insertions := list_insertions(solution, route_index, visits, random))
     }
-    best_by_route = {index: max(items, key=get_rank) for index, items in insertions_by_route.items()}
+    best_by_route = {
+        index: max(items, key=get_rank) for index, items in insertions_by_route.items()
+    }
     while best_by_route:
         route_index = max(best_by_route, key=lambda index: get_rank(best_by_route[index]))
         _, _, visit, gap = best_by_route[route_index]

@@ -13,11 +13,12 @@ class Quota:
     """Limits and rewards the visits that count towards it, on whichever routes they are.
 
     The nth such visit adds `marginal_scores[n - 1]`, and no more than that many are allowed.
-    A solution with none of them loses `absence_penalty`.
+    A solution loses `absence_penalty` for each visit that it lacks of `required_count`.
     """
 
     marginal_scores: tuple[float, ...] = (0,)
     absence_penalty: float = 0
+    required_count: int = 1
 
 
 @dataclass(frozen=True, slots=True, eq=False)

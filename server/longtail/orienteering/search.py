@@ -59,7 +59,9 @@ class Neighbourhood:
                 visits_by_route[route_index].append(visit)
         for route_index in sorted({route_index for route_index, _ in removals}):
             visits = self.select_visits(route_index, neighbour.routes[route_index].visits, random)
-            visits_by_route[route_index] = list(dict.fromkeys(visits + visits_by_route[route_index]))
+            visits_by_route[route_index] = list(
+                dict.fromkeys(visits + visits_by_route[route_index])
+            )
 
         is_penalty_first = random is None or random.random() < PENALTY_FIRST_PROBABILITY
         fill_routes(neighbour, visits_by_route, random, is_penalty_first=is_penalty_first)
@@ -99,7 +101,9 @@ def solve_problem(problem: Problem, seed: int, progress_steps: Iterable[float]) 
     for progress in progress_steps:
         temperature = START_TEMPERATURE * (END_TEMPERATURE / START_TEMPERATURE) ** progress
         tolerance = -mean_score * temperature * log(1 - random.random())
-        candidate = neighbourhood.rebuild_solution(current, select_removals(current, random), random)
+        candidate = neighbourhood.rebuild_solution(
+            current, select_removals(current, random), random
+        )
         if candidate.score >= current.score - tolerance and candidate.list_assignments():
             current = candidate
             if current.score > best.score:

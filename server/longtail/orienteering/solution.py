@@ -20,7 +20,9 @@ class Solution:
         self.open_penalties = [0.0] * len(problem.quotas)
         for index in range(len(problem.quotas)):
             self._set_quota_count(index, 0)
-        self._quota_score = -sum(self.open_penalties)
+        self._quota_score = -sum(
+            quota.absence_penalty * quota.required_count for quota in problem.quotas
+        )
 
     @property
     def score(self) -> float:
@@ -59,4 +61,4 @@ class Solution:
         is_full = count == len(quota.marginal_scores)
         self.quota_counts[index] = count
         self.next_scores[index] = -inf if is_full else quota.marginal_scores[count]
-        self.open_penalties[index] = 0 if count else quota.absence_penalty
+        self.open_penalties[index] = quota.absence_penalty if count < quota.required_count else 0

@@ -93,7 +93,11 @@ def build_candidate(
             causes.append(OmissionCause.CLOSED)
         else:
             options += list_options(
-                place, day, request, opening_intervals=intervals, minutes_from_stay=minutes_from_stay
+                place,
+                day,
+                request,
+                opening_intervals=intervals,
+                minutes_from_stay=minutes_from_stay,
             )
     omission_cause = causes[0] if len(causes) == len(days) else OmissionCause.NO_TIME
     return Candidate(place, options, is_weekly_market(place, days[0].date), omission_cause)

@@ -45,7 +45,7 @@ def can_serve_meal(place: Place, diet: Diet | None) -> bool:
 
 
 def fits_budget(place: Place, budget: Budget) -> bool:
-    """An unknown price is no reason to exclude a place, unless a dress code points to a high one."""
+    """An unknown price does not exclude a place, unless a dress code points to a high one."""
     if budget in MAX_ENTRY_FEES_THB and (place.foreigner_fee_thb or 0) > MAX_ENTRY_FEES_THB[budget]:
         return False
     if place.price_level is None:
@@ -61,7 +61,9 @@ def find_trip_exclusion(place: Place, request: TripRequest) -> OmissionCause | N
     if request.has_children and (place.minimum_age or place.category in ADULT_CATEGORIES):
         return OmissionCause.AGE
     is_coffee_only = place.category is Category.CAFE and place.cuisines == [Cuisine.COFFEE]
-    if place.category.kind is Kind.EAT and not (is_coffee_only or matches_diet(place, request.diet)):
+    if place.category.kind is Kind.EAT and not (
+        is_coffee_only or matches_diet(place, request.diet)
+    ):
         return OmissionCause.DIET
     if not fits_budget(place, request.budget):
         return OmissionCause.BUDGET

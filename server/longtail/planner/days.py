@@ -32,7 +32,9 @@ def list_trip_days(region: Region, dates: list[date]) -> list[TripDay]:
     ]
 
 
-def evaluate_opening_intervals(place: Place, dates: list[date]) -> dict[date, list[Interval]] | None:
+def evaluate_opening_intervals(
+    place: Place, dates: list[date]
+) -> dict[date, list[Interval]] | None:
     """Return the intervals of each open date, or None for unknown hours."""
     if place.opening_hours is None:
         return None

@@ -9,8 +9,11 @@ from longtail.planner.scoring import find_interest
 from longtail.planner.trip import StopOption, TripRequest
 from longtail.planner.windows import HOUR
 
+MIN_STOP_COUNT_PER_DAY = 2
 MAX_STOP_COUNT_PER_DAY = 8
 
+DAY_QUOTA = Quota((0,) * MAX_STOP_COUNT_PER_DAY, 20_000, MIN_STOP_COUNT_PER_DAY)
+FORBIDDEN_QUOTA = Quota(())
 REQUIRED_PLACE_QUOTA = Quota(absence_penalty=8000)
 MEAL_QUOTA = Quota(absence_penalty=3000)
 # The first repeat costs more than any drive, and the last less than a missing meal.
@@ -23,7 +26,7 @@ SIGHT_QUOTAS = {
 }
 HALF_DAY_QUOTA = Quota((70, 25, *[0] * MAX_STOP_COUNT_PER_DAY))
 INTEREST_SCORES = (60, 30, 15)
-INTEREST_ABSENCE_PENALTY = 1000
+INTEREST_ABSENCE_PENALTY = 1800
 DEFAULT_VARIETY_QUOTA = Quota()
 VARIETY_QUOTAS = {
     Category.ATTRACTION: Quota((0, -10, -40)),
@@ -31,6 +34,9 @@ VARIETY_QUOTAS = {
     Category.TEMPLE: Quota((0, -40)),
     Category.VIEWPOINT: Quota((0, -40)),
 }
+EVENING_QUOTA = Quota((0, -120))
+# The attractions of one area overlap, as a quarter does with its streets.
+AREA_ATTRACTION_QUOTA = Quota((0, -60, *[-100] * MAX_STOP_COUNT_PER_DAY))
 DAYS_PER_BOAT_TRIP = 4
 DAYS_PER_BOAT_TRIP_BY_CHOICE = 3
 # Boat trips whose positions round to the same cell go to the same islands.
@@ -65,6 +71,8 @@ def list_boat_quotas(option: StopOption, request: TripRequest) -> Iterator[Keyed
     yield ("afternoon", day_index), HALF_DAY_QUOTA
     if place.id not in request.required_place_ids:
         yield Slot.DAY_TRIP, Quota((0,) * count_boat_trips(request))
+        if option.day.is_monsoon and Interest.ISLANDS not in request.interests:
+            yield "monsoon crossing", FORBIDDEN_QUOTA
         cell = round(place.lat / BOAT_CELL_DEGREES), round(place.lng / BOAT_CELL_DEGREES)
         yield (Slot.DAY_TRIP, cell), Quota()
 
@@ -74,6 +82,10 @@ def list_sight_quotas(option: StopOption, request: TripRequest) -> Iterator[Keye
     yield ("sights", day_index), SIGHT_QUOTAS[request.pace]
     if option.place.id not in request.required_place_ids:
         yield (category, day_index), VARIETY_QUOTAS.get(category, DEFAULT_VARIETY_QUOTA)
+    if category is Category.ATTRACTION:
+        yield (category, option.place.area_id), AREA_ATTRACTION_QUOTA
+    if option.slot is Slot.EVENING:
+        yield (Slot.EVENING, day_index), EVENING_QUOTA
     if option.slot in (Slot.SUNSET, Slot.DAY_TRIP):
         # Nobody hurries from the pier to a viewpoint.
         yield (Slot.SUNSET, day_index), Quota()
@@ -88,6 +100,7 @@ def list_sight_quotas(option: StopOption, request: TripRequest) -> Iterator[Keye
 def list_quotas(option: StopOption, request: TripRequest) -> Iterator[KeyedQuota]:
     """Yield the quotas that `option` counts towards. Options with an equal key share one."""
     yield from list_place_quotas(option, request)
+    yield ("stops", option.day.index), DAY_QUOTA
     if option.slot in (Slot.LUNCH, Slot.DINNER):
         yield (option.slot, option.day.index), MEAL_QUOTA
     else:

@@ -45,7 +45,9 @@ INTEREST_FACTOR = 1.6
 NICHE_FACTOR = 0.4
 OFF_TIME_FACTOR = 0.6
 DAY_TRIP_FACTOR = 3
-MONSOON_BOAT_FACTOR = 0.45
+FIRST_DAY_BOAT_FACTOR = 0.6
+LONG_BOAT_TRIP_FACTOR = 0.4
+MAX_GENTLE_BOAT_MINUTES = 480
 MONSOON_FACTORS = {MonsoonExposure.EXPOSED: 0.4, MonsoonExposure.SHELTERED: 1.6}
 UNPRICED_LOW_BUDGET_FACTOR = 0.5
 UNSUITABLE_FACTOR = 0.2
@@ -64,7 +66,7 @@ PRICE_BONUSES = {
 }
 MAX_CHILDREN_MEAL_MINUTES = 90
 
-LONG_LEG_MINUTES = 20
+LONG_LEG_MINUTES = 15
 LONG_LEG_SURCHARGE = 3
 STAY_LEG_FACTOR = 0.8
 LONG_STAY_LEG_MINUTES = 40
@@ -91,6 +93,15 @@ def score_meal(option: StopOption, request: TripRequest, *, is_weekly: bool) -> 
     return score + PRICE_BONUSES[request.budget][place.price_level or 0]
 
 
+def compute_boat_factor(option: StopOption, request: TripRequest) -> float:
+    """The first day leaves no time to book, and the longest trips cross the most open sea."""
+    factor = DAY_TRIP_FACTOR * (FIRST_DAY_BOAT_FACTOR if option.day.index == 0 else 1)
+    is_long = option.duration_minutes > MAX_GENTLE_BOAT_MINUTES
+    if is_long and (request.has_children or option.day.is_monsoon):
+        factor *= LONG_BOAT_TRIP_FACTOR
+    return factor
+
+
 def compute_sight_factor(option: StopOption, request: TripRequest) -> float:
     place, is_day_trip = option.place, option.slot is Slot.DAY_TRIP
     is_niche = place.category in NICHE_CATEGORIES
@@ -103,13 +114,15 @@ def compute_sight_factor(option: StopOption, request: TripRequest) -> float:
     if not option.is_best_time:
         factor *= OFF_TIME_FACTOR
     if is_day_trip:
-        factor *= DAY_TRIP_FACTOR * (MONSOON_BOAT_FACTOR if option.day.is_monsoon else 1)
+        factor *= compute_boat_factor(option, request)
     if option.day.is_monsoon and place.monsoon_exposure:
         factor *= MONSOON_FACTORS[place.monsoon_exposure]
     if request.budget is Budget.LOW and is_unpriced and (is_niche or is_day_trip):
         factor *= UNPRICED_LOW_BUDGET_FACTOR
     is_meat_free = request.diet in (Diet.VEGETARIAN, Diet.VEGAN)
     is_fish_market = place.cuisines[:1] == [Cuisine.SEAFOOD]
+    if request.diet and place.category is Category.MARKET and not is_chosen:
+        factor *= NICHE_FACTOR
     if (request.has_children and is_hike) or (is_meat_free and is_fish_market):
         factor *= UNSUITABLE_FACTOR
     return factor

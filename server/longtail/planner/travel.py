@@ -53,7 +53,9 @@ class TravelTable:
     def __init__(self, region: Region, places: Sequence[Place], areas: Sequence[Area]) -> None:
         points: list[Place | Area] = [*places, *areas]
         self._indexes = {point: index for index, point in enumerate(points)}
-        self._is_boat_only = np.array([place.is_boat_only for place in places] + [False] * len(areas))
+        self._is_boat_only = np.array(
+            [place.is_boat_only for place in places] + [False] * len(areas)
+        )
         self._durations_s = load_drive_durations(region, [Position(p.lat, p.lng) for p in points])
 
     def get_drive_duration_s(self, origin: Place | Area, destination: Place) -> int | None:
@@ -65,7 +67,9 @@ class TravelTable:
         """Return the nearest point with a road, which stands in for a boat-only place's pier."""
         return int(np.where(self._is_boat_only, np.inf, self._durations_s[index]).argmin())
 
-    def compute_drive_minutes(self, stay: Area | None, places: Sequence[Place]) -> NDArray[np.int64]:
+    def compute_drive_minutes(
+        self, stay: Area | None, places: Sequence[Place]
+    ) -> NDArray[np.int64]:
         """Return the minutes to allow between `stay` (row 0, all zero if None) and `places`."""
         indexes = [self._indexes[stay] if stay else 0, *(self._indexes[place] for place in places)]
         indexes = [self.find_shore_index(i) if self._is_boat_only[i] else i for i in indexes]
@@ -82,4 +86,4 @@ def add_pier_transfers(
 ) -> NDArray[np.int64]:
     is_boat_only = np.array([False] + [place.is_boat_only for place in places])
     has_transfer = np.logical_or.outer(is_boat_only, is_boat_only)
-    return np.maximum(drive_minutes, has_transfer * PIER_TRANSFER_MINUTES)
+    return np.asarray(np.maximum(drive_minutes, has_transfer * PIER_TRANSFER_MINUTES))

@@ -97,7 +97,9 @@ def propose_meals(option: StopOption, request: TripRequest) -> Iterator[StopOpti
 def propose_sightseeing(option: StopOption, request: TripRequest) -> Iterator[StopOption]:
     place, sunset_minute = option.place, option.day.sunset_minute
     is_bar = place.category in ADULT_CATEGORIES
-    daytime_windows = [DAYTIME_WINDOWS[time] for time in DAYTIME_WINDOWS if time in place.best_times]
+    daytime_windows = [
+        DAYTIME_WINDOWS[time] for time in DAYTIME_WINDOWS if time in place.best_times
+    ]
     if place.category is Category.CAFE and place.id not in request.required_place_ids:
         for time, window in CAFE_WINDOWS.items():
             if time in place.best_times:
