@@ -33,7 +33,7 @@ import {deleteUnusedRoads, readRoad, writeRoad} from '../Services/Plan/legs';
 import {callApi, getAdapters} from './effects';
 
 const ROAD_RETRY_DELAY_MS = 15000;
-const PACK_LIST_POLLING_INTERVAL_MS = 3000;
+const PACK_LIST_POLLING_INTERVAL_MS = 5000;
 
 function* listMissingRoads(requests) {
   const roadsByKey = yield select(selectRoadsByKey);
@@ -126,21 +126,33 @@ function* storePhotos(itinerary) {
   }
 }
 
-/** Runs only on the member's own save, so that a pack they deleted does not come back unasked. */
-function* downloadPacks({payload: {id}}) {
-  let itinerary;
-  while ((itinerary = yield select(selectItinerary, id))?.offline) {
-    yield call(storePhotos, itinerary);
+const isOfflineSave = action =>
+  saveItinerary.match(action) && action.payload.offline;
+
+/**
+ * Requests each pack once per save, so that one that the member deletes does not come back unasked.
+ * It follows the list, because a new server lists its packs one by one as it builds them.
+ */
+function* downloadTripFiles({payload: itinerary}) {
+  const handledPackIds = new Set();
+  yield call(storePhotos, itinerary);
+  while ((yield select(selectItinerary, itinerary.id))?.offline) {
     const packs = yield select(selectNeededPacks, itinerary);
-    if (packs.some(pack => pack.kind === 'base')) {
-      for (const pack of packs.filter(item => !item.isInstalled)) {
-        yield put(downloadPack(pack.id));
+    for (const {id, isInstalled} of packs) {
+      if (!isInstalled && !handledPackIds.has(id)) {
+        yield put(downloadPack(id));
       }
-      return;
+      handledPackIds.add(id);
     }
-    // A new server lists a pack once it has built it.
-    yield put(refreshPackList());
-    yield all([take(receivePackList), delay(PACK_LIST_POLLING_INTERVAL_MS)]);
+    const {isTimedOut} = yield race({
+      list: take(receivePackList),
+      ...(packs.length === 0 && {
+        isTimedOut: delay(PACK_LIST_POLLING_INTERVAL_MS),
+      }),
+    });
+    if (isTimedOut) {
+      yield put(refreshPackList());
+    }
   }
 }
 
@@ -151,5 +163,5 @@ export function* watchTripFiles() {
     loadOfflineRoads,
   );
   yield takeEvery(finishStartUp, deleteObsoleteRoads);
-  yield takeEvery(saveItinerary, downloadPacks);
+  yield takeLatest(isOfflineSave, downloadTripFiles);
 }

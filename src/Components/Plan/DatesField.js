@@ -25,6 +25,7 @@ export function DatesField({dates, onChange}) {
   const describeDay = (label, day) => ({
     mode: 'date',
     value: day,
+    title: label,
     label: joinDetails(label, formatDay(day, language, 'shortWeekday')),
     text: formatDay(day, language, 'date'),
   });

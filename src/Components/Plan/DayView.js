@@ -3,12 +3,13 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
 import {useOfflineStatus} from '../../Hooks/useOfflineStatus';
 import {useSaveItinerary} from '../../Hooks/useSaveItinerary';
 import {useTimeline} from '../../Hooks/useTimeline';
 import {selectAreasById} from '../../Reducers/regionSelectors';
+import {hideToast} from '../../Reducers/toastSlice';
 import {estimateCost} from '../../Services/Plan/cost';
 import {isDayFull, reorderStop} from '../../Services/Plan/edits';
 import {describeCost, getDayTitle} from '../../Services/Plan/planText';
@@ -51,6 +52,7 @@ function CostCard({entries}) {
 export function DayView({itinerary, dayIndex}) {
   const locale = useLocale();
   const {t} = locale;
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const saveEdit = useSaveItinerary();
   const scrollRef = useAnimatedRef();
@@ -66,6 +68,12 @@ export function DayView({itinerary, dayIndex}) {
       itineraryId: itinerary.id,
       dayIndex,
     });
+
+  function openMenu(stop) {
+    // A toast would cover the sheet's rows.
+    dispatch(hideToast());
+    setMenu(({key}) => ({key: key + 1, stop, isVisible: true}));
+  }
 
   function handleDragEnd({fromIndex, toIndex}) {
     if (fromIndex !== toIndex) {
@@ -121,13 +129,7 @@ export function DayView({itinerary, dayIndex}) {
                 index={index}
                 timeline={timeline}
                 itinerary={itinerary}
-                onOpenMenu={() =>
-                  setMenu(({key}) => ({
-                    key: key + 1,
-                    stop: item.stop,
-                    isVisible: true,
-                  }))
-                }
+                onOpenMenu={() => openMenu(item.stop)}
               />
             )}
           />

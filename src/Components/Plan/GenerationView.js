@@ -1,16 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
+import {useGenerationProgress} from '../../Hooks/useGenerationProgress';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
-import {refreshContent, selectIsOnline} from '../../Reducers/deviceSlice';
-import {
-  getItineraryRecordKey,
-  saveItinerary,
-} from '../../Reducers/itinerariesSlice';
-import {selectQueuedRecordKeys} from '../../Reducers/syncQueueSlice';
+import {saveItinerary} from '../../Reducers/itinerariesSlice';
 import {describeFailure} from '../../Services/formatting';
-import {buildGenerationRequest} from '../../Services/Plan/choices';
 import {formatTripDates} from '../../Services/Plan/planText';
 import {ROUTES} from '../../Services/routeNames';
 import {SPACING} from '../../Theme/layout';
@@ -35,20 +30,14 @@ function ChoiceBadges({itinerary}) {
   );
 }
 
-function Progress({itinerary}) {
+function Progress({itinerary, step}) {
   const {t} = useLocale();
   const {colors} = useTheme();
   const dispatch = useDispatch();
-  const isQueued = useSelector(selectQueuedRecordKeys).includes(
-    getItineraryRecordKey(itinerary.id),
-  );
-  const step = t(
-    isQueued ? 'plan.generation.sending' : 'plan.generation.planning',
-  );
+  const stepText = t(`plan.generation.${step}`);
 
   return (
     <ScreenScroll>
-      <SyncNotice />
       <StateView
         illustration={{scene: 'island', palette: 'morning'}}
         icon="sparkles"
@@ -57,9 +46,13 @@ function Progress({itinerary}) {
         message={t('plan.generation.message')}>
         <ChoiceBadges itinerary={itinerary} />
       </StateView>
-      <View accessible role="progressbar" aria-label={step} style={styles.row}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={stepText}
+        style={styles.row}>
         <ActivityIndicator aria-hidden color={colors.primary} />
-        <Text variant="label">{step}</Text>
+        <Text variant="label">{stepText}</Text>
       </View>
       <Button
         variant="link"
@@ -85,25 +78,17 @@ function describeStoppage(itinerary, locale) {
 export function GenerationView({itinerary}) {
   const locale = useLocale();
   const {t} = locale;
-  const dispatch = useDispatch();
   const navigation = useNavigation();
-  const isOnline = useSelector(selectIsOnline);
-  const {id, status, regionId} = itinerary;
+  const {step, retry} = useGenerationProgress(itinerary);
+  const {id, status} = itinerary;
   const isDraft = status === 'draft';
-  if (status === 'generating' && isOnline) {
-    return <Progress itinerary={itinerary} />;
+  if (step) {
+    return <Progress itinerary={itinerary} step={step} />;
   }
-
-  // A request that lost its connection is still queued, and needs no new one.
-  const retryGeneration = () =>
-    dispatch(
-      status === 'generating'
-        ? refreshContent()
-        : saveItinerary(buildGenerationRequest(itinerary, regionId)),
-    );
 
   return (
     <ScreenScroll>
+      <SyncNotice />
       <StateView
         illustration={{scene: 'island', palette: isDraft ? 'midday' : 'dusk'}}
         icon={isDraft ? 'create-outline' : 'alert-circle-outline'}
@@ -119,7 +104,7 @@ export function GenerationView({itinerary}) {
       <Button
         icon={isDraft ? 'sparkles-outline' : 'refresh'}
         label={t(isDraft ? 'plan.generation.build' : 'common.tryAgain')}
-        onPress={retryGeneration}
+        onPress={retry}
       />
       <Button
         isSmall

@@ -13,6 +13,7 @@ import {Touchable} from '../Common/Touchable';
 /** A field that opens date or time wheels. `mode`, `value` and `minimumDay` go to the adapter. */
 export function PickerField({
   label,
+  title = label,
   text,
   mode,
   value,
@@ -60,7 +61,7 @@ export function PickerField({
           <Text variant="subheading">{text}</Text>
         </View>
       </Touchable>
-      <Sheet isVisible={isOpen} title={label} onClose={() => setIsOpen(false)}>
+      <Sheet isVisible={isOpen} title={title} onClose={() => setIsOpen(false)}>
         <View style={styles.wheels}>
           <DatePicker
             mode={mode}

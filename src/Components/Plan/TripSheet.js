@@ -6,7 +6,6 @@ import {useHandoff} from '../../Hooks/useHandoff';
 import {useLocale} from '../../Hooks/useLocale';
 import {removeItinerary} from '../../Reducers/itinerariesSlice';
 import {selectPlanContext} from '../../Reducers/planSelectors';
-import {hideToast} from '../../Reducers/toastSlice';
 import {buildShareText, getTripTitle} from '../../Services/Plan/planText';
 import {ROUTES} from '../../Services/routeNames';
 import {ConfirmSheet} from '../Common/ConfirmSheet';
@@ -30,8 +29,6 @@ export function TripSheet({itinerary, isVisible, onClose}) {
 
   function deleteTrip() {
     navigation.goBack();
-    // An undo that is still on offer would write the deleted trip again.
-    dispatch(hideToast());
     dispatch(removeItinerary(itinerary.id));
   }
 

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {RowCardsSkeleton} from '../../Components/Cards/RowCard';
 import {CatalogGate} from '../../Components/Common/CatalogGate';
 import {IconButton} from '../../Components/Common/IconButton';
@@ -12,6 +12,7 @@ import {ItineraryGate} from '../../Components/Plan/ItineraryGate';
 import {TripSheet} from '../../Components/Plan/TripSheet';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectLocalTime, selectRegion} from '../../Reducers/regionSelectors';
+import {hideToast} from '../../Reducers/toastSlice';
 import {formatTripDates, getTripTitle} from '../../Services/Plan/planText';
 import {countDays, findDayIndex} from '../../Services/Plan/tripDates';
 import {ROUTES} from '../../Services/routeNames';
@@ -19,6 +20,7 @@ import {ROUTES} from '../../Services/routeNames';
 function ItineraryView({itinerary, navigation}) {
   const locale = useLocale();
   const {t, language} = locale;
+  const dispatch = useDispatch();
   const region = useSelector(selectRegion);
   const today = useSelector(state => selectLocalTime(state).day);
   const [chosenDayIndex, setChosenDayIndex] = useState(null);
@@ -28,6 +30,12 @@ function ItineraryView({itinerary, navigation}) {
     chosenDayIndex ?? findDayIndex(itinerary, today) ?? 0,
     countDays(itinerary) - 1,
   );
+
+  function openMenu() {
+    // A toast would cover the sheet's rows, and its undo could write a deleted trip again.
+    dispatch(hideToast());
+    setIsMenuVisible(true);
+  }
 
   return (
     <Screen>
@@ -53,7 +61,7 @@ function ItineraryView({itinerary, navigation}) {
               variant="header"
               icon="ellipsis-horizontal"
               label={t('plan.trip.menu')}
-              onPress={() => setIsMenuVisible(true)}
+              onPress={openMenu}
             />
           </>
         }>

@@ -47,6 +47,7 @@ export function TripFormScreen({navigation, route: {params = {}}}) {
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isLeaving, leave] = useLeaveAfterSave();
   const updateChoices = changes => setChoices({...choices, ...changes});
+  const datesError = findDatesError(choices);
   const interestsError = findInterestsError(choices);
 
   function requestPlan() {
@@ -66,7 +67,7 @@ export function TripFormScreen({navigation, route: {params = {}}}) {
 
   function submitForm() {
     setIsSubmitted(true);
-    if (interestsError || findDatesError(choices)) {
+    if (interestsError || datesError) {
       scrollRef.current.scrollTo({y: 0});
       return;
     }
@@ -123,7 +124,9 @@ export function TripFormScreen({navigation, route: {params = {}}}) {
         primaryAction={{
           variant: 'accent',
           icon: 'sparkles-outline',
-          label: t('plan.form.submit', {days: countDays(choices)}),
+          label: datesError
+            ? t('plan.generation.build')
+            : t('plan.form.submit', {days: countDays(choices)}),
           isDisabled: !isOnline,
           isBusy: isLeaving,
           onPress: submitForm,

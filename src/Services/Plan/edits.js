@@ -51,21 +51,26 @@ const insertAt = (stops, index, stop) => [
   ...stops.slice(index),
 ];
 
+function findNaturalSlot({isBoatOnly, kind, visitMinutes, bestTimes = []}) {
+  if (isBoatOnly && kind === 'do' && visitMinutes >= MIN_DAY_TRIP_MINUTES) {
+    return 'day_trip';
+  }
+  const [bestTime] = bestTimes;
+  return kind !== 'eat' && ['sunset', 'evening'].includes(bestTime)
+    ? bestTime
+    : null;
+}
+
 export function createStop(place) {
-  const durationMinutes = roundUpToStep(
-    place.visitMinutes ?? DEFAULT_DURATION_MINUTES,
-  );
-  const isDayTrip =
-    place.isBoatOnly &&
-    place.kind === 'do' &&
-    durationMinutes >= MIN_DAY_TRIP_MINUTES;
   return {
     id: uuid.v4(),
     placeId: place.id,
-    durationMinutes,
+    durationMinutes: roundUpToStep(
+      place.visitMinutes ?? DEFAULT_DURATION_MINUTES,
+    ),
     startTime: null,
     isTimeFixed: false,
-    slot: isDayTrip ? 'day_trip' : null,
+    slot: findNaturalSlot(place),
     note: null,
     leg: null,
   };
@@ -136,7 +141,7 @@ export function swapStop(itinerary, location, place, context) {
     : stop.slot !== 'day_trip' && place.category === previousPlace?.category;
   return updateStop(itinerary, location, {
     ...newStop,
-    slot: newStop.slot ?? (keepsSlot ? stop.slot : null),
+    slot: keepsSlot && newStop.slot !== 'day_trip' ? stop.slot : newStop.slot,
     ...(stop.isTimeFixed && {startTime: stop.startTime, isTimeFixed: true}),
   });
 }

@@ -9,7 +9,7 @@ import {isMonsoon} from './warnings';
 const HIGHLIGHT_PRIORITY = 5;
 const TOP_PICK_PRIORITY = 4;
 const MAX_WEEKLY_OPEN_DAY_COUNT = 4;
-const MAX_NEARBY_MINUTES = 10;
+const MAX_NEARBY_MINUTES = 15;
 
 function isWeeklyMarketDay({category, hours}, day) {
   const openDays = hours?.weekly.filter(intervals => intervals.length > 0);
@@ -27,6 +27,8 @@ export function describeReason(entry, {timeline, itinerary, area, locale}) {
   const {day, sunTimes} = timeline;
   const {sunsetMinute} = sunTimes;
   const timeOfDay = getTimeOfDay(startMinute, sunTimes);
+  const isBestTime =
+    timeOfDay !== 'sunset' && place.bestTimes?.includes(timeOfDay);
   const interest = findInterest(place, itinerary.interests);
   const isNearby =
     entry !== timeline.entries[0] && leg?.minutes <= MAX_NEARBY_MINUTES;
@@ -53,20 +55,25 @@ export function describeReason(entry, {timeline, itinerary, area, locale}) {
     return t(`plan.reasons.diet.${itinerary.diet}`);
   }
   if (place.priority === HIGHLIGHT_PRIORITY) {
-    return t('plan.reasons.highlight');
+    return isBestTime
+      ? t(`plan.reasons.highlightAt.${timeOfDay}`)
+      : t('plan.reasons.highlight');
   }
   if (place.priority === TOP_PICK_PRIORITY) {
     return t('plan.reasons.topPick', {area: getDisplayName(area, language)});
   }
-  if (place.kind === 'eat' && isNearby) {
-    return t('plan.reasons.nearby', {minutes: leg.minutes});
+  if (place.kind === 'eat' && place.cuisines && isNearby) {
+    return t('plan.reasons.nearbyFood', {
+      cuisine: t(`cuisine.${place.cuisines[0]}`),
+      minutes: leg.minutes,
+    });
   }
   if (interest) {
     return t('plan.reasons.interest', {
       interest: t(`plan.interests.${interest}`).toLowerCase(),
     });
   }
-  if (timeOfDay !== 'sunset' && place.bestTimes?.includes(timeOfDay)) {
+  if (isBestTime) {
     return t(`plan.reasons.bestTime.${timeOfDay}`);
   }
   return isNearby
