@@ -101,7 +101,9 @@ class PlanChecker:
             "hotel": place["kind"] == "stay",
             "directory entry": not place.get("isCurated") and not (is_meal and "hours" in place),
         }
-        return [f"{visit.date} {place['id']}: {rule}" for rule, failed in failures.items() if failed]
+        return [
+            f"{visit.date} {place['id']}: {rule}" for rule, failed in failures.items() if failed
+        ]
 
     def check_day(self, visits):
         for previous, visit in pairwise(visits):

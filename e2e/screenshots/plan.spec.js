@@ -1,0 +1,124 @@
+const {test} = require('../support/fixtures');
+const {
+  captureFullLength,
+  captureMovingScreen,
+  captureScreen,
+} = require('../support/screenshots');
+const {
+  chooseStopAction,
+  getDayTabs,
+  getStopNames,
+  openTripForm,
+  pickDate,
+  planTrip,
+  saveForOffline,
+  submitTripForm,
+} = require('../support/trips');
+
+test('form, progress and failure', async ({app, page}) => {
+  await app.launchLoaded({time: '2027-01-12T16:40'});
+  await app.openTab('Plan');
+  await captureScreen(app, 'plan-empty');
+  await app.press('First 3 days');
+  await captureScreen(app, 'plan-form');
+  await app.getCard('Start').click();
+  await captureScreen(app, 'plan-form-date');
+  await app.press('Done');
+  await pickDate(app, 'End', '20/02/2027');
+  await captureFullLength(app, 'plan-form-full', 1400);
+  await pickDate(app, 'End', '15/01/2027');
+  await page.route('**/itineraries/*', route => route.abort());
+  await app.press(/^Build my/);
+  await app.completeSignIn();
+  await app.getHeading('Lining up your days').waitFor();
+  await captureMovingScreen(app, 'plan-generating');
+  await app.updateDevice({isAirplaneMode: true});
+  await captureScreen(app, 'plan-failed');
+  await app.updateDevice({isAirplaneMode: false});
+  await app.press('Cancel');
+  await captureScreen(app, 'plan-draft');
+});
+
+test('day, map and offline', async ({app}) => {
+  await planTrip(app);
+  await captureScreen(app, 'plan-day');
+  await saveForOffline(app);
+  await captureFullLength(app, 'plan-day-full', 1600);
+  await app.press('Map of the day');
+  await captureScreen(app, 'plan-day-map');
+  await app.press('Back');
+  await app.press('Back');
+  await captureScreen(app, 'plan-list');
+  await app.setTime('2027-01-13T11:15');
+  await app.openTab('Explore');
+  await captureScreen(app, 'plan-next-stop');
+  await app.openPlace('Ya Nui Beach');
+  await captureScreen(app, 'plan-place-detail');
+  await app.press('Add to a trip');
+  await captureScreen(app, 'plan-add-to-trip');
+});
+
+test('editing', async ({app, page}) => {
+  await planTrip(app);
+  const names = await getStopNames(app).allTextContents();
+  await app.press(`Options for ${names[1]}`);
+  await captureScreen(app, 'plan-stop-menu');
+  await app.getCard('Swap for').click();
+  await captureScreen(app, 'plan-swap');
+  await app.press('Back');
+  await app.press('Add a stop');
+  await page.getByRole('searchbox').fill('night market');
+  await captureScreen(app, 'plan-add-stop');
+  await app.press('Back');
+  await app.updateDevice({isAirplaneMode: true});
+  await chooseStopAction(app, names[0], 'Change time');
+  await page.getByLabel('Note').fill('Bring a hat');
+  await app.getCard('Start time').click();
+  await page.getByLabel('Hour', {exact: true}).selectOption('20');
+  await app.press('Done');
+  await captureScreen(app, 'plan-edit-stop');
+  await app.press('Save');
+  await chooseStopAction(app, names[1], 'Remove');
+  await captureScreen(app, 'plan-day-conflicts');
+  await app.press('Trip options');
+  await captureScreen(app, 'plan-trip-menu');
+  await app.getCard('Rename').click();
+  await pickDate(app, 'End', '14/01/2027');
+  await app.press('Save');
+  await captureScreen(app, 'plan-shorten');
+  await app.press('Keep editing');
+  await pickDate(app, 'End', '16/01/2027');
+  await app.press('Save');
+  await getDayTabs(app).last().click();
+  await captureScreen(app, 'plan-day-empty');
+});
+
+test('monsoon trip with an omitted place, in dark', async ({app, page}) => {
+  await page.emulateMedia({colorScheme: 'dark'});
+  await app.launchLoaded({time: '2027-08-08T16:40'});
+  await app.openPlace('Similan Islands');
+  await app.press('Add to a trip');
+  await page.getByRole('checkbox', {name: 'Beaches'}).click();
+  await pickDate(app, 'End', '14/08/2027');
+  await app.getCard('Where you’re staying').click();
+  await page.getByRole('radio', {name: 'Kata'}).click();
+  await captureScreen(app, 'plan-form-dark');
+  await submitTripForm(app);
+  await captureFullLength(app, 'plan-day-dark', 1400);
+  await app.press('Map of the day');
+  await captureScreen(app, 'plan-day-map-dark');
+});
+
+test('Thai on a small phone', async ({app, page}) => {
+  await page.setViewportSize({width: 340, height: 700});
+  await app.launchLoaded({time: '2027-01-12T16:40'});
+  await openTripForm(app);
+  await submitTripForm(app);
+  await app.openFromMore('Language');
+  await page.getByRole('radio', {name: /ไทย/}).click();
+  await app.openTab('แผนเที่ยว');
+  await captureScreen(app, 'plan-day-thai');
+  await app.openTab('แผนเที่ยว');
+  await app.press('3 วันแรก');
+  await captureScreen(app, 'plan-form-thai');
+});
