@@ -10,7 +10,7 @@ import {
   takeEvery,
   takeLatest,
 } from 'redux-saga/effects';
-import {selectCatalog} from '../Reducers/catalogSlice';
+import {receiveCatalog, selectCatalog} from '../Reducers/catalogSlice';
 import {finishStartUp, refreshContent} from '../Reducers/deviceSlice';
 import {requestImage, selectImage} from '../Reducers/imagesSlice';
 import {
@@ -159,7 +159,7 @@ function* downloadTripFiles({payload: itinerary}) {
 export function* watchTripFiles() {
   yield takeLatest(requestRoads, loadRequestedRoads);
   yield takeLatest(
-    [finishStartUp, receiveItineraries, saveItinerary],
+    [finishStartUp, receiveCatalog, receiveItineraries, saveItinerary],
     loadOfflineRoads,
   );
   yield takeEvery(finishStartUp, deleteObsoleteRoads);

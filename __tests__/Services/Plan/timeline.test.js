@@ -114,6 +114,12 @@ test('visit that passes midnight within the hours is not flagged', () => {
   ).toEqual([]);
 });
 
+test('stop pushed past midnight is flagged', () => {
+  const stops = [buildStop('bar', {startTime: '23:30'}), buildStop('grill')];
+
+  expect(listEntries(stops)[1].warnings).toContain('afterMidnight');
+});
+
 test('bar is flagged on the second day of an alcohol ban', () => {
   const events = [{hasAlcoholBan: true, dates: ['2027-01-10'], dayCount: 2}];
 

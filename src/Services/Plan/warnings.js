@@ -48,6 +48,7 @@ export function listWarnings(entry, {day, sunTimes, hasAlcoholBan}, itinerary) {
   return [
     findHoursWarning(entry, day),
     entry.freeMinutes < 0 && 'late',
+    entry.startMinute >= MINUTES_PER_DAY && 'afterMidnight',
     isDark && DAYLIGHT_CATEGORIES.includes(place.category) && 'dark',
     hasAlcoholBan &&
       ALCOHOL_CATEGORIES.includes(place.category) &&
