@@ -55,5 +55,5 @@ export function DatesField({dates, onChange}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: SPACING.sm},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
 });

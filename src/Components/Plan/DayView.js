@@ -163,6 +163,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    rowGap: SPACING.xs,
     columnGap: SPACING.sm,
   },
 });

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {useHandoff} from '../../Hooks/useHandoff';
 import {useLocale} from '../../Hooks/useLocale';
+import {useSaveItinerary} from '../../Hooks/useSaveItinerary';
 import {removeItinerary} from '../../Reducers/itinerariesSlice';
 import {selectPlanContext} from '../../Reducers/planSelectors';
 import {buildShareText, getTripTitle} from '../../Services/Plan/planText';
@@ -17,6 +18,7 @@ export function TripSheet({itinerary, isVisible, onClose}) {
   const {t} = locale;
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const saveEdit = useSaveItinerary();
   const {shareText} = useHandoff();
   const context = useSelector(selectPlanContext);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -47,6 +49,16 @@ export function TripSheet({itinerary, isVisible, onClose}) {
                   }),
                 )}
               />
+              {!itinerary.offline && (
+                <ListRow
+                  icon="cloud-download-outline"
+                  title={t('plan.offline.title')}
+                  trailing={null}
+                  onPress={closeAndRun(() =>
+                    saveEdit({...itinerary, offline: true}),
+                  )}
+                />
+              )}
               <ListRow
                 icon="share-outline"
                 title={t('plan.trip.share')}
