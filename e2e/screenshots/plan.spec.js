@@ -1,4 +1,4 @@
-const {test} = require('../support/fixtures');
+const {expect, test} = require('../support/fixtures');
 const {
   captureFullLength,
   captureMovingScreen,
@@ -14,6 +14,14 @@ const {
   saveForOffline,
   submitTripForm,
 } = require('../support/trips');
+
+async function captureDayMap(app, name) {
+  await app.page.locator('.leaflet-tile-loaded').first().waitFor();
+  await expect(
+    app.page.locator('.leaflet-tile:not(.leaflet-tile-loaded)'),
+  ).toHaveCount(0);
+  await captureScreen(app, name);
+}
 
 test('form, progress and failure', async ({app, page}) => {
   await app.launchLoaded({time: '2027-01-12T16:40'});
@@ -45,7 +53,7 @@ test('day, map and offline', async ({app}) => {
   await saveForOffline(app);
   await captureFullLength(app, 'plan-day-full', 1600);
   await app.press('Map of the day');
-  await captureScreen(app, 'plan-day-map');
+  await captureDayMap(app, 'plan-day-map');
   await app.press('Back');
   await app.press('Back');
   await captureScreen(app, 'plan-list');
@@ -106,7 +114,7 @@ test('monsoon trip with an omitted place, in dark', async ({app, page}) => {
   await submitTripForm(app);
   await captureFullLength(app, 'plan-day-dark', 1400);
   await app.press('Map of the day');
-  await captureScreen(app, 'plan-day-map-dark');
+  await captureDayMap(app, 'plan-day-map-dark');
 });
 
 test('Thai on a small phone', async ({app, page}) => {
