@@ -6,6 +6,23 @@ export function buildErrorResponse(status, code, message) {
   return {status, data: {code, message, fields: {}}};
 }
 
+/** Serves `/<resource>` and `/<resource>/<id>` from `records`, a map by id. */
+function handleRecordRequest({method, path, body}, records) {
+  const id = path.split('/')[2];
+  if (method === 'GET') {
+    return {
+      status: 200,
+      data: id ? records.get(id) : {items: [...records.values()]},
+    };
+  }
+  if (method === 'PUT') {
+    records.set(id, {...body, id});
+  } else {
+    records.delete(id);
+  }
+  return {status: 204};
+}
+
 /**
  * An in-memory API for Jest: sign-in, catalog and the member's records. The server's rules are
  * tested on the real server. `intercept(request, handleRequest)` lets a test replace a response.
@@ -41,7 +58,11 @@ export function createFakeApiServer({catalog}) {
         homeCountry: null,
         createdAt: new Date().toISOString(),
       };
-      membersByEmail.set(email, {profile, favourites: new Map()});
+      membersByEmail.set(email, {
+        profile,
+        favourites: new Map(),
+        itineraries: new Map(),
+      });
     }
     const token = `token-${server.requests.length}`;
     membersByToken.set(token, membersByEmail.get(email));
@@ -80,6 +101,10 @@ export function createFakeApiServer({catalog}) {
       case 'DELETE favourites':
         member.favourites.delete(targetId);
         return {status: 204};
+      case 'GET itineraries':
+      case 'PUT itineraries':
+      case 'DELETE itineraries':
+        return handleRecordRequest({method, path, body}, member.itineraries);
       default:
         return buildErrorResponse(404, 'not_found', 'We couldn’t find that.');
     }

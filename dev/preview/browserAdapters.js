@@ -12,6 +12,7 @@ import {
 import {createDeviceAdapters} from '../fakes/deviceAdapters';
 import {createFakeFileSystem} from '../fakes/fileSystem';
 import {createFakeStorage} from '../fakes/storage';
+import {BrowserDatePicker} from './BrowserDatePicker';
 import {createLeafletMapView} from './LeafletMapView';
 
 function createIndexedDbStore(name) {
@@ -75,6 +76,7 @@ export function createBrowserAdapters(device) {
     keyValueStorage: createFakeStorage(createIndexedDbStore('values')),
     secureStorage: createFakeStorage(createIndexedDbStore('secrets')),
     fileSystem,
+    DatePicker: BrowserDatePicker,
     MapView: createLeafletMapView({device, fileSystem}),
     imagePicker: {pickImage},
   };

@@ -12,6 +12,7 @@ from longtail.extensions import db, limiter, migrate
 from longtail.favourites.routes import blueprint as favourites_blueprint
 from longtail.feeds.commands import feed_commands
 from longtail.health.routes import blueprint as health_blueprint
+from longtail.itineraries.routes import blueprint as itineraries_blueprint
 from longtail.jobs import create_celery_app
 from longtail.open_data.commands import open_data_commands
 from longtail.openapi import flatten_schema_names
@@ -33,6 +34,7 @@ BLUEPRINTS = [
     catalog_blueprint,
     favourites_blueprint,
     health_blueprint,
+    itineraries_blueprint,
     packs_blueprint,
     photos_blueprint,
     routing_blueprint,

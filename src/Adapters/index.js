@@ -2,6 +2,7 @@ import Config from 'react-native-config';
 import {getLocales} from 'react-native-localize';
 import {appState} from './appState';
 import {clock} from './clock';
+import {DatePicker} from './DatePicker';
 import {fileSystem} from './fileSystem';
 import {imagePicker} from './imagePicker';
 import {keyValueStorage} from './keyValueStorage';
@@ -25,6 +26,7 @@ export function createNativeAdapters() {
     deviceLanguages: getLocales().map(locale => locale.languageCode),
     appState,
     clock,
+    DatePicker,
     fileSystem,
     imagePicker,
     keyValueStorage,

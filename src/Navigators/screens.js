@@ -24,6 +24,13 @@ import {DriverCardScreen} from '../Screens/Places/DriverCardScreen';
 import {PhotoViewerScreen} from '../Screens/Places/PhotoViewerScreen';
 import {PlaceDetailScreen} from '../Screens/Places/PlaceDetailScreen';
 import {PlaceListScreen} from '../Screens/Places/PlaceListScreen';
+import {DayMapScreen} from '../Screens/Plan/DayMapScreen';
+import {EditStopScreen} from '../Screens/Plan/EditStopScreen';
+import {EditTripScreen} from '../Screens/Plan/EditTripScreen';
+import {ItineraryScreen} from '../Screens/Plan/ItineraryScreen';
+import {PlanScreen} from '../Screens/Plan/PlanScreen';
+import {StopSearchScreen} from '../Screens/Plan/StopSearchScreen';
+import {TripFormScreen} from '../Screens/Plan/TripFormScreen';
 import {CamPlayerScreen} from '../Screens/Weather/CamPlayerScreen';
 import {CamsScreen} from '../Screens/Weather/CamsScreen';
 import {RadarScreen} from '../Screens/Weather/RadarScreen';
@@ -42,6 +49,13 @@ export const TABS = [
     icon: 'compass',
   },
   {name: ROUTES.MAP, component: MapScreen, titleKey: 'tabs.map', icon: 'map'},
+  {
+    name: ROUTES.PLAN,
+    component: PlanScreen,
+    titleKey: 'plan.title',
+    icon: 'calendar',
+    isRaised: true,
+  },
   {
     name: ROUTES.COMMUNITY,
     component: CommunityScreen,
@@ -64,6 +78,7 @@ export const IN_TAB_SCREENS = [
   {name: ROUTES.DAY_PASSES, component: DayPassesScreen},
   {name: ROUTES.EVENTS, component: EventsScreen},
   {name: ROUTES.FAVOURITES, component: FavouritesScreen},
+  {name: ROUTES.ITINERARY, component: ItineraryScreen},
   {name: ROUTES.PLACE_LIST, component: PlaceListScreen},
   {name: ROUTES.SEARCH, component: SearchScreen},
   {name: ROUTES.SUGGESTIONS, component: SuggestionsScreen},
@@ -74,9 +89,12 @@ export const FULL_SCREENS = [
   {name: ROUTES.BUS_LINE, component: BusLineScreen},
   {name: ROUTES.CAM_PLAYER, component: CamPlayerScreen, options: SLIDE_UP},
   {name: ROUTES.CAMS, component: CamsScreen},
+  {name: ROUTES.DAY_MAP, component: DayMapScreen},
   {name: ROUTES.DAY_PASS_DETAIL, component: DayPassDetailScreen},
   {name: ROUTES.DRIVER_CARD, component: DriverCardScreen, options: SLIDE_UP},
   {name: ROUTES.EDIT_PROFILE, component: EditProfileScreen},
+  {name: ROUTES.EDIT_STOP, component: EditStopScreen},
+  {name: ROUTES.EDIT_TRIP, component: EditTripScreen},
   {name: ROUTES.EMERGENCY, component: EmergencyScreen},
   {name: ROUTES.EVENT_DETAIL, component: EventDetailScreen},
   {name: ROUTES.GUIDE, component: GuideScreen},
@@ -86,6 +104,8 @@ export const FULL_SCREENS = [
   {name: ROUTES.PLACE_DETAIL, component: PlaceDetailScreen},
   {name: ROUTES.WALKING_ROUTE, component: WalkingRouteScreen},
   {name: ROUTES.RADAR, component: RadarScreen},
+  {name: ROUTES.STOP_SEARCH, component: StopSearchScreen},
+  {name: ROUTES.TRIP_FORM, component: TripFormScreen, options: SLIDE_UP},
   {name: ROUTES.VIDEO_PLAYER, component: VideoPlayerScreen, options: SLIDE_UP},
   {name: ROUTES.WEATHER, component: WeatherScreen},
 ];

@@ -3,10 +3,12 @@ import {catalogSlice} from './catalogSlice';
 import {deviceSlice} from './deviceSlice';
 import {favouritesSlice} from './favouritesSlice';
 import {imagesSlice} from './imagesSlice';
+import {itinerariesSlice} from './itinerariesSlice';
 import {packListSlice} from './packListSlice';
 import {packsSlice} from './packsSlice';
 import {profileSlice} from './profileSlice';
 import {recentSearchesSlice} from './recentSearchesSlice';
+import {roadsSlice} from './roadsSlice';
 import {clearMemberState, sessionSlice} from './sessionSlice';
 import {settingsSlice} from './settingsSlice';
 import {signInSlice} from './signInSlice';
@@ -18,6 +20,7 @@ import {weatherSlice} from './weatherSlice';
 /** Persisted, and erased at sign-out. */
 const MEMBER_SLICES = [
   favouritesSlice,
+  itinerariesSlice,
   profileSlice,
   recentSearchesSlice,
   syncQueueSlice,
@@ -29,6 +32,7 @@ const TRANSIENT_SLICES = [
   deviceSlice,
   imagesSlice,
   packsSlice,
+  roadsSlice,
   sessionSlice,
   signInSlice,
   toastSlice,

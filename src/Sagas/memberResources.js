@@ -1,8 +1,17 @@
 /** What the sync loop sends and refreshes. A feature with member records adds its entries here. */
 import {FAVOURITE_SENDERS, refreshFavourites} from './favouritesSaga';
+import {ITINERARY_SENDERS, refreshItineraries} from './itinerariesSaga';
 import {PROFILE_SENDERS, refreshProfile} from './profileSaga';
 
 /** Maps an entry's `operation` to the saga that sends its payload. The names are persisted. */
-export const SENDERS = {...FAVOURITE_SENDERS, ...PROFILE_SENDERS};
+export const SENDERS = {
+  ...FAVOURITE_SENDERS,
+  ...ITINERARY_SENDERS,
+  ...PROFILE_SENDERS,
+};
 
-export const REFRESHERS = [refreshFavourites, refreshProfile];
+export const REFRESHERS = [
+  refreshFavourites,
+  refreshItineraries,
+  refreshProfile,
+];

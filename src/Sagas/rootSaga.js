@@ -8,11 +8,13 @@ import {restoreCatalog, watchCatalog} from './catalogSaga';
 import {updateClock, watchDevice} from './deviceSaga';
 import {getAdapters} from './effects';
 import {watchImages} from './imagesSaga';
+import {watchItineraries} from './itinerariesSaga';
 import {watchLocation} from './locationSaga';
 import {restorePacks, watchPacks} from './packsSaga';
 import {watchProfile} from './profileSaga';
 import {restoreSession, watchSession} from './sessionSaga';
 import {watchSyncQueue} from './syncSaga';
+import {watchTripFiles} from './tripFilesSaga';
 import {watchWalkingGraph} from './walkingGraphSaga';
 import {watchWeather} from './weatherSaga';
 
@@ -22,11 +24,13 @@ const WATCHERS = [
   watchCatalog,
   watchDevice,
   watchImages,
+  watchItineraries,
   watchLocation,
   watchPacks,
   watchProfile,
   watchSession,
   watchSyncQueue,
+  watchTripFiles,
   watchWalkingGraph,
   watchWeather,
 ];

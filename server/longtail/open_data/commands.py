@@ -5,6 +5,7 @@ from longtail.catalog.transaction import publish_on_success
 from longtail.config import get_settings
 from longtail.open_data.service import import_region_data
 from longtail.packs.tasks import queue_map_builds
+from longtail.planner.tasks import prepare_travel_tables
 from longtail.regions.service import list_live_regions
 
 open_data_commands = AppGroup("open-data", help="Manage third-party open data.")
@@ -24,4 +25,5 @@ def import_open_data() -> None:
             )
             summary = ", ".join(f"{count} {kind}" for kind, count in counts.items())
             click.echo(f"{region.id}: {summary}")
+    prepare_travel_tables.delay()
     queue_map_builds()

@@ -7,6 +7,7 @@ import explore from './explore.json';
 import listings from './listings.json';
 import map from './map.json';
 import places from './places.json';
+import plan from './plan.json';
 import weather from './weather.json';
 
 export default {
@@ -19,5 +20,6 @@ export default {
   ...listings,
   ...map,
   ...places,
+  ...plan,
   ...weather,
 };

@@ -6,6 +6,7 @@ import {ChipRow} from '../../Components/Common/Chip';
 import {PullToRefresh} from '../../Components/Common/PullToRefresh';
 import {Screen, ScreenScroll} from '../../Components/Common/Screen';
 import {StatusBarCover} from '../../Components/Common/StatusBarCover';
+import {NextStop} from '../../Components/Plan/NextStop';
 import {AreaCarousel} from '../../Components/Sections/AreaCarousel';
 import {CategoryChips} from '../../Components/Sections/CategoryChips';
 import {ComingUp} from '../../Components/Sections/ComingUp';
@@ -45,6 +46,7 @@ export function ExploreScreen() {
           <ChipRow>
             <CategoryChips />
           </ChipRow>
+          <NextStop />
           <GoodRightNow />
           {canAskForLocation && <LocationPrompt style={styles.inset} />}
           <AreaCarousel />

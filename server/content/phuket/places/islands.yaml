@@ -201,6 +201,10 @@
       ปี 2026 ปิดช่วงสิงหาคมถึงกันยายน ควรตรวจสอบวันปิดของปีนี้ และถามว่าทัวร์รวมค่าอุทยานหรือไม่
   lat: 7.67695
   lng: 98.766
+  season:
+    months: [10, 11, 12, 1, 2, 3, 4, 5, 6, 7]
+    source_url: https://www.tisland.travel/en/blog/maya-bay-otkryvaetsya-1-oktyabrya-2026
+    source_date: '2026-10-15'
   visit_minutes: 540
   best_times: [morning]
   is_boat_only: true
