@@ -17,6 +17,7 @@ from shapely.ops import substring
 
 from longtail.geodata.basemap import Basemap
 from longtail.geodata.mercator import Coordinates, project_coordinates
+from longtail.routing.exclusions import NO_EXCLUSIONS
 from longtail.routing.network import Indexes, Network, build_network
 from longtail.routing.schemas import Position
 from longtail.routing.ways import DRIVING_SPEEDS_KMH, get_public_ways
@@ -154,9 +155,11 @@ class DrivingGraph:
         return shapely.get_coordinates(parts)
 
 
-def encode_driving_graph(basemap: Basemap) -> bytes | None:
+def encode_driving_graph(
+    basemap: Basemap, excluded_area: shapely.Geometry = NO_EXCLUSIONS
+) -> bytes | None:
     """Return the file of the largest connected road network, or None without roads."""
-    ways = get_public_ways(basemap, DRIVING_SPEEDS_KMH)
+    ways = get_public_ways(basemap, DRIVING_SPEEDS_KMH, excluded_area)
     if not ways:
         return None
     lines = np.array(list(ways))

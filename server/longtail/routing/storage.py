@@ -3,6 +3,7 @@
 import gzip
 from pathlib import Path
 
+import shapely
 from sqlalchemy import delete, select
 
 from longtail.config import get_settings
@@ -32,16 +33,17 @@ def get_driving_path(directory: Path, digest: str) -> Path:
     return directory / f"{digest}-driving.npz"
 
 
-def store_graphs(basemap: Basemap, directory: Path) -> str | None:
+def store_graphs(basemap: Basemap, excluded_area: shapely.Geometry, directory: Path) -> str | None:
     """Write both graphs unless they exist. Returns their digest, or None without a road network."""
     code_digest = compute_file_digest(Path(__file__).parent.glob("*.py"))
-    digest = compute_digest(code_digest, basemap.digest)
+    digest = compute_digest(code_digest, basemap.digest, shapely.to_wkb(excluded_area))
     if (
         get_walking_path(directory, digest).is_file()
         and get_driving_path(directory, digest).is_file()
     ):
         return digest
-    walking_graph, driving_data = build_walking_graph(basemap), encode_driving_graph(basemap)
+    walking_graph = build_walking_graph(basemap, excluded_area)
+    driving_data = encode_driving_graph(basemap, excluded_area)
     if walking_graph is None or driving_data is None:
         return None
     walking_data = gzip.compress(walking_graph.model_dump_json().encode(), mtime=0)

@@ -7,6 +7,7 @@ import shapely
 
 from longtail.geodata.basemap import Basemap
 from longtail.geodata.mercator import Coordinates, unproject_coordinates
+from longtail.routing.exclusions import NO_EXCLUSIONS
 from longtail.routing.network import Indexes, build_network
 from longtail.routing.schemas import WalkingGraph
 from longtail.routing.ways import WALKING_KINDS, get_public_ways
@@ -21,8 +22,10 @@ def convert_to_units(coordinates: Coordinates) -> Indexes:
     return np.round(unproject_coordinates(coordinates) * UNITS_PER_DEGREE).astype(np.intp)
 
 
-def build_walking_graph(basemap: Basemap) -> WalkingGraph | None:
-    ways = get_public_ways(basemap, WALKING_KINDS)
+def build_walking_graph(
+    basemap: Basemap, excluded_area: shapely.Geometry = NO_EXCLUSIONS
+) -> WalkingGraph | None:
+    ways = get_public_ways(basemap, WALKING_KINDS, excluded_area)
     if not ways:
         return None
     network = build_network(np.array(list(ways)))

@@ -40,7 +40,13 @@ FOOT_ONLY_KINDS = {
 WALKING_KINDS = (DRIVING_SPEEDS_KMH.keys() - {"motorway", "motorway_link"}) | FOOT_ONLY_KINDS
 
 
-def get_public_ways(basemap: Basemap, kinds: Collection[str]) -> dict[shapely.LineString, str]:
+def remove_area(line: shapely.Geometry, area: shapely.Geometry) -> shapely.Geometry:
+    return shapely.difference(line, area) if shapely.intersects(line, area) else line
+
+
+def get_public_ways(
+    basemap: Basemap, kinds: Collection[str], excluded_area: shapely.Geometry
+) -> dict[shapely.LineString, str]:
     """Return each line with its kind. Only the highest zoom has every way and its `access`."""
     max_zoom = basemap.max_zoom
     return {
@@ -49,6 +55,6 @@ def get_public_ways(basemap: Basemap, kinds: Collection[str]) -> dict[shapely.Li
         if feature.source_zoom == max_zoom
         and feature.kind_detail in kinds
         and feature.properties.get("access") in PUBLIC_ACCESS_VALUES
-        for part in shapely.get_parts(feature.geometry)
-        if isinstance(part, shapely.LineString)
+        for part in shapely.get_parts(remove_area(feature.geometry, excluded_area))
+        if isinstance(part, shapely.LineString) and not part.is_empty
     }
