@@ -1,0 +1,1 @@
+"""Reading GPX files, for editors and for members who follow a route."""

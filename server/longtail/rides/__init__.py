@@ -1,0 +1,1 @@
+"""Members' recorded rides, which only their owner can read."""

@@ -1,0 +1,1 @@
+"""Members' public tips about trails."""

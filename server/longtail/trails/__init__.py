@@ -1,0 +1,1 @@
+"""Curated routes for hiking, running and riding."""
