@@ -1,14 +1,17 @@
 import {useState} from 'react';
 import {DeviceControls} from './DeviceControls';
+import {TrailReplay} from './TrailReplay';
 import {useDeviceState} from './useDeviceState';
 import {useMailbox} from './useMailbox';
 
 const VISIBLE_MESSAGE_COUNT = 4;
+const MAX_HANDOFF_LENGTH = 400;
 
 /** The phone frame beside the control panel. The frame gives the app its own window size. */
 export function Workbench({device}) {
   const [launchCount, setLaunchCount] = useState(0);
-  const {lastHandoff} = useDeviceState(device);
+  const {lastHandoff, isKeptAwake, isServiceRunning, vibrationCount} =
+    useDeviceState(device);
   const messages = useMailbox() ?? [];
 
   return (
@@ -35,12 +38,23 @@ export function Workbench({device}) {
             Restart the app
           </button>
         </section>
+        <section>
+          <h2>Trail replay</h2>
+          <TrailReplay device={device} />
+          <p>
+            <small>
+              Screen kept awake: {isKeptAwake ? 'yes' : 'no'} · Recording
+              service: {isServiceRunning ? 'on' : 'off'} · Vibrations:{' '}
+              {vibrationCount}
+            </small>
+          </p>
+        </section>
         {lastHandoff && (
           <section>
             <h2>Handed to another app</h2>
             <p>
               <strong>{lastHandoff.type}</strong>
-              <small>{lastHandoff.value}</small>
+              <small>{lastHandoff.value?.slice(0, MAX_HANDOFF_LENGTH)}</small>
             </p>
           </section>
         )}

@@ -2,29 +2,84 @@ import {
   call,
   fork,
   put,
+  race,
   select,
+  take,
   takeLatest,
   takeLeading,
 } from 'redux-saga/effects';
+
+import {RESOURCES} from '../Localization/resources';
 import {
   requestLocationPermission,
-  selectIsForeground,
   selectLocationPermission,
+  selectPosition,
   setForeground,
   setLocationPermission,
   setPosition,
 } from '../Reducers/deviceSlice';
+import {selectLanguage} from '../Reducers/settingsSlice';
+import {showToast} from '../Reducers/toastSlice';
+import {receiveFix, selectLocationMode} from '../Reducers/trackingSlice';
+import {measureDistanceM} from '../Services/distance';
 import {getAdapters, watchAdapter} from './effects';
 
-function* storePosition(position) {
-  yield put(setPosition(position));
+const MIN_POSITION_CHANGE_M = 20;
+
+function* storeFix(mode, fix) {
+  const position = yield select(selectPosition);
+  const isBrowsing = mode === 'browsing';
+  if (
+    isBrowsing ||
+    !position ||
+    measureDistanceM(position, fix) >= MIN_POSITION_CHANGE_M
+  ) {
+    yield put(setPosition({lat: fix.lat, lng: fix.lng}));
+  }
+  if (!isBrowsing) {
+    yield put(receiveFix(fix));
+  }
 }
 
-function* followPosition() {
-  const isGranted = (yield select(selectLocationPermission)) === 'granted';
-  if (isGranted && (yield select(selectIsForeground))) {
-    const {location} = yield getAdapters();
-    yield call(watchAdapter, location, storePosition);
+function* startForegroundService() {
+  const {foregroundService} = yield getAdapters();
+  const {recorder} = RESOURCES[yield select(selectLanguage)];
+  try {
+    yield call(foregroundService.start, recorder.notification);
+  } catch {
+    yield put(showToast({textKey: 'recorder.serviceFailed'}));
+  }
+}
+
+function* followPosition(mode) {
+  const {foregroundService, location} = yield getAdapters();
+  const source = {subscribe: listener => location.subscribe(listener, mode)};
+  try {
+    if (mode === 'recording') {
+      yield fork(startForegroundService);
+    }
+    yield call(watchAdapter, source, fix => storeFix(mode, fix));
+  } finally {
+    if (mode === 'recording') {
+      yield call(foregroundService.stop);
+    }
+  }
+}
+
+function* waitForModeChange(mode) {
+  while ((yield select(selectLocationMode)) === mode) {
+    yield take('*');
+  }
+}
+
+/** Restarts the subscription only when its mode changes, so that locking the screen leaves no gap. */
+function* followLocationMode() {
+  while (true) {
+    const mode = yield select(selectLocationMode);
+    yield race([
+      call(waitForModeChange, mode),
+      ...(mode ? [call(followPosition, mode)] : []),
+    ]);
   }
 }
 
@@ -52,7 +107,7 @@ function* requestPermission() {
 }
 
 export function* watchLocation() {
-  yield takeLatest(setLocationPermission, followPosition);
+  yield fork(followLocationMode);
   yield takeLatest(setForeground, checkPermission);
   yield takeLeading(requestLocationPermission, requestPermission);
   yield fork(checkPermission);

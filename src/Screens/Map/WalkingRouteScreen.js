@@ -13,13 +13,14 @@ import {useLocale} from '../../Hooks/useLocale';
 import {useWalkingRoute} from '../../Hooks/useWalkingRoute';
 import {buildDirectionsUrl} from '../../Services/links';
 import {getBoundsOfPoints} from '../../Services/Map/bounds';
+import {ROUTES} from '../../Services/routeNames';
 import {RADII} from '../../Theme/layout';
 
 // Leaves room for the buttons above and the panel's rounded edge below.
 const ROUTE_PADDING = {top: 0.4, right: 0.15, bottom: 0.2, left: 0.15};
 
 /** Route params: `destination`, as DirectionsSheet takes it. The route follows the phone's position. */
-export function WalkingRouteScreen({route: {params}}) {
+export function WalkingRouteScreen({navigation, route: {params}}) {
   const {t} = useLocale();
   const {openUrl} = useHandoff();
   const {destination} = params;
@@ -73,6 +74,19 @@ export function WalkingRouteScreen({route: {params}}) {
         </Skeleton>
       )}
       {route && <WalkSummary route={route} estimateReason={estimateReason} />}
+      {route?.distanceM > 0 && (
+        <Button
+          icon="navigate-outline"
+          label={t('navigation.start')}
+          onPress={() =>
+            navigation.navigate(ROUTES.NAVIGATION, {
+              name: destination.name,
+              points: route.line,
+              activity: 'walk',
+            })
+          }
+        />
+      )}
       <Button
         variant="secondary"
         icon="open-outline"

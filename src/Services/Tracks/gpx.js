@@ -1,7 +1,7 @@
 import {splitSegments} from './points';
 
 export const GPX_MIME_TYPE = 'application/gpx+xml';
-export const MAX_GPX_MEGABYTES = 20;
+export const MAX_GPX_BYTE_COUNT = 20 * 1024 * 1024;
 
 const XML_ESCAPES = {'&': '&amp;', '<': '&lt;', '>': '&gt;'};
 

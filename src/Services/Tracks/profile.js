@@ -8,6 +8,7 @@ import {findIndexAt} from './geometry';
 import {splitSegments} from './points';
 
 const GRADIENT_LENGTH_M = 100;
+const AXIS_STEP_M = 100;
 
 function smoothSegment(segment) {
   const samples = segment.flatMap((point, index) =>
@@ -62,4 +63,19 @@ export function findSteepestSection(profile) {
     }
   }
   return steepest;
+}
+
+/** Returns round heights that enclose `profile`. The least span keeps a level route looking level. */
+export function getHeightAxis(profile) {
+  const lowestM = profile.reduce(
+    (lowest, {elevationM}) => Math.min(lowest, elevationM),
+    Infinity,
+  );
+  const highestM = profile.reduce(
+    (highest, {elevationM}) => Math.max(highest, elevationM),
+    -Infinity,
+  );
+  const minM = Math.floor(lowestM / AXIS_STEP_M) * AXIS_STEP_M;
+  const stepCount = Math.max(1, Math.ceil((highestM - minM) / AXIS_STEP_M));
+  return {lowestM, highestM, minM, maxM: minM + stepCount * AXIS_STEP_M};
 }

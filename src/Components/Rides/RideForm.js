@@ -1,0 +1,113 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {useLeaveAfterSave} from '../../Hooks/useLeaveAfterSave';
+import {useLocale} from '../../Hooks/useLocale';
+import {selectTrail} from '../../Reducers/trailSelectors';
+import {MAX_RIDE_NAME_LENGTH} from '../../Services/Tracks/recording';
+import {listRideMetrics} from '../../Services/Tracks/trackText';
+import {SPACING} from '../../Theme/layout';
+import {ActionBar} from '../Common/ActionBar';
+import {Button} from '../Common/Button';
+import {Card} from '../Common/Card';
+import {ChipGroup} from '../Common/Chip';
+import {ConfirmSheet} from '../Common/ConfirmSheet';
+import {DiscardGuard} from '../Common/DiscardGuard';
+import {MetricRow} from '../Common/MetricRow';
+import {Screen, ScreenScroll} from '../Common/Screen';
+import {ScreenHeader} from '../Common/ScreenHeader';
+import {Text} from '../Common/Text';
+import {TextField} from '../Common/TextField';
+import {FactRow} from '../Detail/FactRow';
+import {ActivityChips} from './ActivityChips';
+import {TrailPickerSheet} from './TrailPickerSheet';
+
+/** Edits the name, activity and trail of `ride`. `onSave(ride)` and `onDelete()` leave the screen. */
+export function RideForm({title, ride, onSave, onDelete}) {
+  const locale = useLocale();
+  const {t} = locale;
+  const [draft, setDraft] = useState(ride);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [visibleSheet, setVisibleSheet] = useState(null);
+  const [isLeaving, leave] = useLeaveAfterSave();
+  const trail = useSelector(state => selectTrail(state, draft.trailId));
+  const name = draft.name.replace(/\s+/g, ' ').trim();
+  const isChanged = ['name', 'activity', 'trailId'].some(
+    key => draft[key] !== ride[key],
+  );
+  const closeSheet = () => setVisibleSheet(null);
+
+  function handleSave() {
+    setHasSubmitted(true);
+    if (name) {
+      leave(() => onSave({...draft, name}));
+    }
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      <ScreenScroll>
+        <Card style={styles.summary}>
+          <MetricRow metrics={listRideMetrics(ride, locale)} />
+        </Card>
+        <TextField
+          label={t('rides.name')}
+          value={draft.name}
+          maxLength={MAX_RIDE_NAME_LENGTH}
+          returnKeyType="done"
+          error={hasSubmitted && !name && t('rides.nameMissing')}
+          onChangeText={text => setDraft({...draft, name: text})}
+        />
+        <View style={styles.field}>
+          <Text variant="label">{t('trails.filterGroups.activities')}</Text>
+          <ChipGroup>
+            <ActivityChips
+              value={draft.activity}
+              onChange={activity => setDraft({...draft, activity})}
+            />
+          </ChipGroup>
+        </View>
+        <Card>
+          <FactRow
+            icon="trail-sign-outline"
+            title={trail?.name ?? t('recorder.linkTrail')}
+            subtitle={t('rides.trailDetail')}
+            onPress={() => setVisibleSheet('trail')}
+          />
+        </Card>
+        <Button
+          isSmall
+          variant="danger"
+          icon="trash-outline"
+          label={t('rides.delete')}
+          onPress={() => setVisibleSheet('delete')}
+        />
+      </ScreenScroll>
+      <ActionBar
+        primaryAction={{label: t('rides.save'), onPress: handleSave}}
+      />
+      <TrailPickerSheet
+        isVisible={visibleSheet === 'trail'}
+        trailId={draft.trailId}
+        onSelect={trailId => setDraft({...draft, trailId})}
+        onClose={closeSheet}
+      />
+      <ConfirmSheet
+        isVisible={visibleSheet === 'delete'}
+        title={t('rides.deleteTitle')}
+        message={t('rides.deleteMessage')}
+        confirmLabel={t('rides.confirmDelete')}
+        onConfirm={() => leave(onDelete)}
+        onClose={closeSheet}
+      />
+      <DiscardGuard hasUnsavedChanges={isChanged && !isLeaving} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {padding: SPACING.lg},
+  field: {gap: SPACING.sm},
+});

@@ -1,0 +1,128 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {Badge} from '../../Components/Common/Badge';
+import {IconButton} from '../../Components/Common/IconButton';
+import {Notice} from '../../Components/Common/Notice';
+import {TrackingLayout} from '../../Components/Guidance/TrackingLayout';
+import {MissingMapNotice} from '../../Components/Map/MissingMapNotice';
+import {RecorderControls} from '../../Components/Recorder/RecorderControls';
+import {RecorderHeading} from '../../Components/Recorder/RecorderHeading';
+import {buildRecorderLayers} from '../../Components/Recorder/recorderLayers';
+import {RecorderMetrics} from '../../Components/Recorder/RecorderMetrics';
+import {LocationPrompt} from '../../Components/Sections/LocationPrompt';
+import {useFix} from '../../Hooks/useFix';
+import {useFollowCamera} from '../../Hooks/useFollowCamera';
+import {useLocale} from '../../Hooks/useLocale';
+import {selectPosition} from '../../Reducers/deviceSlice';
+import {
+  selectLiveTrack,
+  selectLoadedRecording,
+} from '../../Reducers/liveTrackSlice';
+import {changeRecording} from '../../Reducers/recordingSlice';
+import {selectRegion} from '../../Reducers/regionSelectors';
+import {selectRides} from '../../Reducers/ridesSlice';
+import {selectTrail} from '../../Reducers/trailSelectors';
+import {getBoundsAround} from '../../Services/Map/bounds';
+import {RADII, SPACING} from '../../Theme/layout';
+
+const POSITION_SPAN_M = 600;
+const REGION_SPAN_M = 30000;
+
+/** Route params, both optional: the `activity` and `trailId` of a new recording. */
+export function RecorderScreen({navigation, route: {params}}) {
+  const {t} = useLocale();
+  const dispatch = useDispatch();
+  const fix = useFix();
+  const camera = useFollowCamera(fix);
+  const region = useSelector(selectRegion);
+  const position = useSelector(selectPosition);
+  const recording = useSelector(selectLoadedRecording);
+  const track = useSelector(selectLiveTrack);
+  const lastActivity = useSelector(selectRides)[0]?.activity ?? 'hike';
+  const [newDetails, setNewDetails] = useState({
+    activity: lastActivity,
+    trailId: null,
+    ...params,
+  });
+  const details = recording ?? newDetails;
+  const trail = useSelector(state => selectTrail(state, details.trailId));
+  const isRunning = recording?.status === 'recording';
+
+  function changeDetails(changes) {
+    setNewDetails({...newDetails, ...changes});
+    if (recording) {
+      dispatch(changeRecording(changes));
+    }
+  }
+
+  return (
+    <TrackingLayout
+      mapProps={{
+        ref: camera.mapRef,
+        initialBounds: position
+          ? getBoundsAround(position, POSITION_SPAN_M)
+          : getBoundsAround(region, REGION_SPAN_M),
+        ...buildRecorderLayers({track: recording && track, trail, fix}),
+      }}
+      top={
+        <>
+          <View style={styles.buttons}>
+            <IconButton
+              variant="floating"
+              icon="chevron-down"
+              label={t('common.close')}
+              onPress={navigation.goBack}
+            />
+            {recording && (
+              <Badge
+                tone={isRunning ? 'danger' : 'warning'}
+                icon={isRunning ? 'ellipse' : 'pause'}
+                label={t(`recorder.statuses.${recording.status}`)}
+                style={styles.status}
+              />
+            )}
+            <IconButton
+              variant="floating"
+              icon="locate-outline"
+              label={t('navigation.follow')}
+              onPress={camera.follow}
+            />
+          </View>
+          <LocationPrompt message={t('recorder.locationBenefit')} />
+          {recording?.status === 'interrupted' && (
+            <Notice
+              tone="success"
+              icon="shield-checkmark-outline"
+              title={t('recorder.notices.interrupted')}
+              message={t('recorder.recovered')}
+            />
+          )}
+          <MissingMapNotice point={position ?? region} />
+        </>
+      }>
+      <RecorderHeading
+        details={details}
+        fix={fix}
+        onChangeDetails={changeDetails}
+      />
+      <RecorderMetrics recording={recording} fix={fix} />
+      <RecorderControls details={details} onChangeDetails={changeDetails} />
+    </TrackingLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  status: {
+    minHeight: 36,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.pill,
+  },
+});

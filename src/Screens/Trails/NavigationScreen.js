@@ -1,0 +1,126 @@
+import {useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {Button} from '../../Components/Common/Button';
+import {GuidanceControls} from '../../Components/Guidance/GuidanceControls';
+import {buildGuidanceLayers} from '../../Components/Guidance/guidanceLayers';
+import {GuidanceNotices} from '../../Components/Guidance/GuidanceNotices';
+import {GuidanceSummary} from '../../Components/Guidance/GuidanceSummary';
+import {TrackingLayout} from '../../Components/Guidance/TrackingLayout';
+import {TurnBanner} from '../../Components/Guidance/TurnBanner';
+import {LocationPrompt} from '../../Components/Sections/LocationPrompt';
+import {useFollowCamera} from '../../Hooks/useFollowCamera';
+import {useGuidance} from '../../Hooks/useGuidance';
+import {useLocale} from '../../Hooks/useLocale';
+import {useRecorder} from '../../Hooks/useRecorder';
+import {selectLocationPermission} from '../../Reducers/deviceSlice';
+import {getBoundsOfPoints} from '../../Services/Map/bounds';
+import {ROUTES} from '../../Services/routeNames';
+import {SPACING} from '../../Theme/layout';
+
+// Leaves room for the banner above and the buttons below.
+const MAP_PADDING = {top: 0.9, right: 0.15, bottom: 0.45, left: 0.15};
+
+/** Route params: `name`, `points`, `activity` (`walk` for directions), and `trailId` for a trail. */
+export function NavigationScreen({navigation, route: {params}}) {
+  const {t} = useLocale();
+  const {name, points, activity, trailId} = params;
+  const {route, guidance, fix} = useGuidance(points);
+  const {recording, pause} = useRecorder();
+  const camera = useFollowCamera(fix);
+  const hasPermission = useSelector(selectLocationPermission) === 'granted';
+  const routeBounds = useMemo(
+    () => getBoundsOfPoints(route.drawnLine, MAP_PADDING),
+    [route],
+  );
+  const isWalk = activity === 'walk';
+
+  function finishRecording() {
+    pause();
+    navigation.replace(ROUTES.RECORDER);
+  }
+
+  function getMainAction() {
+    if (guidance.status === 'arrived') {
+      return recording
+        ? {
+            label: t('navigation.finishRecording'),
+            icon: 'stop',
+            onPress: finishRecording,
+          }
+        : {
+            label: t('navigation.done'),
+            icon: 'checkmark',
+            onPress: navigation.goBack,
+          };
+    }
+    if (guidance.wayBack) {
+      const bounds = getBoundsOfPoints(
+        [guidance.position, guidance.wayBack],
+        MAP_PADDING,
+      );
+      return {
+        label: t('navigation.showWayBack'),
+        icon: 'return-up-back',
+        onPress: () => camera.showBounds(bounds),
+      };
+    }
+    return {
+      label: t('navigation.overview'),
+      icon: 'map-outline',
+      variant: 'secondary',
+      onPress: () => camera.showBounds(routeBounds),
+    };
+  }
+
+  return (
+    <TrackingLayout
+      mapProps={{
+        ref: camera.mapRef,
+        initialBounds: routeBounds,
+        ...buildGuidanceLayers(route, guidance, fix, t('navigation.finish')),
+      }}
+      top={
+        <>
+          {hasPermission ? (
+            <TurnBanner
+              route={route}
+              guidance={guidance}
+              name={name}
+              isWalk={isWalk}
+            />
+          ) : (
+            <LocationPrompt message={t('navigation.locationBenefit')} />
+          )}
+          <GuidanceNotices point={fix ?? points[0]} fix={fix} isWalk={isWalk} />
+        </>
+      }
+      controls={
+        <GuidanceControls
+          rideDetails={hasPermission && !isWalk && {activity, trailId}}
+          onLocate={camera.follow}
+        />
+      }>
+      <GuidanceSummary
+        route={route}
+        progressM={guidance.progressM}
+        activity={activity}
+      />
+      <View style={styles.actions}>
+        <Button
+          variant="danger"
+          icon="close"
+          label={t('navigation.end')}
+          onPress={navigation.goBack}
+        />
+        <Button {...getMainAction()} style={styles.mainAction} />
+      </View>
+    </TrackingLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', gap: SPACING.sm},
+  mainAction: {flex: 1},
+});
