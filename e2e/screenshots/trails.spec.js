@@ -1,0 +1,173 @@
+const {expect, test} = require('../support/fixtures');
+const {
+  captureFullLength,
+  captureMovingScreen,
+  captureScreen,
+} = require('../support/screenshots');
+const {
+  downloadTrailPack,
+  fetchTrailPositions,
+  importGpx,
+  listPositionsNorthOf,
+  openTrail,
+  startRecording,
+  walkThrough,
+} = require('../support/trails');
+
+function waitForTiles({page}) {
+  return expect(
+    page.locator('.leaflet-tile:not(.leaflet-tile-loaded)'),
+  ).toHaveCount(0);
+}
+
+async function captureMap(app, name) {
+  await app.page.locator('.leaflet-tile').first().waitFor({state: 'attached'});
+  await waitForTiles(app);
+  await captureScreen(app, name);
+}
+
+async function launchAtTrailhead(app, deviceState) {
+  const positions = await fetchTrailPositions(app, 'big-buddha-trail');
+  await app.launchLoaded({
+    time: '07:10',
+    position: positions[0],
+    ...deviceState,
+  });
+  return positions;
+}
+
+test('trail list and detail', async ({app, page}) => {
+  await launchAtTrailhead(app);
+  await app.press('Trails');
+  await captureScreen(app, 'trails-list');
+  await app.press('Filters');
+  await page.getByRole('checkbox', {name: 'Expert'}).click();
+  await page.getByRole('checkbox', {name: 'Under 3 km'}).click();
+  await captureScreen(app, 'trails-filters');
+  await app.press('Show 0 trails');
+  await captureScreen(app, 'trails-list-empty');
+  await app.press('Clear filters');
+  await app.getCard('Big Buddha trail').click();
+  await captureMap(app, 'trails-detail');
+  await app.press(/^Add a tip/);
+  await app.completeSignIn();
+  await page
+    .getByLabel('Your tip')
+    .fill(
+      'Start before 08:00 and carry water. The steep section is slippery after rain.',
+    );
+  await captureScreen(app, 'trails-tip');
+  await app.press('Share tip');
+  await captureFullLength(app, 'trails-detail-full', 1850);
+  await app.updateDevice({
+    permissions: {location: 'blocked'},
+    isBackground: true,
+  });
+  await app.updateDevice({isBackground: false});
+  await captureScreen(app, 'trails-detail-location-blocked');
+});
+
+test('navigation', async ({app}) => {
+  const positions = await launchAtTrailhead(app);
+  await openTrail(app);
+  await app.press('Navigate');
+  await walkThrough(app, positions.slice(0, 115));
+  await captureMap(app, 'navigation');
+  await app.press('Route overview');
+  await captureMap(app, 'navigation-overview');
+  await app.press('Follow my position');
+  await walkThrough(app, listPositionsNorthOf(positions[114], 140));
+  await captureMap(app, 'navigation-off-route');
+  await app.setTime('18:45');
+  await app.updateDevice({isAirplaneMode: true});
+  await walkThrough(app, positions.slice(115, 140));
+  await captureScreen(app, 'navigation-no-map-after-sunset');
+  await app.updateDevice({isAirplaneMode: false});
+  await walkThrough(app, positions.slice(140));
+  await captureMap(app, 'navigation-arrived');
+});
+
+test('navigation with a downloaded map', async ({app}) => {
+  const positions = await launchAtTrailhead(app);
+  await openTrail(app);
+  await downloadTrailPack(app);
+  await app.updateDevice({isAirplaneMode: true});
+  await app.press('Navigate');
+  await walkThrough(app, positions.slice(0, 20));
+  await captureMap(app, 'navigation-offline');
+});
+
+test('navigation on a walking route', async ({app}) => {
+  await app.launchLoaded();
+  await app.openPlace('Karon Temple');
+  await app.press('Directions');
+  await app.getCard('Walk there').click();
+  await app.press('Navigate');
+  await captureMap(app, 'navigation-walk');
+});
+
+test('recorder and rides', async ({app, page}) => {
+  const positions = await launchAtTrailhead(app);
+  await startRecording(app);
+  await app.press('Finish');
+  await captureScreen(app, 'recorder-too-short');
+  await app.press('Keep it');
+  await app.press('Link trail');
+  await captureScreen(app, 'recorder-link-trail');
+  await page.getByRole('radio', {name: /Big Buddha trail/}).click();
+  await app.press('Resume');
+  await walkThrough(app, positions);
+  await app.getText(/^(1\.9|2\.0)\d km$/).waitFor();
+  await waitForTiles(app);
+  await captureMovingScreen(app, 'recorder');
+  await app.restart();
+  await captureScreen(app, 'recorder-recovered-notice');
+  await app.press('Resume or save');
+  await captureMap(app, 'recorder-recovered');
+  await app.press('Finish');
+  await captureScreen(app, 'ride-save');
+  await app.press('Save ride');
+  await captureMap(app, 'ride-detail');
+  await app.press('Back');
+  await app.openFromMore('My rides');
+  await captureScreen(app, 'ride-list');
+});
+
+test('recorder without location, and imported routes', async ({app}) => {
+  const positions = await fetchTrailPositions(app, 'black-rock-trail');
+  const points = positions.map(
+    ({lat, lng, elevationM}) =>
+      `<rtept lat="${lat}" lon="${lng}"><ele>${elevationM}</ele></rtept>`,
+  );
+  await app.launchLoaded({permissions: {location: 'blocked'}});
+  await app.signIn();
+  await app.openFromMore('Record');
+  await captureMap(app, 'recorder-location-blocked');
+  await app.press('Close');
+  await app.getCard('My rides').click();
+  await captureScreen(app, 'ride-list-empty');
+  await app.openTab('Imported routes');
+  await importGpx(app, 'notes.txt', 'Not a route');
+  await app.getText('We couldn’t import that file').waitFor();
+  await captureScreen(app, 'ride-import-failed');
+  await importGpx(
+    app,
+    'ridge.gpx',
+    `<gpx version="1.1"><rte><name>Sunday ridge</name>${points.join('')}</rte></gpx>`,
+  );
+  await app.getCard('Sunday ridge').click();
+  await captureMap(app, 'ride-imported-route');
+});
+
+test('trails in dark and Thai on a small phone', async ({app, page}) => {
+  await page.emulateMedia({colorScheme: 'dark'});
+  await page.setViewportSize({width: 360, height: 700});
+  const positions = await launchAtTrailhead(app, {language: 'th'});
+  await app.press('เส้นทาง');
+  await captureScreen(app, 'trails-list-thai-dark');
+  await app.getCard('เส้นทางขึ้นพระใหญ่').click();
+  await captureMap(app, 'trails-detail-thai-dark');
+  await app.press('นำทาง');
+  await walkThrough(app, positions.slice(0, 115));
+  await captureMap(app, 'navigation-thai-dark');
+});
