@@ -25,7 +25,13 @@ function useTrails() {
 }
 
 /** Returns the position at `distanceM` along the trail, moved `wanderM` towards `wanderBearingDeg`. */
-function locate({line, profile, distanceM, wanderM, wanderBearingDeg}) {
+function getReplayPosition({
+  line,
+  profile,
+  distanceM,
+  wanderM,
+  wanderBearingDeg,
+}) {
   const {lat, lng} = interpolatePosition(line, distanceM);
   const angle = wanderBearingDeg * RADIANS_PER_DEGREE;
   return {
@@ -94,7 +100,7 @@ export function TrailReplay({device}) {
       wanderBearingDeg: 0,
     };
     setReplay(start);
-    device.update({position: locate(start)});
+    device.update({position: getReplayPosition(start)});
   }
 
   const handleTick = useEffectEvent(() => {
@@ -107,7 +113,7 @@ export function TrailReplay({device}) {
     setReplay(next);
     setIsPlaying(next.distanceM < next.line.at(-1).distanceM);
     device.update({
-      position: {...locate(next), speedMps},
+      position: {...getReplayPosition(next), speedMps},
       clockOffsetMs:
         device.getState().clockOffsetMs + (timeScale - 1) * TICK_MS,
     });

@@ -7,6 +7,7 @@ import {
   discardRecording,
   pauseRecording,
   resumeRecording,
+  selectRecording,
   startRecording,
 } from '../Reducers/recordingSlice';
 import {useAdapters} from './useAdapters';
@@ -20,9 +21,14 @@ export function useRecorder() {
   const {clock} = useAdapters();
   const requireSignIn = useRequireSignIn();
   const recording = useSelector(selectLoadedRecording);
+  const isRestoring = useSelector(selectRecording) !== null && !recording;
   const hasProfile = useSelector(state => selectProfile(state) !== null);
 
   function start({activity, trailId = null}) {
+    // Starting now would replace a recording whose file is still being read.
+    if (isRestoring) {
+      return;
+    }
     const begin = () =>
       dispatch(
         startRecording({

@@ -13,6 +13,8 @@ MAX_BYTE_COUNT = MAX_MEGABYTES * 1024 * 1024
 MAX_NAME_LENGTH = 80
 DECLARED_ENCODING = re.compile(rb"<\?xml[^>]{0,100}encoding=[\"']([\w-]{1,20})[\"']")
 LEGACY_ENCODINGS = {"iso-8859-1", "windows-1250", "windows-1251", "windows-1252", "tis-620"}
+# gpxpy scans namespaces with a pattern that takes quadratic time on many of these.
+UNFINISHED_NAMESPACE = re.compile(r"\sxmlns[^=]{100}")
 POINT_TAG = re.compile(r"<(?:trkpt|rtept|wpt)\b")
 
 Segment = list[GPXTrackPoint] | list[GPXRoutePoint]
@@ -41,6 +43,8 @@ def parse_document(data: bytes) -> GPX:
     # Entities and external references can only be declared in a DOCTYPE, which GPX never needs.
     # NUL characters would make the parser read the text as UTF-16, where this check sees nothing.
     if "<!DOCTYPE" in text or "\x00" in text or "<gpx" not in text:
+        raise GpxError("gpx_unreadable")
+    if UNFINISHED_NAMESPACE.search(text):
         raise GpxError("gpx_unreadable")
     if len(POINT_TAG.findall(text)) > MAX_POINT_COUNT:
         raise GpxError("gpx_too_many_points")

@@ -78,6 +78,7 @@ def test_declared_encoding_is_read(encoding):
     ("data", "expected_code"),
     [
         pytest.param(b"\x89PNG", "gpx_unreadable", id="not XML"),
+        pytest.param(build_gpx(TRACK + " xmlns" * 50), "gpx_unreadable", id="namespace"),
         pytest.param(build_gpx(TRACK)[:-10], "gpx_unreadable", id="truncated"),
         pytest.param(
             build_gpx(TRACK, '<!DOCTYPE gpx [<!ENTITY name "Kata">]>'),

@@ -10,7 +10,7 @@ TIP_ID = uuid4()
 
 
 @pytest.fixture(autouse=True)
-def trail(content):
+def import_trail(content):
     import_trails(content, build_trail())
 
 

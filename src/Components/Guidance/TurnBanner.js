@@ -138,6 +138,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.md,
-    backgroundColor: '#00000033',
+    backgroundColor: `${LIGHT_COLORS.photoBackdrop}33`,
   },
 });

@@ -18,7 +18,7 @@ export function buildRingMarker(id, {lat, lng}, color = 'primaryStrong') {
     lng,
     width: RING_SIZE,
     height: RING_SIZE,
-    zIndex: 2,
+    zIndex: 1,
     content: (
       <View
         testID={`marker-${id}`}

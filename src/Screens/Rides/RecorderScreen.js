@@ -15,7 +15,6 @@ import {LocationPrompt} from '../../Components/Sections/LocationPrompt';
 import {useFix} from '../../Hooks/useFix';
 import {useFollowCamera} from '../../Hooks/useFollowCamera';
 import {useLocale} from '../../Hooks/useLocale';
-import {selectPosition} from '../../Reducers/deviceSlice';
 import {
   selectLiveTrack,
   selectLoadedRecording,
@@ -27,7 +26,6 @@ import {selectTrail} from '../../Reducers/trailSelectors';
 import {getBoundsAround} from '../../Services/Map/bounds';
 import {RADII, SPACING} from '../../Theme/layout';
 
-const POSITION_SPAN_M = 600;
 const REGION_SPAN_M = 30000;
 
 /** Route params, both optional: the `activity` and `trailId` of a new recording. */
@@ -35,9 +33,8 @@ export function RecorderScreen({navigation, route: {params}}) {
   const {t} = useLocale();
   const dispatch = useDispatch();
   const fix = useFix();
-  const camera = useFollowCamera(fix);
   const region = useSelector(selectRegion);
-  const position = useSelector(selectPosition);
+  const camera = useFollowCamera(fix, getBoundsAround(region, REGION_SPAN_M));
   const recording = useSelector(selectLoadedRecording);
   const track = useSelector(selectLiveTrack);
   const lastActivity = useSelector(selectRides)[0]?.activity ?? 'hike';
@@ -60,10 +57,7 @@ export function RecorderScreen({navigation, route: {params}}) {
   return (
     <TrackingLayout
       mapProps={{
-        ref: camera.mapRef,
-        initialBounds: position
-          ? getBoundsAround(position, POSITION_SPAN_M)
-          : getBoundsAround(region, REGION_SPAN_M),
+        ...camera.mapProps,
         ...buildRecorderLayers({track: recording && track, trail, fix}),
       }}
       top={
@@ -99,7 +93,7 @@ export function RecorderScreen({navigation, route: {params}}) {
               message={t('recorder.recovered')}
             />
           )}
-          <MissingMapNotice point={position ?? region} />
+          <MissingMapNotice point={fix ?? region} />
         </>
       }>
       <RecorderHeading

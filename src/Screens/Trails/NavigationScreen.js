@@ -28,12 +28,12 @@ export function NavigationScreen({navigation, route: {params}}) {
   const {name, points, activity, trailId} = params;
   const {route, guidance, fix} = useGuidance(points);
   const {recording, pause} = useRecorder();
-  const camera = useFollowCamera(fix);
   const hasPermission = useSelector(selectLocationPermission) === 'granted';
   const routeBounds = useMemo(
     () => getBoundsOfPoints(route.drawnLine, MAP_PADDING),
     [route],
   );
+  const camera = useFollowCamera(fix, routeBounds);
   const isWalk = activity === 'walk';
 
   function finishRecording() {
@@ -77,8 +77,7 @@ export function NavigationScreen({navigation, route: {params}}) {
   return (
     <TrackingLayout
       mapProps={{
-        ref: camera.mapRef,
-        initialBounds: routeBounds,
+        ...camera.mapProps,
         ...buildGuidanceLayers(route, guidance, fix, t('navigation.finish')),
       }}
       top={
