@@ -1,5 +1,6 @@
 const {expect, test} = require('./support/fixtures');
 const {
+  fetchTrailPositions,
   importGpx,
   listPositionsNorthOf,
   openTrail,
@@ -101,4 +102,69 @@ test('control panel replays a trail', async ({app, page}) => {
   await expect
     .poll(async () => (await getPosition()).lat)
     .toBeGreaterThan(trailhead.lat + 0.0002);
+});
+
+test('ride recorded while navigating sets a best time, and can be renamed and deleted', async ({
+  app,
+  page,
+}) => {
+  const positions = await fetchTrailPositions(app, 'nai-harn-lake-loop');
+  await app.launchLoaded({position: positions[0]});
+  await app.search('nai harn lake');
+  await app.getCard('Nai Harn Lake loop').click();
+  await app.press('Navigate');
+  await app.press('Record');
+  await app.completeSignIn();
+  await app.getButton('Recording').waitFor();
+
+  await walkThrough(app, [
+    ...positions.filter((_, index) => index % 6 === 0),
+    positions[0],
+  ]);
+  await app.press('Recording');
+  await app.getText(/^2\.\d\d km$/).waitFor();
+  await app.press('Close');
+  await app.press('Finish recording');
+  await app.press('Finish');
+  await app.press('Save ride');
+  await expect(app.getText('Best time')).toBeVisible();
+
+  await app.press('Edit ride');
+  await page.getByLabel('Name').fill('Lake lap');
+  await app.press('Save ride');
+  await expect
+    .poll(() => fetchOwnRecords(app, 'rides'))
+    .toMatchObject([{name: 'Lake lap', trailId: 'nai-harn-lake-loop'}]);
+
+  await app.press('Edit ride');
+  await app.press('Delete ride');
+  await app.press('Delete');
+  await expect(app.getHeading('Nai Harn Lake loop')).toBeVisible();
+  await expect.poll(() => fetchOwnRecords(app, 'rides')).toEqual([]);
+});
+
+test('trail found on the map can be saved to the favourites', async ({
+  app,
+  page,
+}) => {
+  await app.launchLoaded();
+  await app.openTab('Map');
+  await page.getByRole('searchbox').fill('bang wad reservoir loop');
+  await app
+    .getButton(/Bang Wad Reservoir loop/)
+    .first()
+    .click();
+  await page
+    .getByTestId('pin-card')
+    .getByText('Bang Wad Reservoir loop')
+    .click();
+
+  await app.press(/^Save Bang Wad/);
+  await app.completeSignIn();
+  await app.press('Back');
+  await app.openFromMore('Favourites');
+
+  await expect(app.getCard('Bang Wad Reservoir loop')).toContainText(
+    'Moderate',
+  );
 });

@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {buildCatalog} from '../support/builders';
 import {createPhone} from '../support/phone';
@@ -90,4 +90,17 @@ test('screen stays awake only while navigating', async () => {
   await press('End');
 
   expect(phone.device.getState().isKeptAwake).toBe(false);
+});
+
+test('reversed trail is guided from its other end', async () => {
+  const {press} = await openTrail({position: buildPosition(500, 500)});
+
+  fireEvent(
+    await screen.findByLabelText('Reverse the route'),
+    'valueChange',
+    true,
+  );
+  await press('Navigate');
+
+  expect(await screen.findByText('Turn left')).toBeVisible();
 });

@@ -41,9 +41,9 @@ test('trail list and detail', async ({app, page}) => {
   await app.press('Trails');
   await captureScreen(app, 'trails-list');
   await app.press('Filters');
+  await captureScreen(app, 'trails-filters');
   await page.getByRole('checkbox', {name: 'Expert'}).click();
   await page.getByRole('checkbox', {name: 'Under 3 km'}).click();
-  await captureScreen(app, 'trails-filters');
   await app.press('Show 0 trails');
   await captureScreen(app, 'trails-list-empty');
   await app.press('Clear filters');
