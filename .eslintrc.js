@@ -23,8 +23,11 @@ const IMPORT_ZONES = [
 
 const NATIVE_ONLY_LIBRARIES = [
   '@dr.pogodin/react-native-fs',
+  '@notifee/react-native',
   '@react-native-async-storage/*',
   '@react-native-community/*',
+  '@react-native-documents/picker',
+  '@sayem314/react-native-keep-awake',
   'react-native-bootsplash',
   'react-native-config',
   'react-native-date-picker',

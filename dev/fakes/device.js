@@ -9,7 +9,10 @@ export const INITIAL_DEVICE_STATE = {
   permissions: {location: 'granted'},
   // How a web view's page turns out: 'loaded', 'loading' or 'failed'.
   webViewStatus: 'loaded',
-  // What the app last handed to another app: {type: 'link' | 'share' | 'settings', value}.
+  isServiceRunning: false,
+  isKeptAwake: false,
+  vibrationCount: 0,
+  // What the app last handed to another app: {type: 'link' | 'share' | 'file' | 'settings', value}.
   lastHandoff: null,
 };
 

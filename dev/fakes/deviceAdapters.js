@@ -1,3 +1,4 @@
+import {createLocationAdapters} from './location';
 import {createFakeWebView} from './webView';
 
 const CLOCK_TICK_INTERVAL_MS = 15000;
@@ -47,14 +48,24 @@ export function createDeviceAdapters(device) {
       },
       openSettings: () => recordHandoff('settings', null),
     },
-    location: {
-      subscribe(listener) {
-        Promise.resolve().then(() => listener(device.getState().position));
-        return device.watchKey('position', listener);
+    ...createLocationAdapters(device),
+
+    keepAwake: {
+      acquire() {
+        device.update({isKeptAwake: true});
+        return () => device.update({isKeptAwake: false});
       },
     },
+
+    vibration: {
+      vibrate: () =>
+        device.update({vibrationCount: device.getState().vibrationCount + 1}),
+    },
     linking: {openUrl: url => recordHandoff('link', url)},
-    share: {shareText: text => recordHandoff('share', text)},
+    share: {
+      shareText: text => recordHandoff('share', text),
+      shareFile: ({name, text}) => recordHandoff('file', `${name}\n${text}`),
+    },
     WebView: createFakeWebView(device),
   };
 }

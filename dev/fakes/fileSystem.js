@@ -29,6 +29,10 @@ export function createFakeFileSystem({store, fetchUrl, createUri}) {
     exists: async path => (await listFilePaths(path)).length > 0,
     readText: async path => strFromU8(await readBytes(path)),
     writeText: (path, text) => store.set(path, strToU8(text)),
+    async appendText(path, text) {
+      const bytes = (await store.get(path)) ?? new Uint8Array();
+      await store.set(path, strToU8(strFromU8(bytes) + text));
+    },
     getUri: async path => createUri(await readBlob(path)),
     getUploadPart: async path => new File([await readBlob(path)], 'upload'),
     async listNames(directory) {

@@ -28,16 +28,26 @@ function createIndexedDbStore(name) {
   };
 }
 
-function pickImage() {
+function chooseFile(accept) {
   return new Promise(resolve => {
     const input = Object.assign(document.createElement('input'), {
       type: 'file',
-      accept: 'image/*',
+      accept,
     });
-    input.onchange = () => resolve({uri: URL.createObjectURL(input.files[0])});
+    input.onchange = () => resolve(input.files[0]);
     input.oncancel = () => resolve(null);
     input.click();
   });
+}
+
+async function pickImage() {
+  const file = await chooseFile('image/*');
+  return file && {uri: URL.createObjectURL(file)};
+}
+
+async function pickFile() {
+  const file = await chooseFile('');
+  return file && {name: file.name, byteCount: file.size, uploadPart: file};
 }
 
 export function createBrowserAdapters(device) {
@@ -78,6 +88,7 @@ export function createBrowserAdapters(device) {
     fileSystem,
     DatePicker: BrowserDatePicker,
     MapView: createLeafletMapView({device, fileSystem}),
+    documentPicker: {pickFile},
     imagePicker: {pickImage},
   };
 }

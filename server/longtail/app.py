@@ -11,6 +11,7 @@ from longtail.errors import register_error_handlers
 from longtail.extensions import db, limiter, migrate
 from longtail.favourites.routes import blueprint as favourites_blueprint
 from longtail.feeds.commands import feed_commands
+from longtail.gpx.routes import blueprint as gpx_blueprint
 from longtail.health.routes import blueprint as health_blueprint
 from longtail.itineraries.routes import blueprint as itineraries_blueprint
 from longtail.jobs import create_celery_app
@@ -19,9 +20,11 @@ from longtail.openapi import flatten_schema_names
 from longtail.packs.commands import pack_commands
 from longtail.packs.routes import blueprint as packs_blueprint
 from longtail.photos.routes import blueprint as photos_blueprint
+from longtail.rides.routes import blueprint as rides_blueprint
 from longtail.routing.routes import blueprint as routing_blueprint
 from longtail.schemas import SlugConverter, StrictJsonProvider
 from longtail.tiles.routes import blueprint as tiles_blueprint
+from longtail.trail_tips.routes import blueprint as trail_tips_blueprint
 from longtail.weather.commands import weather_commands
 from longtail.weather.routes import blueprint as weather_blueprint
 
@@ -33,12 +36,15 @@ BLUEPRINTS = [
     accounts_blueprint,
     catalog_blueprint,
     favourites_blueprint,
+    gpx_blueprint,
     health_blueprint,
     itineraries_blueprint,
     packs_blueprint,
     photos_blueprint,
     routing_blueprint,
     tiles_blueprint,
+    rides_blueprint,
+    trail_tips_blueprint,
     weather_blueprint,
 ]
 COMMAND_GROUPS = [

@@ -50,6 +50,8 @@ export const fileSystem = {
   readText: path => fs.readFile(resolvePath(path), 'utf8'),
   writeText: async (path, text) =>
     fs.writeFile(await resolveWritablePath(path), text, 'utf8'),
+  appendText: async (path, text) =>
+    fs.appendFile(await resolveWritablePath(path), text, 'utf8'),
   /** Returns the value that FormData needs to upload the file. */
   getUploadPart: async path => ({
     uri: await getUri(path),

@@ -3,8 +3,11 @@ import {getLocales} from 'react-native-localize';
 import {appState} from './appState';
 import {clock} from './clock';
 import {DatePicker} from './DatePicker';
+import {documentPicker} from './documentPicker';
 import {fileSystem} from './fileSystem';
+import {foregroundService} from './foregroundService';
 import {imagePicker} from './imagePicker';
+import {keepAwake} from './keepAwake';
 import {keyValueStorage} from './keyValueStorage';
 import {linking} from './linking';
 import {location} from './location';
@@ -14,6 +17,7 @@ import {permissions} from './permissions';
 import {secureStorage} from './secureStorage';
 import {share} from './share';
 import {splashScreen} from './splashScreen';
+import {vibration} from './vibration';
 import {WebView} from './WebView';
 
 export function createNativeAdapters() {
@@ -27,8 +31,11 @@ export function createNativeAdapters() {
     appState,
     clock,
     DatePicker,
+    documentPicker,
     fileSystem,
+    foregroundService,
     imagePicker,
+    keepAwake,
     keyValueStorage,
     linking,
     location,
@@ -38,6 +45,7 @@ export function createNativeAdapters() {
     secureStorage,
     share,
     splashScreen,
+    vibration,
     WebView,
   };
 }

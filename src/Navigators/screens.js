@@ -31,6 +31,16 @@ import {ItineraryScreen} from '../Screens/Plan/ItineraryScreen';
 import {PlanScreen} from '../Screens/Plan/PlanScreen';
 import {StopSearchScreen} from '../Screens/Plan/StopSearchScreen';
 import {TripFormScreen} from '../Screens/Plan/TripFormScreen';
+import {EditRideScreen} from '../Screens/Rides/EditRideScreen';
+import {ImportedRouteScreen} from '../Screens/Rides/ImportedRouteScreen';
+import {RecorderScreen} from '../Screens/Rides/RecorderScreen';
+import {RideDetailScreen} from '../Screens/Rides/RideDetailScreen';
+import {RidesScreen} from '../Screens/Rides/RidesScreen';
+import {SaveRideScreen} from '../Screens/Rides/SaveRideScreen';
+import {NavigationScreen} from '../Screens/Trails/NavigationScreen';
+import {TrailDetailScreen} from '../Screens/Trails/TrailDetailScreen';
+import {TrailTipScreen} from '../Screens/Trails/TrailTipScreen';
+import {TrailsScreen} from '../Screens/Trails/TrailsScreen';
 import {CamPlayerScreen} from '../Screens/Weather/CamPlayerScreen';
 import {CamsScreen} from '../Screens/Weather/CamsScreen';
 import {RadarScreen} from '../Screens/Weather/RadarScreen';
@@ -39,6 +49,8 @@ import {ROUTES} from '../Services/routeNames';
 
 // Native modal presentation would cover the sheets and the toast, so these slide up as cards.
 const SLIDE_UP = {animation: 'slide_from_bottom'};
+// Panning the map must not end the guidance.
+const NO_BACK_SWIPE = {gestureEnabled: false};
 
 /** The first screen of each tab. `icon` is the filled Ionicons name. */
 export const TABS = [
@@ -82,6 +94,7 @@ export const IN_TAB_SCREENS = [
   {name: ROUTES.PLACE_LIST, component: PlaceListScreen},
   {name: ROUTES.SEARCH, component: SearchScreen},
   {name: ROUTES.SUGGESTIONS, component: SuggestionsScreen},
+  {name: ROUTES.TRAILS, component: TrailsScreen},
 ];
 
 /** Screens that cover the tab bar. They open from anywhere. */
@@ -106,6 +119,19 @@ export const FULL_SCREENS = [
   {name: ROUTES.RADAR, component: RadarScreen},
   {name: ROUTES.STOP_SEARCH, component: StopSearchScreen},
   {name: ROUTES.TRIP_FORM, component: TripFormScreen, options: SLIDE_UP},
+  {name: ROUTES.TRAIL_DETAIL, component: TrailDetailScreen},
+  {name: ROUTES.TRAIL_TIP, component: TrailTipScreen},
+  {
+    name: ROUTES.NAVIGATION,
+    component: NavigationScreen,
+    options: NO_BACK_SWIPE,
+  },
+  {name: ROUTES.RECORDER, component: RecorderScreen, options: SLIDE_UP},
+  {name: ROUTES.SAVE_RIDE, component: SaveRideScreen},
+  {name: ROUTES.RIDES, component: RidesScreen},
+  {name: ROUTES.RIDE_DETAIL, component: RideDetailScreen},
+  {name: ROUTES.EDIT_RIDE, component: EditRideScreen},
+  {name: ROUTES.IMPORTED_ROUTE, component: ImportedRouteScreen},
   {name: ROUTES.VIDEO_PLAYER, component: VideoPlayerScreen, options: SLIDE_UP},
   {name: ROUTES.WEATHER, component: WeatherScreen},
 ];

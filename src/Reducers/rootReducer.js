@@ -2,18 +2,27 @@ import {combineSlices} from '@reduxjs/toolkit';
 import {catalogSlice} from './catalogSlice';
 import {deviceSlice} from './deviceSlice';
 import {favouritesSlice} from './favouritesSlice';
+import {guidanceSlice} from './guidanceSlice';
 import {imagesSlice} from './imagesSlice';
 import {itinerariesSlice} from './itinerariesSlice';
+import {importedRoutesSlice} from './importedRoutesSlice';
+import {liveTrackSlice} from './liveTrackSlice';
+import {ownTipsSlice} from './ownTipsSlice';
 import {packListSlice} from './packListSlice';
 import {packsSlice} from './packsSlice';
 import {profileSlice} from './profileSlice';
 import {recentSearchesSlice} from './recentSearchesSlice';
 import {roadsSlice} from './roadsSlice';
+import {recordingSlice} from './recordingSlice';
+import {ridesSlice} from './ridesSlice';
 import {clearMemberState, sessionSlice} from './sessionSlice';
 import {settingsSlice} from './settingsSlice';
 import {signInSlice} from './signInSlice';
 import {syncQueueSlice} from './syncQueueSlice';
 import {toastSlice} from './toastSlice';
+import {trackFilesSlice} from './trackFilesSlice';
+import {trackingSlice} from './trackingSlice';
+import {trailTipsSlice} from './trailTipsSlice';
 import {walkingGraphSlice} from './walkingGraphSlice';
 import {weatherSlice} from './weatherSlice';
 
@@ -21,21 +30,34 @@ import {weatherSlice} from './weatherSlice';
 const MEMBER_SLICES = [
   favouritesSlice,
   itinerariesSlice,
+  importedRoutesSlice,
+  ownTipsSlice,
   profileSlice,
   recentSearchesSlice,
+  recordingSlice,
+  ridesSlice,
   syncQueueSlice,
 ];
 /** Persisted, and kept at sign-out. */
-const PHONE_SLICES = [packListSlice, settingsSlice, weatherSlice];
+const PHONE_SLICES = [
+  packListSlice,
+  settingsSlice,
+  trailTipsSlice,
+  weatherSlice,
+];
 const TRANSIENT_SLICES = [
   catalogSlice,
   deviceSlice,
+  guidanceSlice,
   imagesSlice,
+  liveTrackSlice,
   packsSlice,
   roadsSlice,
   sessionSlice,
   signInSlice,
   toastSlice,
+  trackFilesSlice,
+  trackingSlice,
   walkingGraphSlice,
 ];
 

@@ -2,16 +2,22 @@
 import {FAVOURITE_SENDERS, refreshFavourites} from './favouritesSaga';
 import {ITINERARY_SENDERS, refreshItineraries} from './itinerariesSaga';
 import {PROFILE_SENDERS, refreshProfile} from './profileSaga';
+import {RIDE_SENDERS, refreshRides} from './ridesSaga';
+import {TIP_SENDERS, refreshOwnTips} from './trailTipsSaga';
 
 /** Maps an entry's `operation` to the saga that sends its payload. The names are persisted. */
 export const SENDERS = {
   ...FAVOURITE_SENDERS,
   ...ITINERARY_SENDERS,
   ...PROFILE_SENDERS,
+  ...RIDE_SENDERS,
+  ...TIP_SENDERS,
 };
 
 export const REFRESHERS = [
   refreshFavourites,
   refreshItineraries,
+  refreshOwnTips,
   refreshProfile,
+  refreshRides,
 ];

@@ -7,14 +7,18 @@ import {showToast} from '../Reducers/toastSlice';
 import {restoreCatalog, watchCatalog} from './catalogSaga';
 import {updateClock, watchDevice} from './deviceSaga';
 import {getAdapters} from './effects';
+import {watchGuidance} from './guidanceSaga';
 import {watchImages} from './imagesSaga';
 import {watchItineraries} from './itinerariesSaga';
 import {watchLocation} from './locationSaga';
 import {restorePacks, watchPacks} from './packsSaga';
 import {watchProfile} from './profileSaga';
+import {watchRecorder} from './recorderSaga';
+import {watchRides} from './ridesSaga';
 import {restoreSession, watchSession} from './sessionSaga';
 import {watchSyncQueue} from './syncSaga';
 import {watchTripFiles} from './tripFilesSaga';
+import {watchTrailTips} from './trailTipsSaga';
 import {watchWalkingGraph} from './walkingGraphSaga';
 import {watchWeather} from './weatherSaga';
 
@@ -23,14 +27,18 @@ const RESTART_DELAY_MS = 5000;
 const WATCHERS = [
   watchCatalog,
   watchDevice,
+  watchGuidance,
   watchImages,
   watchItineraries,
   watchLocation,
   watchPacks,
   watchProfile,
+  watchRecorder,
+  watchRides,
   watchSession,
   watchSyncQueue,
   watchTripFiles,
+  watchTrailTips,
   watchWalkingGraph,
   watchWeather,
 ];

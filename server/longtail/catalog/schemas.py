@@ -7,6 +7,7 @@ from longtail.localization import Language
 from longtail.places.schemas import Place, WithdrawnPlace
 from longtail.regions.schemas import Area, Region
 from longtail.schemas import ApiSchema
+from longtail.trails.schemas import Trail
 from longtail.videos.schemas import Cam, Video
 
 
@@ -27,6 +28,8 @@ class Catalog(ApiSchema):
     withdrawn_events: list[WithdrawnListing] = []
     day_passes: list[DayPass] = []
     withdrawn_day_passes: list[WithdrawnListing] = []
+    trails: list[Trail] = []
+    withdrawn_trails: list[WithdrawnListing] = []
     guides: list[Guide] = []
     videos: list[Video] = []
     cams: list[Cam] = []

@@ -21,6 +21,8 @@ from longtail.places.schemas import WithdrawnPlace
 from longtail.places.service import list_places, serialize_place
 from longtail.regions import service as regions
 from longtail.regions.models import Region
+from longtail.trails.models import Trail
+from longtail.trails.service import serialize_trails
 from longtail.videos.service import serialize_cams, serialize_videos
 
 ETAG_LENGTH = 32
@@ -46,6 +48,8 @@ def build_catalog(region: Region, language: Language) -> Catalog:
         withdrawn_events=serialize_withdrawn(Event, region, language),
         day_passes=serialize_day_passes(region, language, today),
         withdrawn_day_passes=serialize_withdrawn(DayPass, region, language),
+        trails=serialize_trails(region, language),
+        withdrawn_trails=serialize_withdrawn(Trail, region, language),
         guides=serialize_guides(region, language),
         videos=serialize_videos(region, language),
         cams=serialize_cams(region, language),

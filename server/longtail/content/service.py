@@ -10,6 +10,7 @@ from longtail.places.content import import_places
 from longtail.regions.content import import_areas, import_regions
 from longtail.regions.models import Region, RegionStatus
 from longtail.tiles.sources import import_overview
+from longtail.trails.content import import_trails
 from longtail.videos.content import import_cams, import_videos
 
 
@@ -21,6 +22,7 @@ def import_region_content(region: Region, region_directory: Path) -> dict[str, i
         "own photos": import_photo_files(region, region_directory / "photos"),
         "map labels": import_overview(region, region_directory / "map"),
         "packs": import_packs(region, region_directory),
+        "trails": import_trails(region, region_directory),
         "events": import_events(region, region_directory),
         "day passes": import_day_passes(region, region_directory),
         "guides": import_guides(region, region_directory),

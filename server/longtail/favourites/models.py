@@ -10,6 +10,7 @@ from longtail.database import Model, get_utc_now
 
 class TargetType(StrEnum):
     PLACE = "place"
+    TRAIL = "trail"
     EVENT = "event"
     DAY_PASS = "daypass"  # noqa: S105
 

@@ -11,12 +11,14 @@ from longtail.events.models import Event
 from longtail.extensions import db
 from longtail.favourites.models import Favourite, TargetType
 from longtail.places.models import Place
+from longtail.trails.models import Trail
 
 # The limit bounds the list response, which is therefore not paginated.
 MAX_FAVOURITE_COUNT = 5000
 
 TARGET_MODELS: dict[TargetType, type[Model]] = {
     TargetType.PLACE: Place,
+    TargetType.TRAIL: Trail,
     TargetType.EVENT: Event,
     TargetType.DAY_PASS: DayPass,
 }

@@ -9,6 +9,7 @@ from longtail.geodata.mercator import project_bbox
 from longtail.geodata.process_pool import ProcessPool
 from longtail.photos.service import import_photo_files
 from longtail.regions.models import Region
+from longtail.routing.exclusions import load_excluded_area
 from longtail.routing.storage import get_graph_directory, set_graph_digest, store_graphs
 from longtail.tiles.sources import get_feature_directory, set_basemap_digest, store_basemap_features
 
@@ -25,11 +26,15 @@ def read_basemap(region: Region, path: Path) -> Basemap | None:
 
 
 def store_map_files(
-    basemap: Basemap, elevation_path: Path, feature_directory: Path, graph_directory: Path
+    basemap: Basemap,
+    excluded_area: shapely.Geometry,
+    elevation_path: Path,
+    feature_directory: Path,
+    graph_directory: Path,
 ) -> tuple[str, str | None]:
     """Return the digests of the map features and of the routing graphs."""
     feature_digest = store_basemap_features(basemap, elevation_path, feature_directory)
-    return feature_digest, store_graphs(basemap, graph_directory)
+    return feature_digest, store_graphs(basemap, excluded_area, graph_directory)
 
 
 def import_region_data(
@@ -44,7 +49,10 @@ def import_region_data(
     if basemap:
         # The map takes about as long as the directory and the photos, so it runs beside them.
         paths = (data_directory / "elevation.tif", get_feature_directory(), get_graph_directory())
-        map_files = import_pool.get_executor().submit(store_map_files, basemap, *paths)
+        excluded_area = load_excluded_area(region_directory)
+        map_files = import_pool.get_executor().submit(
+            store_map_files, basemap, excluded_area, *paths
+        )
 
     places_path = data_directory / "places.json"
     basemap_date = basemap.read_source_date() if basemap else None

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectProfile} from '../../Reducers/profileSlice';
+import {selectHasUnsavedRide} from '../../Reducers/recordingSlice';
 import {requestCode, selectSignIn} from '../../Reducers/signInSlice';
 import {selectSyncEntries} from '../../Reducers/syncQueueSlice';
 import {describeFailure} from '../../Services/formatting';
@@ -21,6 +22,7 @@ export function EmailStep({title, onCancel}) {
   // While the sheet is visible, a stored profile means that its session has expired.
   const expiredProfile = useSelector(selectProfile);
   const unsentCount = useSelector(selectSyncEntries).length;
+  const hasUnsavedRide = useSelector(selectHasUnsavedRide);
   const [text, setText] = useState(email || (expiredProfile?.email ?? ''));
   const isSwitchingMember =
     expiredProfile && normalizeEmail(text) !== expiredProfile.email;
@@ -49,10 +51,14 @@ export function EmailStep({title, onCancel}) {
         onChangeText={setText}
         onSubmitEditing={submitEmail}
       />
-      {isSwitchingMember && unsentCount > 0 && (
+      {isSwitchingMember && (unsentCount > 0 || hasUnsavedRide) && (
         <Notice
           icon="warning-outline"
-          title={t('account.unsent', {count: unsentCount})}
+          title={
+            hasUnsavedRide
+              ? t('recorder.signOutTitle')
+              : t('account.unsent', {count: unsentCount})
+          }
           message={t('signIn.switchWarning', {email: expiredProfile.email})}
         />
       )}

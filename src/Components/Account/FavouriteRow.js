@@ -10,11 +10,13 @@ import {
   selectPlace,
   selectWithdrawnPlacesById,
 } from '../../Reducers/placeSelectors';
+import {selectTrail, selectWithdrawnTrail} from '../../Reducers/trailSelectors';
 import {getDisplayName} from '../../Services/names';
 import {PlaceRow} from '../Cards/PlaceRow';
 import {RowCard} from '../Cards/RowCard';
 import {DayPassRow} from '../DayPasses/DayPassCard';
 import {EventRow} from '../Events/EventRow';
+import {TrailRow} from '../Trails/TrailRow';
 
 /** A favourite whose record is not in the catalog. It stays until the member removes it. */
 function UnlistedFavourite({target, name}) {
@@ -47,6 +49,18 @@ function FavouritePlace({target}) {
   );
 }
 
+function FavouriteTrail({target}) {
+  const trail = useSelector(state => selectTrail(state, target.targetId));
+  const withdrawn = useSelector(state =>
+    selectWithdrawnTrail(state, target.targetId),
+  );
+  return trail ? (
+    <TrailRow trail={trail} />
+  ) : (
+    <UnlistedFavourite target={target} name={withdrawn?.title} />
+  );
+}
+
 function FavouriteEvent({target}) {
   const event = useSelector(state => selectEvent(state, target.targetId));
   const withdrawn = useSelector(state =>
@@ -75,6 +89,7 @@ function FavouriteDayPass({target}) {
 
 const ROWS_BY_TARGET_TYPE = {
   place: FavouritePlace,
+  trail: FavouriteTrail,
   event: FavouriteEvent,
   daypass: FavouriteDayPass,
 };

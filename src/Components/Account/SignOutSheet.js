@@ -1,5 +1,6 @@
 import {useDispatch, useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
+import {selectHasUnsavedRide} from '../../Reducers/recordingSlice';
 import {signOut} from '../../Reducers/sessionSlice';
 import {selectSyncEntries} from '../../Reducers/syncQueueSlice';
 import {ConfirmSheet} from '../Common/ConfirmSheet';
@@ -8,6 +9,12 @@ export function SignOutSheet({isVisible, onClose}) {
   const {t} = useLocale();
   const dispatch = useDispatch();
   const unsentCount = useSelector(selectSyncEntries).length;
+  const hasUnsavedRide = useSelector(selectHasUnsavedRide);
+  const rideTexts = hasUnsavedRide && {
+    title: t('recorder.signOutTitle'),
+    message: t('recorder.signOutWarning'),
+    confirmLabel: t('account.signOutAnyway'),
+  };
   const texts =
     unsentCount > 0
       ? {
@@ -23,7 +30,7 @@ export function SignOutSheet({isVisible, onClose}) {
 
   return (
     <ConfirmSheet
-      {...texts}
+      {...(rideTexts || texts)}
       isVisible={isVisible}
       cancelLabel={t('account.staySignedIn')}
       onConfirm={() => dispatch(signOut())}

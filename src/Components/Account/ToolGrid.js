@@ -9,6 +9,18 @@ import {Text} from '../Common/Text';
 
 const TOOLS = [
   {
+    route: ROUTES.TRAILS,
+    titleKey: 'trails.title',
+    icon: 'trail-sign-outline',
+    color: 'trail',
+  },
+  {
+    route: ROUTES.RECORDER,
+    titleKey: 'recorder.title',
+    icon: 'radio-button-on',
+    color: 'event',
+  },
+  {
     route: ROUTES.WEATHER,
     titleKey: 'weather.shortTitle',
     icon: 'partly-sunny-outline',

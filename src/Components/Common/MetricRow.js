@@ -4,16 +4,21 @@ import {SPACING} from '../../Theme/layout';
 import {Divider} from './Card';
 import {Text} from './Text';
 
-/** `metrics` are `{value, label}`, side by side in large figures. */
-export function MetricRow({metrics}) {
+/** `metrics` are `{value, unit?, label}`, side by side in large figures. */
+export function MetricRow({metrics, align}) {
   return (
     <View style={styles.row}>
-      {metrics.map(({value, label}, index) => (
+      {metrics.map(({value, unit, label}, index) => (
         <Fragment key={label}>
           {index > 0 && <Divider isVertical />}
           <View accessible style={styles.metric}>
-            <Text variant="metric">{value}</Text>
-            <Text variant="caption" color="textSecondary">
+            <Text variant="metric" align={align}>
+              {value}
+              {unit && (
+                <Text variant="label" color="textSecondary">{` ${unit}`}</Text>
+              )}
+            </Text>
+            <Text variant="caption" color="textSecondary" align={align}>
               {label}
             </Text>
           </View>

@@ -2,6 +2,7 @@ import {selectPlaces} from '../../Reducers/placeSelectors';
 import {getDisplayName} from '../../Services/names';
 import {CATEGORY_THEMES} from '../../Theme/categoryTheme';
 import {EVENT_MAP_LAYER} from '../Events/eventMapLayer';
+import {TRAIL_MAP_LAYER} from '../Trails/trailMapLayer';
 import {PlacePinCard} from './PlacePinCard';
 
 /**
@@ -24,6 +25,7 @@ export const MAP_LAYERS = {
     },
     Card: PlacePinCard,
   },
+  trail: TRAIL_MAP_LAYER,
   event: EVENT_MAP_LAYER,
 };
 

@@ -10,6 +10,7 @@ import {ListRow} from '../Common/ListRow';
 import {DayPassRow} from '../DayPasses/DayPassCard';
 import {EventRow} from '../Events/EventRow';
 import {GuideRow} from '../Guides/GuideRow';
+import {TrailRow} from '../Trails/TrailRow';
 
 function AreaResult({area, onOpen}) {
   const {t, language} = useLocale();
@@ -39,6 +40,8 @@ export function SearchResult({result: {type, record}, onOpen}) {
       return <AreaResult area={record} onOpen={onOpen} />;
     case 'place':
       return <PlaceRow place={record} onOpen={onOpen} />;
+    case 'trail':
+      return <TrailRow trail={record} onOpen={onOpen} />;
     case 'event':
       return <EventRow event={record} onOpen={onOpen} />;
     case 'daypass':

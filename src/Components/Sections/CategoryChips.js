@@ -5,12 +5,14 @@ import {ROUTES} from '../../Services/routeNames';
 import {CATEGORY_THEMES} from '../../Theme/categoryTheme';
 import {Chip} from '../Common/Chip';
 
-/** One chip per category, each opening its list. Place them in a ChipRow or ChipGroup. */
+const TRAILS_CHIP_INDEX = 3;
+
+/** One chip per category and one for trails, each opening its list. Place them in a ChipRow or ChipGroup. */
 export function CategoryChips() {
   const {t} = useLocale();
   const navigation = useNavigation();
 
-  return useCategories().map(category => (
+  const chips = useCategories().map(category => (
     <Chip
       key={category}
       label={t(`categoryPlural.${category}`)}
@@ -23,4 +25,19 @@ export function CategoryChips() {
       }
     />
   ));
+  const trailsChip = (
+    <Chip
+      key="trails"
+      label={t('trails.title')}
+      icon="mdi:hiking"
+      iconColor="trail"
+      onPress={() => navigation.navigate(ROUTES.TRAILS)}
+    />
+  );
+
+  return [
+    ...chips.slice(0, TRAILS_CHIP_INDEX),
+    trailsChip,
+    ...chips.slice(TRAILS_CHIP_INDEX),
+  ];
 }

@@ -8,6 +8,8 @@ import listings from './listings.json';
 import map from './map.json';
 import places from './places.json';
 import plan from './plan.json';
+import rides from './rides.json';
+import trails from './trails.json';
 import weather from './weather.json';
 
 export default {
@@ -21,5 +23,7 @@ export default {
   ...map,
   ...places,
   ...plan,
+  ...rides,
+  ...trails,
   ...weather,
 };

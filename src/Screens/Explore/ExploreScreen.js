@@ -7,6 +7,7 @@ import {PullToRefresh} from '../../Components/Common/PullToRefresh';
 import {Screen, ScreenScroll} from '../../Components/Common/Screen';
 import {StatusBarCover} from '../../Components/Common/StatusBarCover';
 import {NextStop} from '../../Components/Plan/NextStop';
+import {RecordingNotice} from '../../Components/Recorder/RecordingNotice';
 import {AreaCarousel} from '../../Components/Sections/AreaCarousel';
 import {CategoryChips} from '../../Components/Sections/CategoryChips';
 import {ComingUp} from '../../Components/Sections/ComingUp';
@@ -41,6 +42,7 @@ export function ExploreScreen() {
         contentContainerStyle={styles.content}>
         <ExploreHero />
         <ConditionsStrip />
+        <RecordingNotice style={styles.inset} />
         <CatalogGate skeleton={<ExploreSkeleton />}>
           <CatalogNotice style={styles.inset} />
           <ChipRow>

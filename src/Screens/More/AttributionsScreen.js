@@ -21,6 +21,7 @@ const CREDITS = [
     icon: 'map-outline',
     url: 'https://www.openstreetmap.org/copyright',
   },
+  {key: 'terrain', icon: 'mdi:terrain'},
   {key: 'tourismAuthority', icon: 'business-outline'},
   {key: 'guide', icon: 'book-outline'},
   {key: 'fonts', icon: 'text-outline'},

@@ -9,16 +9,19 @@ import {RowGroup} from '../../Components/Common/Card';
 import {ListRow} from '../../Components/Common/ListRow';
 import {Screen, ScreenScroll} from '../../Components/Common/Screen';
 import {OfflinePacksRow} from '../../Components/Packs/OfflinePacksRow';
+import {RecordingNotice} from '../../Components/Recorder/RecordingNotice';
 import {useLocale} from '../../Hooks/useLocale';
 import {LANGUAGE_NAMES} from '../../Localization/resources';
 import {selectFavourites} from '../../Reducers/favouritesSlice';
 import {selectProfile} from '../../Reducers/profileSlice';
+import {selectRides} from '../../Reducers/ridesSlice';
 import {ROUTES} from '../../Services/routeNames';
 
 export function MoreScreen({navigation}) {
   const {t, language} = useLocale();
   const profile = useSelector(selectProfile);
   const favouriteCount = useSelector(selectFavourites).length;
+  const rideCount = useSelector(selectRides).length;
   const [visibleSheet, setVisibleSheet] = useState(null);
   const closeSheet = () => setVisibleSheet(null);
 
@@ -27,6 +30,7 @@ export function MoreScreen({navigation}) {
       <AccountHeader />
       <ScreenScroll>
         <SyncNotice />
+        <RecordingNotice />
         <ToolGrid />
         <RowGroup>
           <ListRow
@@ -34,6 +38,12 @@ export function MoreScreen({navigation}) {
             title={t('favourites.title')}
             value={favouriteCount}
             onPress={() => navigation.navigate(ROUTES.FAVOURITES)}
+          />
+          <ListRow
+            icon="bicycle-outline"
+            title={t('rides.title')}
+            value={rideCount}
+            onPress={() => navigation.navigate(ROUTES.RIDES)}
           />
           <OfflinePacksRow />
         </RowGroup>

@@ -1,5 +1,6 @@
 import {LANGUAGES, RESOURCES} from '../../Localization/resources';
 import {withVenuePosition} from '../events';
+import {deriveTrail} from '../Tracks/trails';
 import {buildSearchIndex} from './searchIndex';
 
 const AREA_PRIORITY = 6;
@@ -22,7 +23,12 @@ function listLabels(place) {
   });
 }
 
-function listListingDocuments({events = [], dayPasses = [], guides = []}) {
+function listListingDocuments({
+  events = [],
+  dayPasses = [],
+  guides = [],
+  trails = [],
+}) {
   const listInAllLanguages = selectLabels =>
     LANGUAGES.flatMap(language => selectLabels(RESOURCES[language]));
   return [
@@ -48,6 +54,15 @@ function listListingDocuments({events = [], dayPasses = [], guides = []}) {
         dayPass.venue.name,
         ...listInAllLanguages(labels => labels.dayPasses.title),
       ],
+    })),
+    ...trails.map(trail => ({
+      type: 'trail',
+      record: deriveTrail(trail),
+      names: listNames(trail),
+      keywords: listInAllLanguages(({trails: labels}) => [
+        labels.title,
+        labels.activities[trail.activity],
+      ]),
     })),
     ...guides.map(guide => ({
       type: 'guide',
