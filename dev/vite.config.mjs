@@ -51,7 +51,7 @@ export default defineConfig({
     port: ports.preview,
     strictPort: true,
     proxy: {
-      '/api': `http://127.0.0.1:${ports.api}`,
+      '/api': {target: `http://127.0.0.1:${ports.api}`, ws: true},
       '/mailbox': `http://127.0.0.1:${ports.mailbox}`,
     },
   },

@@ -58,6 +58,7 @@ export function createFakeApiServer({catalog}) {
         displayName: 'Traveller',
         avatarUrl: null,
         homeCountry: null,
+        role: 'traveller',
         createdAt: new Date().toISOString(),
       };
       membersByEmail.set(email, {

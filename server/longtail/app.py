@@ -1,25 +1,38 @@
 """The application factory."""
 
+from typing import Any
+
 from apiflask import APIFlask
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from longtail.accounts.routes import blueprint as accounts_blueprint
+from longtail.accounts.sockets import register_device
 from longtail.catalog.routes import blueprint as catalog_blueprint
+from longtail.chats.routes import blueprint as chats_blueprint
 from longtail.config import API_PREFIX, SERVER_DIRECTORY, Settings, load_settings
 from longtail.content.commands import content_commands
 from longtail.errors import register_error_handlers
-from longtail.extensions import db, limiter, migrate
+from longtail.extensions import db, limiter, migrate, socketio
 from longtail.favourites.routes import blueprint as favourites_blueprint
 from longtail.feeds.commands import feed_commands
+from longtail.friends.routes import blueprint as friends_blueprint
 from longtail.gpx.routes import blueprint as gpx_blueprint
 from longtail.health.routes import blueprint as health_blueprint
 from longtail.itineraries.routes import blueprint as itineraries_blueprint
 from longtail.jobs import create_celery_app
+from longtail.member_photos.routes import blueprint as member_photos_blueprint
+from longtail.moderation.commands import moderation_commands
+from longtail.moderation.routes import blueprint as moderation_blueprint
+from longtail.notifications.routes import blueprint as notifications_blueprint
 from longtail.open_data.commands import open_data_commands
 from longtail.openapi import flatten_schema_names
 from longtail.packs.commands import pack_commands
 from longtail.packs.routes import blueprint as packs_blueprint
 from longtail.photos.routes import blueprint as photos_blueprint
+from longtail.privacy.routes import blueprint as privacy_blueprint
+from longtail.questions.routes import blueprint as questions_blueprint
+from longtail.reviews.commands import review_commands
+from longtail.reviews.routes import blueprint as reviews_blueprint
 from longtail.rides.routes import blueprint as rides_blueprint
 from longtail.routing.routes import blueprint as routing_blueprint
 from longtail.schemas import SlugConverter, StrictJsonProvider
@@ -31,6 +44,16 @@ from longtail.weather.routes import blueprint as weather_blueprint
 # Upload routes raise this limit for their own request.
 MAX_REQUEST_BYTE_COUNT = 1024 * 1024
 DATABASE_CONNECT_TIMEOUT_S = 5
+SOCKET_OPTIONS: dict[str, Any] = {
+    "path": f"{API_PREFIX}/socket",
+    "async_mode": "gevent",
+    "transports": ["websocket"],
+    # A socket authenticates with a token and not a cookie, so its origin grants nothing.
+    "cors_allowed_origins": "*",
+    "manage_session": False,
+    # Devices send nothing but their token.
+    "max_http_buffer_size": 4096,
+}
 
 BLUEPRINTS = [
     accounts_blueprint,
@@ -46,6 +69,14 @@ BLUEPRINTS = [
     rides_blueprint,
     trail_tips_blueprint,
     weather_blueprint,
+    chats_blueprint,
+    friends_blueprint,
+    member_photos_blueprint,
+    moderation_blueprint,
+    notifications_blueprint,
+    privacy_blueprint,
+    questions_blueprint,
+    reviews_blueprint,
 ]
 COMMAND_GROUPS = [
     content_commands,
@@ -53,6 +84,8 @@ COMMAND_GROUPS = [
     open_data_commands,
     pack_commands,
     weather_commands,
+    moderation_commands,
+    review_commands,
 ]
 
 
@@ -81,6 +114,8 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     db.init_app(app)
     migrate.init_app(app, db, directory=str(SERVER_DIRECTORY / "migrations"))
     limiter.init_app(app)
+    socketio.init_app(app, **SOCKET_OPTIONS)
+    socketio.on_event("connect", register_device)
     app.extensions["celery"] = create_celery_app(app, settings)
     app.url_map.converters["slug"] = SlugConverter
     app.json = StrictJsonProvider(app)

@@ -24,6 +24,8 @@ TASK_INTERVALS = {
     "longtail.packs.tasks.build_outdated_packs": timedelta(minutes=1),
     "longtail.routing.tasks.delete_outdated_graphs": timedelta(hours=6),
     "longtail.tiles.tasks.refresh_tile_cache": timedelta(minutes=30),
+    "longtail.member_photos.tasks.delete_unattached_photos": timedelta(hours=6),
+    "longtail.privacy.tasks.erase_requested_accounts": timedelta(hours=1),
     "longtail.feeds.tasks.refresh_due_feeds": timedelta(minutes=1),
 }
 

@@ -17,6 +17,11 @@ Slug = Annotated[str, StringConstraints(pattern=f"^{SLUG_PATTERN}$")]
 SingleLineText = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, pattern=r"^[^\x00-\x1f\x7f]+$")
 ]
+# Allows tabs and line breaks, and no other control character.
+OptionalMultilineText = Annotated[
+    str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00-\x08\x0b\x0c\x0e-\x1f\x7f]*$")
+]
+MultilineText = Annotated[OptionalMultilineText, StringConstraints(min_length=1)]
 
 
 class ApiSchema(BaseModel):

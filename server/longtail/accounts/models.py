@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import CheckConstraint, ForeignKey
@@ -8,6 +9,19 @@ from longtail.database import Model, get_utc_now
 from longtail.localization import Language
 
 MAX_DISPLAY_NAME_LENGTH = 50
+
+
+class MemberRole(StrEnum):
+    LOCAL = "local"
+    EXPAT = "expat"
+    TRAVELLER = "traveller"
+
+
+class ModerationStatus(StrEnum):
+    VISIBLE = "visible"
+    # Still shown, with fewer reports than it takes to hide it.
+    REPORTED = "reported"
+    HIDDEN = "hidden"
 
 
 class Profile(Model):
@@ -26,6 +40,13 @@ class Profile(Model):
     avatar_id: Mapped[UUID | None]
     language: Mapped[Language]
     home_country: Mapped[str | None]
+    role: Mapped[MemberRole] = mapped_column(
+        default=MemberRole.TRAVELLER, server_default=MemberRole.TRAVELLER.value
+    )
+    status: Mapped[ModerationStatus] = mapped_column(
+        default=ModerationStatus.VISIBLE, server_default=ModerationStatus.VISIBLE.value
+    )
+    deletion_requested_at: Mapped[datetime | None] = mapped_column(index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_utc_now)
 
 

@@ -11,9 +11,9 @@ from longtail import images
 from longtail.accounts import schemas
 from longtail.accounts.models import Profile
 from longtail.config import get_settings
-from longtail.errors import ApiError
 from longtail.extensions import db
 from longtail.localization import Language, translate_message
+from longtail.uploads import decode_upload
 
 AVATAR_SIZE_PX = (384, 384)
 
@@ -32,6 +32,7 @@ def update_profile(profile: Profile, update: schemas.ProfileUpdate) -> None:
     profile.display_name = update.display_name
     profile.language = update.language
     profile.home_country = update.home_country
+    profile.role = update.role or profile.role
 
 
 def get_avatar_path(avatar_id: UUID) -> Path:
@@ -39,17 +40,7 @@ def get_avatar_path(avatar_id: UUID) -> Path:
 
 
 def store_avatar(data: bytes) -> UUID:
-    try:
-        image = images.decode_image(data)
-    except images.ImageTooLargeError as error:
-        raise ApiError(
-            413,
-            "image_too_large",
-            max_megabytes=images.MAX_MEGABYTES,
-            max_megapixels=images.MAX_MEGAPIXELS,
-        ) from error
-    except images.ImageError as error:
-        raise ApiError(422, "image_unreadable") from error
+    image = decode_upload(data)
     avatar_id = uuid4()
     images.save_webp(ImageOps.fit(image, AVATAR_SIZE_PX), get_avatar_path(avatar_id))
     return avatar_id
@@ -64,13 +55,18 @@ def commit_avatar(profile: Profile, avatar_id: UUID | None) -> None:
         get_avatar_path(previous_avatar_id).unlink(missing_ok=True)
 
 
-def serialize_profile(profile: Profile) -> schemas.Profile:
+def get_avatar_url(profile: Profile) -> str | None:
     avatar_id = profile.avatar_id
+    return url_for("accounts.get_avatar", avatar_id=avatar_id) if avatar_id else None
+
+
+def serialize_profile(profile: Profile) -> schemas.Profile:
     return schemas.Profile(
         id=profile.id,
         email=profile.email,
         display_name=profile.display_name,
-        avatar_url=url_for("accounts.get_avatar", avatar_id=avatar_id) if avatar_id else None,
+        avatar_url=get_avatar_url(profile),
+        role=profile.role,
         language=profile.language,
         home_country=profile.home_country,
         created_at=profile.created_at,

@@ -5,7 +5,7 @@ from uuid import UUID
 from apiflask.fields import UploadFile
 from pydantic import AfterValidator, EmailStr, Field, StringConstraints
 
-from longtail.accounts.models import MAX_DISPLAY_NAME_LENGTH
+from longtail.accounts.models import MAX_DISPLAY_NAME_LENGTH, MemberRole
 from longtail.localization import Language
 from longtail.schemas import ApiSchema, SingleLineText
 
@@ -30,6 +30,7 @@ class Profile(ApiSchema):
     avatar_url: str | None
     language: Language
     home_country: CountryCode | None = Field(description="ISO 3166-1 alpha-2 code.")
+    role: MemberRole
     created_at: datetime
 
 
@@ -37,6 +38,7 @@ class ProfileUpdate(ApiSchema):
     display_name: SingleLineText = Field(max_length=MAX_DISPLAY_NAME_LENGTH)
     language: Language
     home_country: CountryCode | None
+    role: MemberRole | None = Field(default=None, description="Omit it to keep the stored one.")
 
 
 class AvatarUpload(ApiSchema):

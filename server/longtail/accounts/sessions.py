@@ -6,12 +6,14 @@ from uuid import UUID
 
 import jwt
 from apiflask import HTTPTokenAuth
+from flask import request
+from flask_limiter import RouteLimit
 from sqlalchemy import delete
 
 from longtail.accounts.models import Profile, Session
 from longtail.config import get_settings
 from longtail.database import get_utc_now
-from longtail.extensions import db
+from longtail.extensions import db, limiter
 
 SESSION_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"  # noqa: S105
@@ -47,6 +49,18 @@ def get_current_session() -> Session:
 
 def get_current_member() -> Profile:
     return get_current_session().profile
+
+
+def find_reader_id() -> UUID | None:
+    """Return the member behind a valid token, in a route that guests can call too."""
+    token = request.authorization.token if request.authorization else None
+    session = find_session(token) if token else None
+    return session.profile_id if session else None
+
+
+def limit_member(limit: str) -> RouteLimit:
+    """A rate limit per member; apply it below `auth_required`."""
+    return limiter.limit(limit, key_func=lambda: str(get_current_member().id))
 
 
 def delete_expired_sessions() -> None:

@@ -5,10 +5,11 @@ from apiflask import APIBlueprint
 from longtail.accounts.sessions import get_current_member, token_auth
 from longtail.extensions import db, limiter
 from longtail.member_records import delete_record
+from longtail.pagination import PageQuery
 from longtail.schemas import NO_CONTENT
 from longtail.trail_tips import service
 from longtail.trail_tips.models import TrailTip
-from longtail.trail_tips.schemas import TrailTipInput, TrailTipList, TrailTipPage, TrailTipQuery
+from longtail.trail_tips.schemas import TrailTipInput, TrailTipList, TrailTipPage
 
 TIP_PATH = "/trail-tips/<uuid:tip_id>"
 
@@ -16,9 +17,9 @@ blueprint = APIBlueprint("trail_tips", __name__)
 
 
 @blueprint.get("/trails/<slug:trail_id>/tips")
-@blueprint.input(TrailTipQuery, location="query")
+@blueprint.input(PageQuery, location="query")
 @blueprint.output(TrailTipPage)
-def list_trail_tips(trail_id: str, query_data: TrailTipQuery) -> TrailTipPage:
+def list_trail_tips(trail_id: str, query_data: PageQuery) -> TrailTipPage:
     """List every member's tips about a trail, newest first."""
     return service.get_tip_page(trail_id, query_data.cursor)
 

@@ -1,63 +1,41 @@
-from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select, tuple_
-from sqlalchemy.orm import joinedload
+from sqlalchemy import func, select
 
 from longtail.accounts.models import Profile
 from longtail.errors import ApiError
 from longtail.extensions import db
 from longtail.member_records import find_record
+from longtail.members.service import select_visible_posts, serialize_member
+from longtail.pagination import fetch_page
 from longtail.trail_tips import schemas
 from longtail.trail_tips.models import TrailTip
 from longtail.trails.service import require_trail
 
-PAGE_SIZE = 20
 # The limit bounds the list of a member's own tips, which is therefore not paginated.
 MAX_TIP_COUNT = 200
-EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
-NEWEST_TIPS_QUERY = (
-    select(TrailTip)
-    .options(joinedload(TrailTip.author))
-    .order_by(TrailTip.created_at.desc(), TrailTip.id.desc())
-)
 
 
 def serialize_tip(tip: TrailTip) -> schemas.TrailTip:
     return schemas.TrailTip(
         id=tip.id,
         trail_id=tip.trail_id,
-        author_id=tip.user_id,
-        author_name=tip.author.display_name,
+        author=serialize_member(tip.author),
         body=tip.body,
         created_at=tip.created_at,
     )
 
 
-def encode_cursor(tip: TrailTip) -> str:
-    return f"{(tip.created_at - EPOCH) // timedelta(microseconds=1)}_{tip.id.hex}"
-
-
-def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
-    microseconds, tip_id = cursor.split("_")
-    return EPOCH + timedelta(microseconds=int(microseconds)), UUID(tip_id)
-
-
 def get_tip_page(trail_id: str, cursor: str | None) -> schemas.TrailTipPage:
-    statement = NEWEST_TIPS_QUERY.where(TrailTip.trail_id == trail_id).limit(PAGE_SIZE + 1)
-    if cursor:
-        statement = statement.where(
-            tuple_(TrailTip.created_at, TrailTip.id) < decode_cursor(cursor)
-        )
-    tips = db.session.scalars(statement).all()
+    statement = select_visible_posts(TrailTip).where(TrailTip.trail_id == trail_id)
+    page = fetch_page(statement, TrailTip, cursor)
     return schemas.TrailTipPage(
-        items=[serialize_tip(tip) for tip in tips[:PAGE_SIZE]],
-        next_cursor=encode_cursor(tips[PAGE_SIZE - 1]) if len(tips) > PAGE_SIZE else None,
+        items=[serialize_tip(tip) for tip in page.records], next_cursor=page.next_cursor
     )
 
 
 def list_own_tips(owner: Profile) -> list[schemas.TrailTip]:
-    statement = NEWEST_TIPS_QUERY.where(TrailTip.user_id == owner.id)
+    statement = select(TrailTip).filter_by(user_id=owner.id).order_by(TrailTip.created_at.desc())
     return [serialize_tip(tip) for tip in db.session.scalars(statement)]
 
 

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from longtail import pagination
 from longtail.trail_tips import service
 from tests.support.trails import build_trail, import_trails
 
@@ -65,7 +66,7 @@ def test_own_list_omits_other_members_tips(member_client, other_member_client):
 
 
 def test_cursor_continues_after_the_previous_page(client, member_client, monkeypatch):
-    monkeypatch.setattr(service, "PAGE_SIZE", 2)
+    monkeypatch.setattr(pagination, "PAGE_SIZE", 2)
     for body in ("first", "second", "third"):
         put_tip(member_client, body, uuid4())
 

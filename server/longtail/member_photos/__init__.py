@@ -1,0 +1,1 @@
+"""Photos that members attach to reviews and messages."""

@@ -1,0 +1,1 @@
+"""What members see of each other: public profiles, and the base of everything they post."""

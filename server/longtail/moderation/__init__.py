@@ -1,0 +1,1 @@
+"""Reports, and the editors' commands that resolve them."""

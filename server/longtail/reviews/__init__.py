@@ -1,0 +1,1 @@
+"""Members' reviews, and the cache of outside reviews."""
