@@ -27,7 +27,7 @@ def emit_after_commit(name: str, payload: dict[str, object], member_ids: Iterabl
     # An empty list of rooms would broadcast to every socket.
     if rooms:
         data = {key: str(value) for key, value in payload.items()}
-        run_after_commit(partial(socketio.emit, name, data, to=rooms))
+        run_after_commit(partial(socketio.emit, name, data, to=rooms))  # type: ignore[arg-type]
 
 
 def disconnect_after_commit(member_or_session_id: UUID) -> None:

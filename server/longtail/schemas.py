@@ -18,10 +18,13 @@ SingleLineText = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, pattern=r"^[^\x00-\x1f\x7f]+$")
 ]
 # Allows tabs and line breaks, and no other control character.
+MULTILINE_PATTERN = r"^[^\x00-\x08\x0b\x0c\x0e-\x1f\x7f]*$"
 OptionalMultilineText = Annotated[
-    str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00-\x08\x0b\x0c\x0e-\x1f\x7f]*$")
+    str, StringConstraints(strip_whitespace=True, pattern=MULTILINE_PATTERN)
 ]
-MultilineText = Annotated[OptionalMultilineText, StringConstraints(min_length=1)]
+MultilineText = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=1, pattern=MULTILINE_PATTERN)
+]
 
 
 class ApiSchema(BaseModel):

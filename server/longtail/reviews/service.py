@@ -55,7 +55,7 @@ def get_review_page(
         .where(is_of_target, build_visibility_condition(Review))
         .group_by(Review.rating)
     )
-    counts = dict(db.session.execute(count_query).tuples().all())
+    counts = {rating: count for rating, count in db.session.execute(count_query)}
     return schemas.ReviewPage(
         items=[serialize_review(review) for review in page.records],
         next_cursor=page.next_cursor,
