@@ -1,0 +1,3 @@
+export async function putReport(client, {targetType, targetId, reason}) {
+  await client.put(`/reports/${targetType}/${targetId}`, {reason});
+}
