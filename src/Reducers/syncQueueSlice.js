@@ -45,6 +45,10 @@ export const syncQueueSlice = createSlice({
 export const {completeSyncEntry, rejectSyncEntry} = syncQueueSlice.actions;
 export const {selectSyncEntries} = syncQueueSlice.selectors;
 
+/** Returns a saga pattern that matches the completion of `operation`. */
+export const isCompletionOf = operation => action =>
+  completeSyncEntry.match(action) && action.payload.entry.operation === operation;
+
 export const selectQueuedRecordKeys = createSelector(
   selectSyncEntries,
   entries => entries.map(entry => entry.recordKey),

@@ -1,6 +1,6 @@
 import {buffers, eventChannel} from 'redux-saga';
-import {call, getContext, put, select, take} from 'redux-saga/effects';
-import {expireSession, selectToken} from '../Reducers/sessionSlice';
+import {actionChannel, call, getContext, put, select, take, takeLatest} from 'redux-saga/effects';
+import {endSession, expireSession, selectIsSignedIn, selectToken, startSession} from '../Reducers/sessionSlice';
 import {selectLanguage} from '../Reducers/settingsSlice';
 import {createApiClient} from '../Services/Api/client';
 
@@ -47,5 +47,27 @@ export function* watchAdapter(adapter, handleValue) {
     }
   } finally {
     channel.close();
+  }
+}
+
+/** Runs `saga` for each session, and cancels it when that session ends. */
+export function* runWhileSignedIn(saga) {
+  yield takeLatest([startSession, endSession, expireSession], function* () {
+    if (yield select(selectIsSignedIn)) {
+      yield call(saga);
+    }
+  });
+}
+
+/** Runs `saga` now and after each match of `pattern`. Matches during a run cause one more run. */
+export function* repeatSerially(pattern, saga) {
+  const triggers = yield actionChannel(pattern, buffers.sliding(1));
+  try {
+    while (true) {
+      yield call(saga);
+      yield take(triggers);
+    }
+  } finally {
+    triggers.close();
   }
 }

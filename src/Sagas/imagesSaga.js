@@ -1,5 +1,6 @@
-import {call, put, takeEvery} from 'redux-saga/effects';
+import {call, put, select, takeEvery} from 'redux-saga/effects';
 import {failImage, receiveImage, requestImage} from '../Reducers/imagesSlice';
+import {selectToken} from '../Reducers/sessionSlice';
 import {loadImage} from '../Services/imageStorage';
 import {getAdapters} from './effects';
 
@@ -10,7 +11,7 @@ function* loadRequestedImage(activeSources, {payload: source}) {
   }
   activeSources.add(source);
   try {
-    const uri = yield call(loadImage, yield getAdapters(), source);
+    const uri = yield call(loadImage, yield getAdapters(), source, yield select(selectToken));
     yield put(receiveImage({source, uri}));
   } catch {
     yield put(failImage(source));

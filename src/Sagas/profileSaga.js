@@ -1,4 +1,3 @@
-import uuid from 'react-native-uuid';
 import {call, put, select, takeEvery, takeLeading} from 'redux-saga/effects';
 import {
   chooseAvatar,
@@ -8,15 +7,14 @@ import {
   updateProfile,
 } from '../Reducers/profileSlice';
 import {selectLanguage, setLanguage} from '../Reducers/settingsSlice';
-import {showToast} from '../Reducers/toastSlice';
 import {
   deleteAvatar,
   fetchProfile,
   putAvatar,
   putProfile,
 } from '../Services/Api/accounts';
-import {MEMBER_DIRECTORY} from '../Services/imageStorage';
 import {callApi, getAdapters} from './effects';
+import {pickMemberPhoto} from './photoPicker';
 
 function* sendAvatar({path}) {
   const {fileSystem} = yield getAdapters();
@@ -38,17 +36,9 @@ export function* refreshProfile() {
 }
 
 function* pickAvatar() {
-  const {fileSystem, imagePicker} = yield getAdapters();
-  try {
-    const image = yield call(imagePicker.pickImage);
-    if (image) {
-      // The picker's file is temporary, and the upload may wait for a signal.
-      const path = `${MEMBER_DIRECTORY}/${uuid.v4()}.jpg`;
-      yield call(fileSystem.copyFromUri, image.uri, path);
-      yield put(updateAvatar(path));
-    }
-  } catch {
-    yield put(showToast({textKey: 'errors.imagePicker'}));
+  const path = yield call(pickMemberPhoto);
+  if (path) {
+    yield put(updateAvatar(path));
   }
 }
 

@@ -3,6 +3,8 @@ export const PHOTO_DIRECTORY = 'photos';
 /** Holds every file of the signed-in member. Sign-out deletes it. */
 export const MEMBER_DIRECTORY = 'member';
 
+const CHAT_PHOTO_PREFIX = '/api/v1/chat-photos/';
+
 const getFileName = url => url.slice(url.lastIndexOf('/') + 1);
 
 /** `source` is a server path such as `/api/v1/photos/a.webp`, or already a local path. */
@@ -17,7 +19,7 @@ export function getImagePath(source) {
 }
 
 /** Returns a URI of the image `source`, downloading it first if it is not stored. */
-export async function loadImage({apiUrl, fileSystem}, source) {
+export async function loadImage({apiUrl, fileSystem}, source, token) {
   const path = getImagePath(source);
   if (!(await fileSystem.exists(path))) {
     const partialPath = `${path}.partial`;
@@ -25,6 +27,7 @@ export async function loadImage({apiUrl, fileSystem}, source) {
       const {statusCode} = await fileSystem.download({
         url: apiUrl + source,
         path: partialPath,
+        headers: source.startsWith(CHAT_PHOTO_PREFIX) ? {Authorization: `Bearer ${token}`} : {},
       });
       if (statusCode !== 200) {
         throw new Error(

@@ -55,7 +55,7 @@ def get_review_page(
         .where(is_of_target, build_visibility_condition(Review))
         .group_by(Review.rating)
     )
-    counts = {rating: count for rating, count in db.session.execute(count_query)}
+    counts = dict(db.session.execute(count_query).all())
     return schemas.ReviewPage(
         items=[serialize_review(review) for review in page.records],
         next_cursor=page.next_cursor,
