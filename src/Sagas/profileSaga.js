@@ -52,8 +52,8 @@ function* applyProfileLanguage() {
 function* saveLanguageToProfile({payload: language}) {
   const profile = yield select(selectProfile);
   if (profile && profile.language !== language) {
-    const {displayName, homeCountry} = profile;
-    yield put(updateProfile({displayName, homeCountry, language}));
+    const {displayName, homeCountry, role} = profile;
+    yield put(updateProfile({displayName, homeCountry, language, role}));
   }
 }
 

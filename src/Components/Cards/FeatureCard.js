@@ -7,6 +7,7 @@ import {Icon} from '../Common/Icon';
 import {SkeletonBlock} from '../Common/Skeleton';
 import {Text} from '../Common/Text';
 import {FavouriteButton} from './FavouriteButton';
+import {RatingLabel} from './RatingLabel';
 
 const REGULAR_SIZE = {width: 244, imageHeight: 152};
 const COMPACT_SIZE = {width: 168, imageHeight: 116};
@@ -35,9 +36,15 @@ export function FeatureCard({
           style={[styles.image, {height: imageHeight}]}
         />
         <View style={styles.texts}>
-          <Text variant={isCompact ? 'label' : 'subheading'} numberOfLines={1}>
-            {title}
-          </Text>
+          <View style={styles.titleRow}>
+            <Text
+              variant={isCompact ? 'label' : 'subheading'}
+              numberOfLines={1}
+              style={styles.title}>
+              {title}
+            </Text>
+            {target && <RatingLabel target={target} hasCount={false} />}
+          </View>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {details}
           </Text>
@@ -85,6 +92,8 @@ const styles = StyleSheet.create({
   card: {flexGrow: 1},
   image: {borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card},
   texts: {gap: 2, padding: SPACING.md},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  title: {flex: 1},
   skeletonTexts: {gap: SPACING.md, paddingVertical: SPACING.lg},
   tag: {
     position: 'absolute',

@@ -10,6 +10,7 @@ import {Card} from '../Common/Card';
 import {Skeleton, SkeletonBlock} from '../Common/Skeleton';
 import {Text} from '../Common/Text';
 import {FavouriteButton} from './FavouriteButton';
+import {RatingLabel} from './RatingLabel';
 
 const IMAGE_SIZE = 108;
 const NARROW_IMAGE_WIDTH = 76;
@@ -56,6 +57,7 @@ export function RowCard({
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {details}
           </Text>
+          {target && <RatingLabel target={target} />}
           {children && <View style={styles.badges}>{children}</View>}
         </View>
       </Card>

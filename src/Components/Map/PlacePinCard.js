@@ -3,6 +3,7 @@ import {usePlaceSummary} from '../../Hooks/usePlaceSummary';
 import {joinDetails} from '../../Services/formatting';
 import {ROUTES} from '../../Services/routeNames';
 import {pickPlaceIllustration} from '../../Theme/illustrations';
+import {RatingLabel} from '../Cards/RatingLabel';
 import {Badge} from '../Common/Badge';
 import {PinCard} from './PinCard';
 
@@ -21,6 +22,7 @@ export function PlacePinCard({pin}) {
       onPress={() =>
         navigation.navigate(ROUTES.PLACE_DETAIL, {placeId: place.id})
       }>
+      <RatingLabel target={{targetType: 'place', targetId: place.id}} />
       {summary.hasOpenBadge && (
         <Badge label={summary.openText.summary} tone={summary.openText.tone} />
       )}

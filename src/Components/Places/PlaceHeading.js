@@ -3,6 +3,7 @@ import {usePlaceSummary} from '../../Hooks/usePlaceSummary';
 import {joinDetails} from '../../Services/formatting';
 import {CATEGORY_THEMES} from '../../Theme/categoryTheme';
 import {SPACING} from '../../Theme/layout';
+import {RatingLabel} from '../Cards/RatingLabel';
 import {Badge} from '../Common/Badge';
 import {Text} from '../Common/Text';
 import {DetailHeading} from '../Detail/DetailHeading';
@@ -18,6 +19,9 @@ export function PlaceHeading({place}) {
       color={color}
       categoryLabel={summary.categoryLabel}
       details={joinDetails(summary.areaName, summary.distance)}
+      trailing={
+        <RatingLabel target={{targetType: 'place', targetId: place.id}} />
+      }
       title={summary.name}
       subtitle={summary.secondaryName}>
       {summary.hasOpenBadge && (

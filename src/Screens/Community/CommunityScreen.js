@@ -4,15 +4,20 @@ import {Screen} from '../../Components/Common/Screen';
 import {ScreenHeader} from '../../Components/Common/ScreenHeader';
 import {SegmentedControl} from '../../Components/Common/SegmentedControl';
 import {GuideList} from '../../Components/Guides/GuideList';
+import {QuestionFeed} from '../../Components/Questions/QuestionFeed';
 import {VideoList} from '../../Components/Videos/VideoList';
 import {useLocale} from '../../Hooks/useLocale';
 
-const LISTS_BY_SECTION = {guides: GuideList, videos: VideoList};
+const LISTS_BY_SECTION = {
+  questions: QuestionFeed,
+  guides: GuideList,
+  videos: VideoList,
+};
 
 /** Route params: `section`, a key of LISTS_BY_SECTION. */
 export function CommunityScreen({navigation, route}) {
   const {t} = useLocale();
-  const section = route.params?.section ?? 'guides';
+  const section = route.params?.section ?? 'questions';
   const List = LISTS_BY_SECTION[section];
 
   return (

@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {AvatarEditor} from '../../Components/Account/AvatarEditor';
 import {CountrySheet} from '../../Components/Account/CountrySheet';
+import {RoleField} from '../../Components/Account/RoleField';
 import {ActionBar} from '../../Components/Common/ActionBar';
 import {RowGroup} from '../../Components/Common/Card';
 import {DiscardGuard} from '../../Components/Common/DiscardGuard';
@@ -26,15 +27,17 @@ function ProfileForm({profile, onSaved}) {
   const {t, language} = locale;
   const dispatch = useDispatch();
   const rejectedEdit = useSelector(selectRejectedProfileEdit);
-  const initialValues = rejectedEdit?.update ?? profile;
+  const initialValues = {...profile, ...rejectedEdit?.update};
   const [displayName, setDisplayName] = useState(initialValues.displayName);
   const [homeCountry, setHomeCountry] = useState(initialValues.homeCountry);
+  const [role, setRole] = useState(initialValues.role);
   const [isCountrySheetVisible, setIsCountrySheetVisible] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
   const isNameMissing = displayName.trim() === '';
   const isChanged =
     displayName !== initialValues.displayName ||
-    homeCountry !== initialValues.homeCountry;
+    homeCountry !== initialValues.homeCountry ||
+    role !== initialValues.role;
 
   // Leaves after the render that has switched DiscardGuard off.
   useEffect(() => {
@@ -45,7 +48,12 @@ function ProfileForm({profile, onSaved}) {
 
   function saveProfile() {
     dispatch(
-      updateProfile({displayName: displayName.trim(), homeCountry, language}),
+      updateProfile({
+        displayName: displayName.trim(),
+        homeCountry,
+        language,
+        role,
+      }),
     );
     setIsSaved(true);
   }
@@ -70,6 +78,7 @@ function ProfileForm({profile, onSaved}) {
           autoComplete="name"
           onChangeText={setDisplayName}
         />
+        <RoleField role={role} onChange={setRole} />
         <RowGroup>
           <ListRow
             icon="flag-outline"

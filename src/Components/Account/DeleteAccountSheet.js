@@ -1,0 +1,51 @@
+import {useDispatch, useSelector} from 'react-redux';
+import {useLocale} from '../../Hooks/useLocale';
+import {selectIsOnline} from '../../Reducers/deviceSlice';
+import {deleteAccount, selectPrivacy} from '../../Reducers/privacySlice';
+import {describeFailure} from '../../Services/formatting';
+import {Button} from '../Common/Button';
+import {Notice} from '../Common/Notice';
+import {Sheet} from '../Common/Sheet';
+import {Text} from '../Common/Text';
+
+export function DeleteAccountSheet({isVisible, onClose}) {
+  const locale = useLocale();
+  const {t} = locale;
+  const dispatch = useDispatch();
+  const isOnline = useSelector(selectIsOnline);
+  const {isDeleting, deletionFailure} = useSelector(selectPrivacy);
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={t('privacy.deleteTitle')}
+      onClose={onClose}>
+      <Text>{t('privacy.deleteScope')}</Text>
+      <Text color="textSecondary">{t('privacy.deleteTiming')}</Text>
+      {!isOnline && (
+        <Notice icon="cloud-offline-outline" title={t('privacy.needsSignal')} />
+      )}
+      {isOnline && deletionFailure && (
+        <Notice
+          tone="danger"
+          icon="alert-circle-outline"
+          title={t('privacy.deleteFailed')}
+          message={describeFailure(deletionFailure, locale)}
+        />
+      )}
+      <Button
+        variant="danger"
+        label={t('privacy.confirmDelete')}
+        isDisabled={!isOnline}
+        isBusy={isDeleting}
+        onPress={() => dispatch(deleteAccount())}
+      />
+      <Button
+        variant="link"
+        isSmall
+        label={t('privacy.keepAccount')}
+        onPress={onClose}
+      />
+    </Sheet>
+  );
+}

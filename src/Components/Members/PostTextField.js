@@ -1,0 +1,33 @@
+import {View} from 'react-native';
+import {useLocale} from '../../Hooks/useLocale';
+import {formatNumber} from '../../Services/formatting';
+import {countCharacters, findLengthError} from '../../Services/postText';
+import {Text} from '../Common/Text';
+import {TextField} from '../Common/TextField';
+
+/** A field with a counter. Too short a text is an error only once `isValidated`. */
+export function PostTextField({value, limits, isValidated, ...props}) {
+  const {t, language} = useLocale();
+  const errorName = findLengthError(value, limits);
+  const isErrorVisible = errorName === 'tooLong' || (errorName && isValidated);
+  const maxLength = formatNumber(limits.maxLength, language);
+
+  return (
+    <View>
+      <TextField
+        value={value}
+        error={
+          isErrorVisible &&
+          t(`posts.${errorName}`, {count: limits.minLength, maxLength})
+        }
+        {...props}
+      />
+      <Text
+        variant="caption"
+        color={errorName === 'tooLong' ? 'danger' : 'textSecondary'}
+        align="right">
+        {formatNumber(countCharacters(value), language)} / {maxLength}
+      </Text>
+    </View>
+  );
+}
