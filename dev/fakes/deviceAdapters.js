@@ -65,6 +65,7 @@ export function createDeviceAdapters(device) {
     share: {
       shareText: text => recordHandoff('share', text),
       shareFile: ({name, text}) => recordHandoff('file', `${name}\n${text}`),
+      shareStoredFile: ({name}) => recordHandoff('file', name),
     },
     WebView: createFakeWebView(device),
   };

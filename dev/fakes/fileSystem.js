@@ -80,8 +80,8 @@ export function createFakeFileSystem({store, fetchUrl, createUri}) {
       );
     },
     /** Like Android, this leaves a partial file when the connection fails. */
-    async download({url, path, onProgress, signal}) {
-      const response = await fetchUrl(url, {signal});
+    async download({url, path, headers, onProgress, signal}) {
+      const response = await fetchUrl(url, {headers, signal});
       const reader = response.body.getReader();
       const chunks = [];
       let byteCount = 0;

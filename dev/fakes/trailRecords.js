@@ -7,8 +7,7 @@ function listRides({rides}) {
 function listTips({profile, tips}) {
   return [...tips].map(([id, tip]) => ({
     id,
-    authorId: profile.id,
-    authorName: profile.displayName,
+    author: profile,
     createdAt: profile.createdAt,
     ...tip,
   }));

@@ -19,6 +19,7 @@ async function captureLists(app, stateName) {
     await app.press('Back');
   }
   await app.openTab('Community');
+  await app.openTab('Guides');
   await captureScreen(app, `guides-${stateName}`);
   await app.openTab('Videos');
   await captureScreen(app, `videos-${stateName}`);
@@ -105,6 +106,7 @@ test('bus line', async ({app}) => {
 test('guide and video', async ({app}) => {
   await app.launchLoaded();
   await app.openTab('Community');
+  await app.openTab('Guides');
   await app.getCard('Visas and arrival').click();
   await captureFullLength(app, 'guide', 1500);
   await app.press('Back');

@@ -22,7 +22,7 @@ const getUri = async path => `file://${resolvePath(path)}`;
  * Resolves with `{statusCode}` for any HTTP response. Rejects when the connection fails or `signal`
  * aborts, which can leave a partial file. `onProgress` receives the byte count so far.
  */
-async function download({url, path, onProgress, signal}) {
+async function download({url, path, headers, onProgress, signal}) {
   const toFile = await resolveWritablePath(path);
   return new Promise((resolve, reject) => {
     if (signal?.aborted) {
@@ -32,6 +32,7 @@ async function download({url, path, onProgress, signal}) {
     const {jobId, promise} = fs.downloadFile({
       fromUrl: url,
       toFile,
+      headers,
       connectionTimeout: DOWNLOAD_TIMEOUT_MS,
       readTimeout: DOWNLOAD_TIMEOUT_MS,
       progressInterval: PROGRESS_INTERVAL_MS,

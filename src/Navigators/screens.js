@@ -31,6 +31,11 @@ import {ItineraryScreen} from '../Screens/Plan/ItineraryScreen';
 import {PlanScreen} from '../Screens/Plan/PlanScreen';
 import {StopSearchScreen} from '../Screens/Plan/StopSearchScreen';
 import {TripFormScreen} from '../Screens/Plan/TripFormScreen';
+import {AnswerFormScreen} from '../Screens/Questions/AnswerFormScreen';
+import {QuestionFormScreen} from '../Screens/Questions/QuestionFormScreen';
+import {QuestionScreen} from '../Screens/Questions/QuestionScreen';
+import {ReviewFormScreen} from '../Screens/Reviews/ReviewFormScreen';
+import {ReviewsScreen} from '../Screens/Reviews/ReviewsScreen';
 import {EditRideScreen} from '../Screens/Rides/EditRideScreen';
 import {ImportedRouteScreen} from '../Screens/Rides/ImportedRouteScreen';
 import {RecorderScreen} from '../Screens/Rides/RecorderScreen';
@@ -39,8 +44,8 @@ import {RidesScreen} from '../Screens/Rides/RidesScreen';
 import {SaveRideScreen} from '../Screens/Rides/SaveRideScreen';
 import {NavigationScreen} from '../Screens/Trails/NavigationScreen';
 import {TrailDetailScreen} from '../Screens/Trails/TrailDetailScreen';
-import {TrailTipScreen} from '../Screens/Trails/TrailTipScreen';
 import {TrailsScreen} from '../Screens/Trails/TrailsScreen';
+import {TrailTipScreen} from '../Screens/Trails/TrailTipScreen';
 import {CamPlayerScreen} from '../Screens/Weather/CamPlayerScreen';
 import {CamsScreen} from '../Screens/Weather/CamsScreen';
 import {RadarScreen} from '../Screens/Weather/RadarScreen';
@@ -116,6 +121,11 @@ export const FULL_SCREENS = [
   {name: ROUTES.PHOTO_VIEWER, component: PhotoViewerScreen, options: SLIDE_UP},
   {name: ROUTES.PLACE_DETAIL, component: PlaceDetailScreen},
   {name: ROUTES.WALKING_ROUTE, component: WalkingRouteScreen},
+  {name: ROUTES.QUESTION, component: QuestionScreen},
+  {name: ROUTES.QUESTION_FORM, component: QuestionFormScreen},
+  {name: ROUTES.ANSWER_FORM, component: AnswerFormScreen},
+  {name: ROUTES.REVIEWS, component: ReviewsScreen},
+  {name: ROUTES.REVIEW_FORM, component: ReviewFormScreen},
   {name: ROUTES.RADAR, component: RadarScreen},
   {name: ROUTES.STOP_SEARCH, component: StopSearchScreen},
   {name: ROUTES.TRIP_FORM, component: TripFormScreen, options: SLIDE_UP},

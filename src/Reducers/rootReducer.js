@@ -7,18 +7,26 @@ import {imagesSlice} from './imagesSlice';
 import {itinerariesSlice} from './itinerariesSlice';
 import {importedRoutesSlice} from './importedRoutesSlice';
 import {liveTrackSlice} from './liveTrackSlice';
+import {ownReviewsSlice} from './ownReviewsSlice';
 import {ownTipsSlice} from './ownTipsSlice';
 import {packListSlice} from './packListSlice';
 import {packsSlice} from './packsSlice';
+import {postDraftsSlice} from './postDraftsSlice';
+import {privacySlice} from './privacySlice';
 import {profileSlice} from './profileSlice';
+import {publishingSlice} from './publishingSlice';
+import {questionFeedSlice} from './questionFeedSlice';
+import {ratingsSlice} from './ratingsSlice';
 import {recentSearchesSlice} from './recentSearchesSlice';
 import {roadsSlice} from './roadsSlice';
 import {recordingSlice} from './recordingSlice';
+import {reviewsSlice} from './reviewsSlice';
 import {ridesSlice} from './ridesSlice';
 import {clearMemberState, sessionSlice} from './sessionSlice';
 import {settingsSlice} from './settingsSlice';
 import {signInSlice} from './signInSlice';
 import {syncQueueSlice} from './syncQueueSlice';
+import {threadsSlice} from './threadsSlice';
 import {toastSlice} from './toastSlice';
 import {trackFilesSlice} from './trackFilesSlice';
 import {trackingSlice} from './trackingSlice';
@@ -31,8 +39,11 @@ const MEMBER_SLICES = [
   favouritesSlice,
   itinerariesSlice,
   importedRoutesSlice,
+  ownReviewsSlice,
   ownTipsSlice,
+  postDraftsSlice,
   profileSlice,
+  questionFeedSlice,
   recentSearchesSlice,
   recordingSlice,
   ridesSlice,
@@ -41,6 +52,7 @@ const MEMBER_SLICES = [
 /** Persisted, and kept at sign-out. */
 const PHONE_SLICES = [
   packListSlice,
+  ratingsSlice,
   settingsSlice,
   trailTipsSlice,
   weatherSlice,
@@ -52,9 +64,13 @@ const TRANSIENT_SLICES = [
   imagesSlice,
   liveTrackSlice,
   packsSlice,
+  privacySlice,
+  publishingSlice,
+  reviewsSlice,
   roadsSlice,
   sessionSlice,
   signInSlice,
+  threadsSlice,
   toastSlice,
   trackFilesSlice,
   trackingSlice,

@@ -2,6 +2,8 @@
 import {FAVOURITE_SENDERS, refreshFavourites} from './favouritesSaga';
 import {ITINERARY_SENDERS, refreshItineraries} from './itinerariesSaga';
 import {PROFILE_SENDERS, refreshProfile} from './profileSaga';
+import {REPORT_SENDERS} from './reportsSaga';
+import {REVIEW_SENDERS, refreshOwnReviews} from './reviewsSaga';
 import {RIDE_SENDERS, refreshRides} from './ridesSaga';
 import {TIP_SENDERS, refreshOwnTips} from './trailTipsSaga';
 
@@ -10,6 +12,8 @@ export const SENDERS = {
   ...FAVOURITE_SENDERS,
   ...ITINERARY_SENDERS,
   ...PROFILE_SENDERS,
+  ...REPORT_SENDERS,
+  ...REVIEW_SENDERS,
   ...RIDE_SENDERS,
   ...TIP_SENDERS,
 };
@@ -17,6 +21,7 @@ export const SENDERS = {
 export const REFRESHERS = [
   refreshFavourites,
   refreshItineraries,
+  refreshOwnReviews,
   refreshOwnTips,
   refreshProfile,
   refreshRides,

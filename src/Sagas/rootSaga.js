@@ -12,8 +12,11 @@ import {watchImages} from './imagesSaga';
 import {watchItineraries} from './itinerariesSaga';
 import {watchLocation} from './locationSaga';
 import {restorePacks, watchPacks} from './packsSaga';
+import {watchPrivacy} from './privacySaga';
 import {watchProfile} from './profileSaga';
+import {watchQuestions} from './questionsSaga';
 import {watchRecorder} from './recorderSaga';
+import {watchReviews} from './reviewsSaga';
 import {watchRides} from './ridesSaga';
 import {restoreSession, watchSession} from './sessionSaga';
 import {watchSyncQueue} from './syncSaga';
@@ -32,8 +35,11 @@ const WATCHERS = [
   watchItineraries,
   watchLocation,
   watchPacks,
+  watchPrivacy,
   watchProfile,
+  watchQuestions,
   watchRecorder,
+  watchReviews,
   watchRides,
   watchSession,
   watchSyncQueue,

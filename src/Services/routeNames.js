@@ -35,6 +35,12 @@ export const ROUTES = {
   IMPORTED_ROUTE: 'ImportedRoute',
 
   COMMUNITY: 'Community',
+  QUESTION: 'Question',
+  QUESTION_FORM: 'QuestionForm',
+  ANSWER_FORM: 'AnswerForm',
+  REVIEWS: 'Reviews',
+  REVIEW_FORM: 'ReviewForm',
+  MEMBER: 'Member',
   GUIDE: 'Guide',
   VIDEO_PLAYER: 'VideoPlayer',
   PLAN: 'Plan',

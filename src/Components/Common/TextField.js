@@ -44,7 +44,11 @@ export function TextField({
         <Input
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
-          style={[styles.input, {color: colors.textPrimary}]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            {color: colors.textPrimary},
+          ]}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           {...inputProps}
@@ -67,6 +71,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.thumbnail,
   },
   emphasized: {borderWidth: 2, paddingHorizontal: SPACING.lg - 1},
+  multiline: {minHeight: 132, maxHeight: 220, textAlignVertical: 'top'},
   input: {
     ...INPUT_FONT,
     flex: 1,

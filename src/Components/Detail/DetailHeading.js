@@ -12,6 +12,7 @@ export function DetailHeading({
   details,
   title,
   subtitle,
+  trailing,
   children,
 }) {
   return (
@@ -26,6 +27,7 @@ export function DetailHeading({
             · {details}
           </Text>
         )}
+        {trailing}
       </View>
       <Text
         variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}

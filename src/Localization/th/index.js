@@ -8,6 +8,9 @@ import listings from './listings.json';
 import map from './map.json';
 import places from './places.json';
 import plan from './plan.json';
+import posts from './posts.json';
+import questions from './questions.json';
+import reviews from './reviews.json';
 import rides from './rides.json';
 import trails from './trails.json';
 import weather from './weather.json';
@@ -23,6 +26,9 @@ export default {
   ...map,
   ...places,
   ...plan,
+  ...posts,
+  ...questions,
+  ...reviews,
   ...rides,
   ...trails,
   ...weather,

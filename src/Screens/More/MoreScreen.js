@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {AccountHeader} from '../../Components/Account/AccountHeader';
 import {LanguageSheet} from '../../Components/Account/LanguageSheet';
+import {PrivacyRows} from '../../Components/Account/PrivacyRows';
 import {SignOutSheet} from '../../Components/Account/SignOutSheet';
 import {SyncNotice} from '../../Components/Account/SyncNotice';
 import {ToolGrid} from '../../Components/Account/ToolGrid';
@@ -67,6 +68,7 @@ export function MoreScreen({navigation}) {
             />
           )}
         </RowGroup>
+        <PrivacyRows />
       </ScreenScroll>
       <LanguageSheet
         isVisible={visibleSheet === 'language'}

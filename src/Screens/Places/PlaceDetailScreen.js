@@ -15,6 +15,7 @@ import {NearbyPlaces} from '../../Components/Places/NearbyPlaces';
 import {PlaceFacts} from '../../Components/Places/PlaceFacts';
 import {PlaceHeading} from '../../Components/Places/PlaceHeading';
 import {AddToTripButton} from '../../Components/Plan/AddToTripButton';
+import {ReviewsSection} from '../../Components/Reviews/ReviewsSection';
 import {useHandoff} from '../../Hooks/useHandoff';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectPlace} from '../../Reducers/placeSelectors';
@@ -106,6 +107,11 @@ export function PlaceDetailScreen({navigation, route}) {
         />
       }>
       <PlaceFacts place={place} />
+      <ReviewsSection
+        targetType="place"
+        targetId={place.id}
+        targetName={name}
+      />
       <NearbyPlaces origin={place} />
       <DirectionsSheet
         isVisible={isDirectionsVisible}
