@@ -40,6 +40,12 @@ function prepareDatabase(environment) {
     ['python', '../dev/services/register_sample_feeds.py'],
     environment,
   );
+  if (environment.STACK_NAME === 'dev') {
+    runServerCommand(
+      ['python', '../dev/services/seed_community.py'],
+      environment,
+    );
+  }
 }
 
 module.exports = {prepareDatabase, runServerCommand};

@@ -1,5 +1,6 @@
 import {AxiosError} from 'axios';
 
+import {handleMessageRequest} from './messageRecords';
 import {handleReviewRequest, listReviews} from './reviewRecords';
 import {handleTrailRecordRequest, listTrailTips} from './trailRecords';
 
@@ -66,6 +67,8 @@ export function createFakeApiServer({catalog}) {
         profile,
         favourites: new Map(),
         itineraries: new Map(),
+        messages: new Map(),
+        notifications: [],
         reviews: new Map(),
         rides: new Map(),
         tips: new Map(),
@@ -123,6 +126,13 @@ export function createFakeApiServer({catalog}) {
       case 'PUT reviews':
       case 'DELETE reviews':
         return handleReviewRequest({method, path, body}, member);
+      case 'GET chats':
+      case 'PUT chats':
+      case 'GET friendships':
+      case 'PUT messages':
+      case 'GET notifications':
+      case 'PUT notifications':
+        return handleMessageRequest({method, path, body}, member);
       case 'GET rides':
       case 'PUT rides':
       case 'DELETE rides':

@@ -12,6 +12,12 @@ export const INITIAL_DEVICE_STATE = {
   isServiceRunning: false,
   isKeptAwake: false,
   vibrationCount: 0,
+  // See push.js.
+  pushEvent: null,
+  systemNotifications: [],
+  pressedNotification: null,
+  badgeCount: 0,
+  wasPushPermissionRequested: false,
   // What the app last handed to another app: {type: 'link' | 'share' | 'file' | 'settings', value}.
   lastHandoff: null,
 };

@@ -1,4 +1,5 @@
 import {createLocationAdapters} from './location';
+import {createFakePush} from './push';
 import {createFakeWebView} from './webView';
 
 const CLOCK_TICK_INTERVAL_MS = 15000;
@@ -50,6 +51,7 @@ export function createDeviceAdapters(device) {
     },
     ...createLocationAdapters(device),
 
+    push: createFakePush(device),
     keepAwake: {
       acquire() {
         device.update({isKeptAwake: true});

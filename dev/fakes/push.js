@@ -7,7 +7,10 @@ function connectScript(device, listener) {
  * The push adapter on `device`: its tray is `systemNotifications`, and setting `pressedNotification`
  * presses one, also before the app starts. `connect(token, listener)` replaces the script.
  */
-export function createFakePush(device, connect = (token, listener) => connectScript(device, listener)) {
+export function createFakePush(
+  device,
+  connect = (token, listener) => connectScript(device, listener),
+) {
   const getTray = () => device.getState().systemNotifications;
 
   return {
@@ -15,7 +18,9 @@ export function createFakePush(device, connect = (token, listener) => connectScr
       let disconnect = null;
       function updateConnection() {
         disconnect?.();
-        disconnect = device.getState().isAirplaneMode ? null : connect(token, listener);
+        disconnect = device.getState().isAirplaneMode
+          ? null
+          : connect(token, listener);
       }
       updateConnection();
       const unwatch = device.watchKey('isAirplaneMode', updateConnection);
@@ -25,11 +30,15 @@ export function createFakePush(device, connect = (token, listener) => connectScr
       };
     },
 
-    requestPermission: async () => device.update({wasPushPermissionRequested: true}),
+    requestPermission: async () =>
+      device.update({wasPushPermissionRequested: true}),
 
     showNotification: async notification =>
       device.update({
-        systemNotifications: [notification, ...getTray().filter(({id}) => id !== notification.id)],
+        systemNotifications: [
+          notification,
+          ...getTray().filter(({id}) => id !== notification.id),
+        ],
       }),
 
     markRead: async ({unreadIds, unreadCount}) =>

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {DeviceControls} from './DeviceControls';
+import {FriendControls} from './FriendControls';
 import {TrailReplay} from './TrailReplay';
 import {useDeviceState} from './useDeviceState';
 import {useMailbox} from './useMailbox';
@@ -37,6 +38,10 @@ export function Workbench({device}) {
           <button onClick={() => setLaunchCount(launchCount + 1)}>
             Restart the app
           </button>
+        </section>
+        <section>
+          <h2>Community</h2>
+          <FriendControls device={device} />
         </section>
         <section>
           <h2>Trail replay</h2>

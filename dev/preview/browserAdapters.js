@@ -9,8 +9,10 @@ import {
   set,
   setMany,
 } from 'idb-keyval';
+import {connectSocket} from '../../src/Services/Api/socket';
 import {createDeviceAdapters} from '../fakes/deviceAdapters';
 import {createFakeFileSystem} from '../fakes/fileSystem';
+import {createFakePush} from '../fakes/push';
 import {createFakeStorage} from '../fakes/storage';
 import {BrowserDatePicker} from './BrowserDatePicker';
 import {createLeafletMapView} from './LeafletMapView';
@@ -90,5 +92,8 @@ export function createBrowserAdapters(device) {
     MapView: createLeafletMapView({device, fileSystem}),
     documentPicker: {pickFile},
     imagePicker: {pickImage},
+    push: createFakePush(device, (token, listener) =>
+      connectSocket({apiUrl: window.location.origin, token}, listener),
+    ),
   };
 }

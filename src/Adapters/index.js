@@ -14,6 +14,7 @@ import {location} from './location';
 import {MapView} from './MapView';
 import {network} from './network';
 import {permissions} from './permissions';
+import {push} from './push';
 import {secureStorage} from './secureStorage';
 import {share} from './share';
 import {splashScreen} from './splashScreen';
@@ -42,6 +43,7 @@ export function createNativeAdapters() {
     MapView,
     network,
     permissions,
+    push,
     secureStorage,
     share,
     splashScreen,

@@ -29,28 +29,41 @@ async function handleEvent({type, detail}) {
 notifee.onForegroundEvent(handleEvent);
 notifee.onBackgroundEvent(handleEvent);
 if (Platform.OS === 'android') {
-  notifee.getInitialNotification().then(launch => deliverPress(launch?.notification));
+  notifee
+    .getInitialNotification()
+    .then(launch => deliverPress(launch?.notification));
 }
 
 /** Events arrive over the socket, so only while the system lets the app run. */
 export const push = {
   /** Calls `listener({name, data})` for each event, and returns a function that unregisters. */
-  registerDevice: (token, listener) => connectSocket({apiUrl: Config.API_URL, token}, listener),
+  registerDevice: (token, listener) =>
+    connectSocket({apiUrl: Config.API_URL, token}, listener),
 
   requestPermission: () => notifee.requestPermission(),
 
   /** Shows a system notification, replacing the one with this `id`. `data` holds strings. */
   async showNotification({id, title, body, data, channelName}) {
-    await notifee.createChannel({id: CHANNEL_ID, name: channelName, importance: AndroidImportance.HIGH});
+    await notifee.createChannel({
+      id: CHANNEL_ID,
+      name: channelName,
+      importance: AndroidImportance.HIGH,
+    });
     // Android renders the title and the body as HTML.
     const toText = text =>
-      Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+      Platform.OS === 'android'
+        ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')
+        : text;
     await notifee.displayNotification({
       id,
       title: toText(title),
       body: toText(body),
       data,
-      android: {channelId: CHANNEL_ID, smallIcon: 'ic_notification', pressAction: {id: 'default'}},
+      android: {
+        channelId: CHANNEL_ID,
+        smallIcon: 'ic_notification',
+        pressAction: {id: 'default'},
+      },
     });
   },
 
@@ -58,9 +71,14 @@ export const push = {
   async markRead({unreadIds, unreadCount}) {
     const displayed = await notifee.getDisplayedNotifications();
     const readIds = displayed
-      .filter(({id, notification}) => notification.data?.refId && !unreadIds.includes(id))
+      .filter(
+        ({id, notification}) =>
+          notification.data?.refId && !unreadIds.includes(id),
+      )
       .map(({id}) => id);
-    await Promise.all(readIds.map(id => notifee.cancelDisplayedNotification(id)));
+    await Promise.all(
+      readIds.map(id => notifee.cancelDisplayedNotification(id)),
+    );
     await notifee.setBadgeCount(unreadCount);
   },
 

@@ -10,7 +10,12 @@ export function useOpenNotification() {
   const navigation = useNavigation();
   return useCallback(
     notification => {
-      dispatch(markNotificationsRead({id: notification.id, until: notification.createdAt}));
+      dispatch(
+        markNotificationsRead({
+          id: notification.id,
+          until: notification.createdAt,
+        }),
+      );
       navigation.navigate(...getSubjectRoute(notification));
     },
     [dispatch, navigation],

@@ -4,6 +4,8 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useState} from 'react';
+import {NotificationPressHandler} from '../Components/Notifications/NotificationPressHandler';
 import {useAdapters} from '../Hooks/useAdapters';
 import {useTheme} from '../Hooks/useTheme';
 import {ROUTES} from '../Services/routeNames';
@@ -15,7 +17,13 @@ const Stack = createNativeStackNavigator();
 export function RootNavigator() {
   const {colors, isDark} = useTheme();
   const {splashScreen} = useAdapters();
+  const [isReady, setIsReady] = useState(false);
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
+
+  function handleReady() {
+    setIsReady(true);
+    splashScreen.hide();
+  }
 
   return (
     <NavigationContainer
@@ -23,13 +31,14 @@ export function RootNavigator() {
         ...baseTheme,
         colors: {...baseTheme.colors, background: colors.background},
       }}
-      onReady={splashScreen.hide}>
+      onReady={handleReady}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name={ROUTES.TABS} component={TabNavigator} />
         {FULL_SCREENS.map(screen => (
           <Stack.Screen key={screen.name} {...screen} />
         ))}
       </Stack.Navigator>
+      {isReady && <NotificationPressHandler />}
     </NavigationContainer>
   );
 }

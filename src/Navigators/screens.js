@@ -16,6 +16,11 @@ import {LocationMapScreen} from '../Screens/Map/LocationMapScreen';
 import {MapScreen} from '../Screens/Map/MapScreen';
 import {OfflinePacksScreen} from '../Screens/Map/OfflinePacksScreen';
 import {WalkingRouteScreen} from '../Screens/Map/WalkingRouteScreen';
+import {ChatScreen} from '../Screens/Messages/ChatScreen';
+import {ChatsScreen} from '../Screens/Messages/ChatsScreen';
+import {FriendsScreen} from '../Screens/Messages/FriendsScreen';
+import {MemberScreen} from '../Screens/Messages/MemberScreen';
+import {NotificationsScreen} from '../Screens/Messages/NotificationsScreen';
 import {AttributionsScreen} from '../Screens/More/AttributionsScreen';
 import {EditProfileScreen} from '../Screens/More/EditProfileScreen';
 import {FavouritesScreen} from '../Screens/More/FavouritesScreen';
@@ -108,6 +113,11 @@ export const FULL_SCREENS = [
   {name: ROUTES.CAM_PLAYER, component: CamPlayerScreen, options: SLIDE_UP},
   {name: ROUTES.CAMS, component: CamsScreen},
   {name: ROUTES.DAY_MAP, component: DayMapScreen},
+  {name: ROUTES.CHAT, component: ChatScreen},
+  {name: ROUTES.CHATS, component: ChatsScreen},
+  {name: ROUTES.FRIENDS, component: FriendsScreen},
+  {name: ROUTES.MEMBER, component: MemberScreen},
+  {name: ROUTES.NOTIFICATIONS, component: NotificationsScreen},
   {name: ROUTES.DAY_PASS_DETAIL, component: DayPassDetailScreen},
   {name: ROUTES.DRIVER_CARD, component: DriverCardScreen, options: SLIDE_UP},
   {name: ROUTES.EDIT_PROFILE, component: EditProfileScreen},

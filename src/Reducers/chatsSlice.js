@@ -11,13 +11,20 @@ export const markChatRead = createAction('chats/markChatRead', mark =>
 
 const pickChats = (valuesByChatId, chats) =>
   Object.fromEntries(
-    Object.entries(valuesByChatId).filter(([chatId]) => chats.some(chat => chat.id === chatId)),
+    Object.entries(valuesByChatId).filter(([chatId]) =>
+      chats.some(chat => chat.id === chatId),
+    ),
   );
 
 /** A thread is a page of messages; see Services/pages.js. */
 export const chatsSlice = createSlice({
   name: 'chats',
-  initialState: {chats: null, failure: null, threadsByChatId: {}, draftsByChatId: {}},
+  initialState: {
+    chats: null,
+    failure: null,
+    threadsByChatId: {},
+    draftsByChatId: {},
+  },
   reducers: {
     receiveChats(state, {payload: chats}) {
       state.chats = chats;
@@ -31,7 +38,8 @@ export const chatsSlice = createSlice({
     /** Without `keepsHistory`, older messages are dropped, and with them any that were since hidden. */
     receiveNewestMessages(state, {payload: {chatId, page, keepsHistory}}) {
       const thread = state.threadsByChatId[chatId];
-      state.threadsByChatId[chatId] = thread && keepsHistory ? mergeNewestPage(thread, page) : page;
+      state.threadsByChatId[chatId] =
+        thread && keepsHistory ? mergeNewestPage(thread, page) : page;
     },
     receiveOlderMessages(state, {payload: {chatId, cursor, page}}) {
       const thread = state.threadsByChatId[chatId];
@@ -71,11 +79,24 @@ export const chatsSlice = createSlice({
       ),
     selectThread: (state, chatId) => state.threadsByChatId[chatId],
     selectDraft: (state, chatId) => state.draftsByChatId[chatId] ?? '',
-    selectUnreadChatCount: state => state.chats?.filter(chat => chat.unreadCount > 0).length ?? 0,
+    selectUnreadChatCount: state =>
+      state.chats?.filter(chat => chat.unreadCount > 0).length ?? 0,
   },
 });
 
-export const {confirmMessage, failChats, receiveChats, receiveNewestMessages, receiveOlderMessages, saveDraft} =
-  chatsSlice.actions;
-export const {selectChat, selectChats, selectChatsFailure, selectDraft, selectThread, selectUnreadChatCount} =
-  chatsSlice.selectors;
+export const {
+  confirmMessage,
+  failChats,
+  receiveChats,
+  receiveNewestMessages,
+  receiveOlderMessages,
+  saveDraft,
+} = chatsSlice.actions;
+export const {
+  selectChat,
+  selectChats,
+  selectChatsFailure,
+  selectDraft,
+  selectThread,
+  selectUnreadChatCount,
+} = chatsSlice.selectors;

@@ -30,10 +30,17 @@ export const friendRequestsSlice = createSlice({
   extraReducers: builder => builder.addCase(startSession, () => INITIAL_STATE),
   selectors: {
     selectMemberSearch: state => state,
-    selectIsFriendshipBusy: (state, memberId) => state.busyMemberIds.includes(memberId),
+    selectIsFriendshipBusy: (state, memberId) =>
+      state.busyMemberIds.includes(memberId),
   },
 });
 
-export const {changeFriendship, failMemberSearch, finishFriendshipChange, receiveMembers, searchMembers} =
-  friendRequestsSlice.actions;
-export const {selectIsFriendshipBusy, selectMemberSearch} = friendRequestsSlice.selectors;
+export const {
+  changeFriendship,
+  failMemberSearch,
+  finishFriendshipChange,
+  receiveMembers,
+  searchMembers,
+} = friendRequestsSlice.actions;
+export const {selectIsFriendshipBusy, selectMemberSearch} =
+  friendRequestsSlice.selectors;

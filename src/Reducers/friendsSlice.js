@@ -18,11 +18,14 @@ export const friendsSlice = createSlice({
     selectFriends: state => state,
     /** Returns `accepted`, `incoming`, `outgoing`, `blocked` or `none`. */
     selectFriendshipState: (state, memberId) =>
-      state.friendships?.find(({member}) => member.id === memberId)?.state ?? 'none',
+      state.friendships?.find(({member}) => member.id === memberId)?.state ??
+      'none',
     selectRequestCount: state =>
-      state.friendships?.filter(friendship => friendship.state === 'incoming').length ?? 0,
+      state.friendships?.filter(friendship => friendship.state === 'incoming')
+        .length ?? 0,
   },
 });
 
 export const {failFriendships, receiveFriendships} = friendsSlice.actions;
-export const {selectFriends, selectFriendshipState, selectRequestCount} = friendsSlice.selectors;
+export const {selectFriends, selectFriendshipState, selectRequestCount} =
+  friendsSlice.selectors;

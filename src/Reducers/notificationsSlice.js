@@ -3,12 +3,24 @@ import {appendPage, mergeNewestPage} from '../Services/pages';
 import {markChatRead} from './chatsSlice';
 import {prepareQueuedAction} from './syncQueueSlice';
 
-export const refreshNotifications = createAction('notifications/refreshNotifications');
-export const loadOlderNotifications = createAction('notifications/loadOlderNotifications');
-export const requestPushPermission = createAction('notifications/requestPushPermission');
+export const refreshNotifications = createAction(
+  'notifications/refreshNotifications',
+);
+export const loadOlderNotifications = createAction(
+  'notifications/loadOlderNotifications',
+);
+export const requestPushPermission = createAction(
+  'notifications/requestPushPermission',
+);
 /** Payload: `{id?, until}`. Without `id` it marks every notification. */
-export const markNotificationsRead = createAction('notifications/markNotificationsRead', mark =>
-  prepareQueuedAction('putNotificationReadMark', `notificationRead:${mark.id ?? 'all'}`, mark),
+export const markNotificationsRead = createAction(
+  'notifications/markNotificationsRead',
+  mark =>
+    prepareQueuedAction(
+      'putNotificationReadMark',
+      `notificationRead:${mark.id ?? 'all'}`,
+      mark,
+    ),
 );
 
 function markMatchesRead(state, isMatch) {
@@ -24,7 +36,10 @@ export const notificationsSlice = createSlice({
   name: 'notifications',
   initialState: {page: null, unreadCount: 0, failure: null},
   reducers: {
-    receiveNewestNotifications(state, {payload: {items, nextCursor, unreadCount}}) {
+    receiveNewestNotifications(
+      state,
+      {payload: {items, nextCursor, unreadCount}},
+    ) {
       const page = {items, nextCursor};
       state.page = state.page ? mergeNewestPage(state.page, page) : page;
       state.unreadCount = unreadCount;
@@ -54,6 +69,10 @@ export const notificationsSlice = createSlice({
   },
 });
 
-export const {failNotifications, receiveNewestNotifications, receiveOlderNotifications} =
-  notificationsSlice.actions;
-export const {selectNotifications, selectUnreadNotificationCount} = notificationsSlice.selectors;
+export const {
+  failNotifications,
+  receiveNewestNotifications,
+  receiveOlderNotifications,
+} = notificationsSlice.actions;
+export const {selectNotifications, selectUnreadNotificationCount} =
+  notificationsSlice.selectors;

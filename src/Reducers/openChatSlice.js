@@ -27,12 +27,16 @@ export const openChatSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(receiveNewestMessages, clearFailure).addCase(receiveOlderMessages, clearFailure),
+    builder
+      .addCase(receiveNewestMessages, clearFailure)
+      .addCase(receiveOlderMessages, clearFailure),
   selectors: {
     selectOpenChatId: state => state.chatId,
     selectOpenChatFailure: state => state.failure,
   },
 });
 
-export const {closeChat, failOpenChat, openChat, requestChat} = openChatSlice.actions;
-export const {selectOpenChatFailure, selectOpenChatId} = openChatSlice.selectors;
+export const {closeChat, failOpenChat, openChat, requestChat} =
+  openChatSlice.actions;
+export const {selectOpenChatFailure, selectOpenChatId} =
+  openChatSlice.selectors;

@@ -1,5 +1,9 @@
 import {createAction, createSelector, createSlice} from '@reduxjs/toolkit';
-import {confirmMessage, receiveNewestMessages, selectThread} from './chatsSlice';
+import {
+  confirmMessage,
+  receiveNewestMessages,
+  selectThread,
+} from './chatsSlice';
 
 /** Payload: `{chatId}` with `body` or `placeId`. */
 export const sendMessage = createAction('outbox/sendMessage');
@@ -7,7 +11,9 @@ export const sendMessage = createAction('outbox/sendMessage');
 export const sendPhoto = createAction('outbox/sendPhoto');
 
 function removeMessages(state, removedMessages) {
-  state.messages = state.messages.filter(({id}) => !removedMessages.some(removed => removed.id === id));
+  state.messages = state.messages.filter(
+    ({id}) => !removedMessages.some(removed => removed.id === id),
+  );
 }
 
 function updateMessage(state, messageId, changes) {
@@ -24,22 +30,31 @@ export const outboxSlice = createSlice({
     queueMessage(state, {payload: message}) {
       state.messages.push({...message, status: 'sending', failure: null});
     },
-    failMessage: (state, {payload: {id, failure}}) => updateMessage(state, id, {status: 'failed', failure}),
-    resendMessage: (state, {payload: {id}}) => updateMessage(state, id, {status: 'sending', failure: null}),
-    discardMessage: (state, {payload: message}) => removeMessages(state, [message]),
+    failMessage: (state, {payload: {id, failure}}) =>
+      updateMessage(state, id, {status: 'failed', failure}),
+    resendMessage: (state, {payload: {id}}) =>
+      updateMessage(state, id, {status: 'sending', failure: null}),
+    discardMessage: (state, {payload: message}) =>
+      removeMessages(state, [message]),
   },
   extraReducers: builder =>
     builder
-      .addCase(confirmMessage, (state, {payload}) => removeMessages(state, [payload]))
+      .addCase(confirmMessage, (state, {payload}) =>
+        removeMessages(state, [payload]),
+      )
       // The thread also confirms a message whose response was lost.
-      .addCase(receiveNewestMessages, (state, {payload}) => removeMessages(state, payload.page.items)),
+      .addCase(receiveNewestMessages, (state, {payload}) =>
+        removeMessages(state, payload.page.items),
+      ),
   selectors: {
     selectOutbox: state => state.messages,
-    selectNextOutgoingMessage: state => state.messages.find(message => message.status === 'sending'),
+    selectNextOutgoingMessage: state =>
+      state.messages.find(message => message.status === 'sending'),
   },
 });
 
-export const {discardMessage, failMessage, queueMessage, resendMessage} = outboxSlice.actions;
+export const {discardMessage, failMessage, queueMessage, resendMessage} =
+  outboxSlice.actions;
 export const {selectNextOutgoingMessage, selectOutbox} = outboxSlice.selectors;
 
 /** A chat's unsent and stored messages, newest first. */

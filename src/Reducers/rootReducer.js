@@ -1,12 +1,18 @@
 import {combineSlices} from '@reduxjs/toolkit';
 import {catalogSlice} from './catalogSlice';
+import {chatsSlice} from './chatsSlice';
 import {deviceSlice} from './deviceSlice';
 import {favouritesSlice} from './favouritesSlice';
+import {friendRequestsSlice} from './friendRequestsSlice';
+import {friendsSlice} from './friendsSlice';
 import {guidanceSlice} from './guidanceSlice';
 import {imagesSlice} from './imagesSlice';
 import {itinerariesSlice} from './itinerariesSlice';
 import {importedRoutesSlice} from './importedRoutesSlice';
 import {liveTrackSlice} from './liveTrackSlice';
+import {notificationsSlice} from './notificationsSlice';
+import {openChatSlice} from './openChatSlice';
+import {outboxSlice} from './outboxSlice';
 import {ownReviewsSlice} from './ownReviewsSlice';
 import {ownTipsSlice} from './ownTipsSlice';
 import {packListSlice} from './packListSlice';
@@ -36,9 +42,13 @@ import {weatherSlice} from './weatherSlice';
 
 /** Persisted, and erased at sign-out. */
 const MEMBER_SLICES = [
+  chatsSlice,
   favouritesSlice,
+  friendsSlice,
   itinerariesSlice,
   importedRoutesSlice,
+  notificationsSlice,
+  outboxSlice,
   ownReviewsSlice,
   ownTipsSlice,
   postDraftsSlice,
@@ -60,9 +70,11 @@ const PHONE_SLICES = [
 const TRANSIENT_SLICES = [
   catalogSlice,
   deviceSlice,
+  friendRequestsSlice,
   guidanceSlice,
   imagesSlice,
   liveTrackSlice,
+  openChatSlice,
   packsSlice,
   privacySlice,
   publishingSlice,

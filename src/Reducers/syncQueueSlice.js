@@ -47,7 +47,8 @@ export const {selectSyncEntries} = syncQueueSlice.selectors;
 
 /** Returns a saga pattern that matches the completion of `operation`. */
 export const isCompletionOf = operation => action =>
-  completeSyncEntry.match(action) && action.payload.entry.operation === operation;
+  completeSyncEntry.match(action) &&
+  action.payload.entry.operation === operation;
 
 export const selectQueuedRecordKeys = createSelector(
   selectSyncEntries,

@@ -1,14 +1,48 @@
-import {call, fork, put, select, takeEvery, takeLatest, takeLeading} from 'redux-saga/effects';
-import {confirmMessage, failChats, leaveMeetup, markChatRead, receiveChats, receiveNewestMessages, receiveOlderMessages, refreshChats, selectThread} from '../Reducers/chatsSlice';
+import {
+  call,
+  fork,
+  put,
+  select,
+  takeEvery,
+  takeLatest,
+  takeLeading,
+} from 'redux-saga/effects';
+import {
+  confirmMessage,
+  failChats,
+  leaveMeetup,
+  markChatRead,
+  receiveChats,
+  receiveNewestMessages,
+  receiveOlderMessages,
+  refreshChats,
+  selectThread,
+} from '../Reducers/chatsSlice';
 import {refreshContent, selectIsForeground} from '../Reducers/deviceSlice';
-import {failOpenChat, loadOlderMessages, openChat, refreshThread, requestChat, selectOpenChatId} from '../Reducers/openChatSlice';
+import {
+  failOpenChat,
+  loadOlderMessages,
+  openChat,
+  refreshThread,
+  requestChat,
+  selectOpenChatId,
+} from '../Reducers/openChatSlice';
 import {isCompletionOf} from '../Reducers/syncQueueSlice';
 import {showToast} from '../Reducers/toastSlice';
-import {deleteMeetupChat, fetchChats, fetchMessages, putChatReadMark, putDirectChat, putMeetupChat} from '../Services/Api/chats';
+import {
+  deleteMeetupChat,
+  fetchChats,
+  fetchMessages,
+  putChatReadMark,
+  putDirectChat,
+  putMeetupChat,
+} from '../Services/Api/chats';
 import {toFailure} from '../Services/Api/client';
 import {callApi, repeatSerially, runWhileSignedIn} from './effects';
 
-export const CHAT_SENDERS = {putChatReadMark: mark => callApi(putChatReadMark, mark)};
+export const CHAT_SENDERS = {
+  putChatReadMark: mark => callApi(putChatReadMark, mark),
+};
 
 function* loadChats() {
   try {
@@ -36,7 +70,9 @@ function* loadRequestedChat({payload: {chatId, memberId, eventId}}) {
 
 function* markThreadRead(chatId) {
   const newestMessage = (yield select(selectThread, chatId))?.items[0];
-  const isVisible = (yield select(selectIsForeground)) && chatId === (yield select(selectOpenChatId));
+  const isVisible =
+    (yield select(selectIsForeground)) &&
+    chatId === (yield select(selectOpenChatId));
   if (newestMessage && isVisible) {
     yield put(markChatRead({chatId, until: newestMessage.createdAt}));
   }
@@ -59,7 +95,11 @@ function* followThread({payload: chatId}) {
     yield call(markThreadRead, chatId);
   }
 
-  yield call(repeatSerially, [refreshThread, refreshContent, confirmMessage], loadNewestMessages);
+  yield call(
+    repeatSerially,
+    [refreshThread, refreshContent, confirmMessage],
+    loadNewestMessages,
+  );
 }
 
 function* loadHistory({payload: chatId}) {
@@ -91,7 +131,12 @@ function* runChats() {
   yield takeEvery(leaveMeetup, sendMeetupLeave);
   yield fork(
     repeatSerially,
-    [refreshChats, refreshContent, confirmMessage, isCompletionOf('putChatReadMark')],
+    [
+      refreshChats,
+      refreshContent,
+      confirmMessage,
+      isCompletionOf('putChatReadMark'),
+    ],
     loadChats,
   );
 }

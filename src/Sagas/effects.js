@@ -1,6 +1,20 @@
 import {buffers, eventChannel} from 'redux-saga';
-import {actionChannel, call, getContext, put, select, take, takeLatest} from 'redux-saga/effects';
-import {endSession, expireSession, selectIsSignedIn, selectToken, startSession} from '../Reducers/sessionSlice';
+import {
+  actionChannel,
+  call,
+  getContext,
+  put,
+  select,
+  take,
+  takeLatest,
+} from 'redux-saga/effects';
+import {
+  endSession,
+  expireSession,
+  selectIsSignedIn,
+  selectToken,
+  startSession,
+} from '../Reducers/sessionSlice';
 import {selectLanguage} from '../Reducers/settingsSlice';
 import {createApiClient} from '../Services/Api/client';
 

@@ -1,12 +1,26 @@
 import {call, delay, put, takeEvery, takeLatest} from 'redux-saga/effects';
 import {refreshContent} from '../Reducers/deviceSlice';
-import {changeFriendship, failMemberSearch, finishFriendshipChange, receiveMembers, searchMembers} from '../Reducers/friendRequestsSlice';
-import {failFriendships, receiveFriendships, refreshFriends} from '../Reducers/friendsSlice';
+import {
+  changeFriendship,
+  failMemberSearch,
+  finishFriendshipChange,
+  receiveMembers,
+  searchMembers,
+} from '../Reducers/friendRequestsSlice';
+import {
+  failFriendships,
+  receiveFriendships,
+  refreshFriends,
+} from '../Reducers/friendsSlice';
 import {refreshChats} from '../Reducers/chatsSlice';
 import {refreshNotifications} from '../Reducers/notificationsSlice';
 import {showToast} from '../Reducers/toastSlice';
 import {toFailure} from '../Services/Api/client';
-import {FRIENDSHIP_REQUESTS, fetchFriendships, fetchMembers} from '../Services/Api/friends';
+import {
+  FRIENDSHIP_REQUESTS,
+  fetchFriendships,
+  fetchMembers,
+} from '../Services/Api/friends';
 import {callApi, repeatSerially, runWhileSignedIn} from './effects';
 
 const SEARCH_DEBOUNCE_MS = 250;

@@ -11,7 +11,12 @@ function* loadRequestedImage(activeSources, {payload: source}) {
   }
   activeSources.add(source);
   try {
-    const uri = yield call(loadImage, yield getAdapters(), source, yield select(selectToken));
+    const uri = yield call(
+      loadImage,
+      yield getAdapters(),
+      source,
+      yield select(selectToken),
+    );
     yield put(receiveImage({source, uri}));
   } catch {
     yield put(failImage(source));

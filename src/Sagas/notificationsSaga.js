@@ -1,12 +1,35 @@
-import {call, fork, put, select, takeEvery, takeLeading} from 'redux-saga/effects';
+import {
+  call,
+  fork,
+  put,
+  select,
+  takeEvery,
+  takeLeading,
+} from 'redux-saga/effects';
 import {markChatRead} from '../Reducers/chatsSlice';
 import {refreshContent} from '../Reducers/deviceSlice';
-import {failNotifications, loadOlderNotifications, markNotificationsRead, receiveNewestNotifications, receiveOlderNotifications, refreshNotifications, selectNotifications} from '../Reducers/notificationsSlice';
+import {
+  failNotifications,
+  loadOlderNotifications,
+  markNotificationsRead,
+  receiveNewestNotifications,
+  receiveOlderNotifications,
+  refreshNotifications,
+  selectNotifications,
+} from '../Reducers/notificationsSlice';
 import {clearMemberState} from '../Reducers/sessionSlice';
 import {isCompletionOf} from '../Reducers/syncQueueSlice';
 import {toFailure} from '../Services/Api/client';
-import {fetchNotifications, putNotificationReadMark} from '../Services/Api/notifications';
-import {callApi, getAdapters, repeatSerially, runWhileSignedIn} from './effects';
+import {
+  fetchNotifications,
+  putNotificationReadMark,
+} from '../Services/Api/notifications';
+import {
+  callApi,
+  getAdapters,
+  repeatSerially,
+  runWhileSignedIn,
+} from './effects';
 
 export const NOTIFICATION_SENDERS = {
   putNotificationReadMark: mark => callApi(putNotificationReadMark, mark),
@@ -21,7 +44,9 @@ const REFRESH_TRIGGERS = [
 
 function* loadNewestNotifications() {
   try {
-    yield put(receiveNewestNotifications(yield call(callApi, fetchNotifications)));
+    yield put(
+      receiveNewestNotifications(yield call(callApi, fetchNotifications)),
+    );
   } catch (error) {
     yield put(failNotifications(toFailure(error)));
   }
@@ -33,7 +58,11 @@ function* loadHistory() {
     return;
   }
   try {
-    yield put(receiveOlderNotifications(yield call(callApi, fetchNotifications, cursor)));
+    yield put(
+      receiveOlderNotifications(
+        yield call(callApi, fetchNotifications, cursor),
+      ),
+    );
   } catch (error) {
     yield put(failNotifications(toFailure(error)));
   }
@@ -42,7 +71,9 @@ function* loadHistory() {
 function* updateSystemNotifications() {
   const {push} = yield getAdapters();
   const {page, unreadCount} = yield select(selectNotifications);
-  const unreadIds = (page?.items ?? []).filter(item => !item.read).map(item => item.id);
+  const unreadIds = (page?.items ?? [])
+    .filter(item => !item.read)
+    .map(item => item.id);
   yield call(push.markRead, {unreadIds, unreadCount});
 }
 
@@ -53,7 +84,12 @@ function* runNotifications() {
 
 export function* watchNotifications() {
   yield takeEvery(
-    [receiveNewestNotifications, markNotificationsRead, markChatRead, clearMemberState],
+    [
+      receiveNewestNotifications,
+      markNotificationsRead,
+      markChatRead,
+      clearMemberState,
+    ],
     updateSystemNotifications,
   );
   yield call(runWhileSignedIn, runNotifications);

@@ -3,7 +3,11 @@ import {createI18n} from '../Localization/i18n';
 import {refreshChats} from '../Reducers/chatsSlice';
 import {selectIsForeground} from '../Reducers/deviceSlice';
 import {refreshFriends} from '../Reducers/friendsSlice';
-import {receiveNewestNotifications, refreshNotifications, requestPushPermission} from '../Reducers/notificationsSlice';
+import {
+  receiveNewestNotifications,
+  refreshNotifications,
+  requestPushPermission,
+} from '../Reducers/notificationsSlice';
 import {refreshThread, selectOpenChatId} from '../Reducers/openChatSlice';
 import {selectToken} from '../Reducers/sessionSlice';
 import {selectLanguage} from '../Reducers/settingsSlice';
@@ -15,18 +19,26 @@ const REFRESHES_BY_EVENT_NAME = {
   chatMessage: [refreshThread, refreshChats],
   notification: [refreshNotifications],
   friendship: [refreshFriends, refreshChats, refreshNotifications],
-  connection: [refreshThread, refreshChats, refreshFriends, refreshNotifications],
+  connection: [
+    refreshThread,
+    refreshChats,
+    refreshFriends,
+    refreshNotifications,
+  ],
 };
 
 const getSubjectKey = ({type, refId}) => `${type}:${refId}`;
 
 function* showNotification(notification) {
   const {id, type, refId, createdAt} = notification;
-  if ((yield select(selectIsForeground)) && refId === (yield select(selectOpenChatId))) {
+  if (
+    (yield select(selectIsForeground)) &&
+    refId === (yield select(selectOpenChatId))
+  ) {
     return;
   }
   const {push} = yield getAdapters();
-  const t = createI18n().getFixedT(yield select(selectLanguage));
+  const {t} = createI18n(yield select(selectLanguage));
   yield call(push.showNotification, {
     id,
     ...describeNotification(notification, t),
@@ -60,7 +72,11 @@ function* runPush() {
 
   yield takeLeading(requestPushPermission, () => push.requestPermission());
   yield takeEvery(receiveNewestNotifications, showPendingNotifications);
-  yield call(watchAdapter, {subscribe: listener => push.registerDevice(token, listener)}, handleEvent);
+  yield call(
+    watchAdapter,
+    {subscribe: listener => push.registerDevice(token, listener)},
+    handleEvent,
+  );
 }
 
 export const watchPush = () => runWhileSignedIn(runPush);

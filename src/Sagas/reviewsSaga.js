@@ -19,6 +19,7 @@ import {
   selectQueuedRecordKeys,
 } from '../Reducers/syncQueueSlice';
 import {toFailure} from '../Services/Api/client';
+import {putMemberPhoto} from '../Services/Api/memberPhotos';
 import {
   deleteReview,
   fetchExternalReviews,
@@ -26,7 +27,6 @@ import {
   fetchRatings,
   fetchReviewPage,
   putReview,
-  putReviewPhoto,
 } from '../Services/Api/reviews';
 import {REVIEW_PHOTO_DIRECTORY} from '../Services/reviews';
 import {callApi, getAdapters} from './effects';
@@ -35,7 +35,7 @@ function* sendReview(review) {
   const {fileSystem} = yield getAdapters();
   for (const {id, path} of review.photos.filter(photo => photo.path)) {
     const uploadPart = yield call(fileSystem.getUploadPart, path);
-    yield call(callApi, putReviewPhoto, id, uploadPart);
+    yield call(callApi, putMemberPhoto, id, uploadPart);
   }
   return yield call(callApi, putReview, review);
 }

@@ -5,15 +5,20 @@ import {finishStartUp} from '../Reducers/deviceSlice';
 import {selectHasLanguage, setLanguage} from '../Reducers/settingsSlice';
 import {showToast} from '../Reducers/toastSlice';
 import {restoreCatalog, watchCatalog} from './catalogSaga';
+import {watchChats} from './chatsSaga';
 import {updateClock, watchDevice} from './deviceSaga';
 import {getAdapters} from './effects';
+import {watchFriends} from './friendsSaga';
 import {watchGuidance} from './guidanceSaga';
 import {watchImages} from './imagesSaga';
 import {watchItineraries} from './itinerariesSaga';
 import {watchLocation} from './locationSaga';
+import {watchNotifications} from './notificationsSaga';
+import {watchOutbox} from './outboxSaga';
 import {restorePacks, watchPacks} from './packsSaga';
 import {watchPrivacy} from './privacySaga';
 import {watchProfile} from './profileSaga';
+import {watchPush} from './pushSaga';
 import {watchQuestions} from './questionsSaga';
 import {watchRecorder} from './recorderSaga';
 import {watchReviews} from './reviewsSaga';
@@ -29,14 +34,19 @@ const RESTART_DELAY_MS = 5000;
 
 const WATCHERS = [
   watchCatalog,
+  watchChats,
   watchDevice,
+  watchFriends,
   watchGuidance,
   watchImages,
   watchItineraries,
   watchLocation,
+  watchNotifications,
+  watchOutbox,
   watchPacks,
   watchPrivacy,
   watchProfile,
+  watchPush,
   watchQuestions,
   watchRecorder,
   watchReviews,

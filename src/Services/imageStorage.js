@@ -27,7 +27,9 @@ export async function loadImage({apiUrl, fileSystem}, source, token) {
       const {statusCode} = await fileSystem.download({
         url: apiUrl + source,
         path: partialPath,
-        headers: source.startsWith(CHAT_PHOTO_PREFIX) ? {Authorization: `Bearer ${token}`} : {},
+        headers: source.startsWith(CHAT_PHOTO_PREFIX)
+          ? {Authorization: `Bearer ${token}`}
+          : {},
       });
       if (statusCode !== 200) {
         throw new Error(

@@ -7,7 +7,8 @@ const MIN_TIMESTAMP_GAP_MS = 15 * MS_PER_MINUTE;
 export function isAfterPause(message, previousMessage) {
   return (
     !previousMessage ||
-    Date.parse(message.createdAt) - Date.parse(previousMessage.createdAt) >= MIN_TIMESTAMP_GAP_MS
+    Date.parse(message.createdAt) - Date.parse(previousMessage.createdAt) >=
+      MIN_TIMESTAMP_GAP_MS
   );
 }
 

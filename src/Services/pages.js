@@ -4,7 +4,10 @@
 export function appendPage(stored, olderPage) {
   const storedIds = new Set(stored.items.map(item => item.id));
   return {
-    items: [...stored.items, ...olderPage.items.filter(item => !storedIds.has(item.id))],
+    items: [
+      ...stored.items,
+      ...olderPage.items.filter(item => !storedIds.has(item.id)),
+    ],
     nextCursor: olderPage.nextCursor,
   };
 }
@@ -16,5 +19,8 @@ export function mergeNewestPage(stored, newestPage) {
   if (newestPage.nextCursor === null || overlapIndex === -1) {
     return {items: newestPage.items, nextCursor: newestPage.nextCursor};
   }
-  return appendPage(newestPage, {...stored, items: stored.items.slice(overlapIndex + 1)});
+  return appendPage(newestPage, {
+    ...stored,
+    items: stored.items.slice(overlapIndex + 1),
+  });
 }

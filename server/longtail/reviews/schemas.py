@@ -13,14 +13,14 @@ from longtail.reviews.models import (
     MIN_BODY_LENGTH,
     ReviewTargetType,
 )
-from longtail.schemas import ApiSchema, MultilineText, Slug
+from longtail.schemas import ApiSchema, OptionalMultilineText, Slug
 
 
 class ReviewInput(ApiSchema):
     target_type: ReviewTargetType
     target_id: Slug
     rating: int = Field(ge=1, le=5)
-    body: MultilineText = Field(min_length=MIN_BODY_LENGTH, max_length=MAX_BODY_LENGTH)
+    body: OptionalMultilineText = Field(min_length=MIN_BODY_LENGTH, max_length=MAX_BODY_LENGTH)
     photo_ids: list[UUID] = Field(default=[], max_length=MAX_PHOTO_COUNT)
 
 

@@ -29,14 +29,35 @@ export function ChatMenu({chat: {title, peer, eventId}}) {
 
   return (
     <>
-      <IconButton variant="header" icon="ellipsis-horizontal" label={t('chats.options')} onPress={() => setIsVisible(true)} />
-      <Sheet isVisible={isVisible} title={title} onClose={() => setIsVisible(false)}>
+      <IconButton
+        variant="header"
+        icon="ellipsis-horizontal"
+        label={t('chats.options')}
+        onPress={() => setIsVisible(true)}
+      />
+      <Sheet
+        isVisible={isVisible}
+        title={title}
+        onClose={() => setIsVisible(false)}>
         {peer ? (
-          <ListRow icon="person-outline" title={t('chats.viewProfile')} onPress={() => openScreen(ROUTES.MEMBER, {member: peer})} />
+          <ListRow
+            icon="person-outline"
+            title={t('chats.viewProfile')}
+            onPress={() => openScreen(ROUTES.MEMBER, {member: peer})}
+          />
         ) : (
           <View>
-            <ListRow icon="calendar-outline" title={t('chats.viewEvent')} onPress={() => openScreen(ROUTES.EVENT_DETAIL, {eventId})} />
-            <ListRow isDestructive icon="exit-outline" title={t('chats.meetup.leave')} onPress={leaveChat} />
+            <ListRow
+              icon="calendar-outline"
+              title={t('chats.viewEvent')}
+              onPress={() => openScreen(ROUTES.EVENT_DETAIL, {eventId})}
+            />
+            <ListRow
+              isDestructive
+              icon="exit-outline"
+              title={t('chats.meetup.leave')}
+              onPress={leaveChat}
+            />
           </View>
         )}
         <Text variant="caption" color="textSecondary">

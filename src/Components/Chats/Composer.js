@@ -29,7 +29,11 @@ function MessageInput({chatId}) {
 
   return (
     <>
-      <IconButton icon="image-outline" label={t('chats.sendPhoto')} onPress={() => dispatch(sendPhoto(chatId))} />
+      <IconButton
+        icon="image-outline"
+        label={t('chats.sendPhoto')}
+        onPress={() => dispatch(sendPhoto(chatId))}
+      />
       <TextInput
         multiline
         rows={text.length > 0 ? undefined : 1}
@@ -39,12 +43,24 @@ function MessageInput({chatId}) {
         maxLength={MAX_MESSAGE_LENGTH}
         value={text}
         onChangeText={value => dispatch(saveDraft({chatId, text: value}))}
-        style={[styles.input, {color: colors.textPrimary, borderColor: colors.borderStrong}]}
+        style={[
+          styles.input,
+          {color: colors.textPrimary, borderColor: colors.borderStrong},
+        ]}
       />
       {body === '' ? (
-        <IconButton icon="location-outline" label={t('chats.sharePlace')} onPress={() => setIsPlaceSheetVisible(true)} />
+        <IconButton
+          icon="location-outline"
+          label={t('chats.sharePlace')}
+          onPress={() => setIsPlaceSheetVisible(true)}
+        />
       ) : (
-        <IconButton variant="primary" icon="arrow-up" label={t('chats.send')} onPress={sendText} />
+        <IconButton
+          variant="primary"
+          icon="arrow-up"
+          label={t('chats.send')}
+          onPress={sendText}
+        />
       )}
       <SharePlaceSheet
         isVisible={isPlaceSheetVisible}
@@ -65,7 +81,11 @@ export function Composer({chat}) {
     <View
       style={[
         styles.bar,
-        {backgroundColor: colors.surface, borderColor: colors.border, paddingBottom: Math.max(bottomInset, SPACING.md)},
+        {
+          backgroundColor: colors.surface,
+          borderColor: colors.border,
+          paddingBottom: Math.max(bottomInset, SPACING.md),
+        },
       ]}>
       {chat.canSend ? (
         <MessageInput chatId={chat.id} />

@@ -16,17 +16,33 @@ export function DeliveryStatus({message}) {
   if (message.status === 'failed') {
     return (
       <>
-        <FieldError message={message.failure.message ?? t('chats.status.failed')} />
+        <FieldError
+          message={message.failure.message ?? t('chats.status.failed')}
+        />
         <View style={styles.row}>
-          <Button isSmall variant="danger" label={t('chats.discard')} onPress={() => dispatch(discardMessage(message))} />
-          <Button isSmall variant="secondary" label={t('chats.resend')} onPress={() => dispatch(resendMessage(message))} />
+          <Button
+            isSmall
+            variant="danger"
+            label={t('chats.discard')}
+            onPress={() => dispatch(discardMessage(message))}
+          />
+          <Button
+            isSmall
+            variant="secondary"
+            label={t('chats.resend')}
+            onPress={() => dispatch(resendMessage(message))}
+          />
         </View>
       </>
     );
   }
   return (
     <View style={styles.row}>
-      <Icon name={message.status ? 'time-outline' : 'checkmark'} size={14} color="textSecondary" />
+      <Icon
+        name={message.status ? 'time-outline' : 'checkmark'}
+        size={14}
+        color="textSecondary"
+      />
       <Text variant="caption" color="textSecondary">
         {t(`chats.status.${message.status ?? 'sent'}`)}
       </Text>

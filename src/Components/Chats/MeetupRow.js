@@ -18,8 +18,16 @@ export function MeetupRow({eventId}) {
       <ListRow
         icon="chatbubbles-outline"
         title={t(chat ? 'chats.meetup.open' : 'chats.meetup.join')}
-        subtitle={chat ? t('chats.memberCount', {count: chat.memberCount}) : t('chats.meetup.benefit')}
-        onPress={() => requireSignIn(() => navigation.navigate(ROUTES.CHAT, {eventId}), {title: t('chats.meetup.signIn')})}
+        subtitle={
+          chat
+            ? t('chats.memberCount', {count: chat.memberCount})
+            : t('chats.meetup.benefit')
+        }
+        onPress={() =>
+          requireSignIn(() => navigation.navigate(ROUTES.CHAT, {eventId}), {
+            title: t('chats.meetup.signIn'),
+          })
+        }
       />
     </RowGroup>
   );

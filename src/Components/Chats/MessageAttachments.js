@@ -21,7 +21,9 @@ export function MessagePhoto({message: {photo, sender}, onLongPress}) {
   return (
     <Card
       aria-label={t('chats.photoFrom', {name: sender.displayName})}
-      onPress={() => navigation.navigate(ROUTES.PHOTO_VIEWER, {photos, initialIndex: 0})}
+      onPress={() =>
+        navigation.navigate(ROUTES.PHOTO_VIEWER, {photos, initialIndex: 0})
+      }
       onLongPress={onLongPress}
       style={styles.card}>
       <Artwork photo={photo} style={styles.photo} />
@@ -34,10 +36,16 @@ function ListedPlace({place, onLongPress}) {
   const {name, categoryLabel, areaName} = usePlaceSummary(place);
   return (
     <Card
-      onPress={() => navigation.navigate(ROUTES.PLACE_DETAIL, {placeId: place.id})}
+      onPress={() =>
+        navigation.navigate(ROUTES.PLACE_DETAIL, {placeId: place.id})
+      }
       onLongPress={onLongPress}
       style={styles.card}>
-      <Artwork photo={place.photos?.[0]} illustration={pickPlaceIllustration(place)} style={styles.cover} />
+      <Artwork
+        photo={place.photos?.[0]}
+        illustration={pickPlaceIllustration(place)}
+        style={styles.cover}
+      />
       <ListRow title={name} subtitle={joinDetails(categoryLabel, areaName)} />
     </Card>
   );
@@ -58,5 +66,9 @@ export function MessagePlace({placeId, onLongPress}) {
 const styles = StyleSheet.create({
   card: {width: WIDTH, maxWidth: '100%'},
   photo: {height: 180, borderRadius: RADII.card},
-  cover: {height: 116, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card},
+  cover: {
+    height: 116,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
 });

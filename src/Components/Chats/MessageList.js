@@ -5,7 +5,10 @@ import {useInstantFormatter} from '../../Hooks/useInstantFormatter';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {selectThread} from '../../Reducers/chatsSlice';
-import {loadOlderMessages, selectOpenChatFailure} from '../../Reducers/openChatSlice';
+import {
+  loadOlderMessages,
+  selectOpenChatFailure,
+} from '../../Reducers/openChatSlice';
 import {selectMessages} from '../../Reducers/outboxSlice';
 import {selectProfile} from '../../Reducers/profileSlice';
 import {isAfterPause} from '../../Services/messages';
@@ -47,7 +50,10 @@ export function MessageList({chat}) {
         isOwn={isOwn}
         isNewest={index === 0}
         hasSender={chat.type === 'meetup' && !isOwn}
-        timestamp={isAfterPause(message, messages[index + 1]) && formatTime(message.createdAt)}
+        timestamp={
+          isAfterPause(message, messages[index + 1]) &&
+          formatTime(message.createdAt)
+        }
         onReport={setReportedMessage}
       />
     );
@@ -63,7 +69,11 @@ export function MessageList({chat}) {
         keyExtractor={message => message.id}
         renderItem={renderMessage}
         onEndReached={() => dispatch(loadOlderMessages(chat.id))}
-        ListFooterComponent={hasOlderMessages && !failure ? <ActivityIndicator color={colors.primary} /> : null}
+        ListFooterComponent={
+          hasOlderMessages && !failure ? (
+            <ActivityIndicator color={colors.primary} />
+          ) : null
+        }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

@@ -28,7 +28,9 @@ function Bubble({body, isOwn, onReport}) {
   return (
     <Pressable
       onLongPress={onReport}
-      accessibilityActions={isOwn ? [] : [{name: 'report', label: t('chats.report')}]}
+      accessibilityActions={
+        isOwn ? [] : [{name: 'report', label: t('chats.report')}]
+      }
       onAccessibilityAction={onReport}
       style={[
         styles.bubble,
@@ -41,12 +43,23 @@ function Bubble({body, isOwn, onReport}) {
 }
 
 /** A long press on another member's message calls `onReport`. */
-export function MessageRow({message, isOwn, isNewest, hasSender, timestamp, onReport}) {
+export function MessageRow({
+  message,
+  isOwn,
+  isNewest,
+  hasSender,
+  timestamp,
+  onReport,
+}) {
   const report = isOwn ? undefined : () => onReport(message);
   return (
     <View style={styles.container}>
       {timestamp && (
-        <Text variant="micro" color="textSecondary" align="center" style={styles.timestamp}>
+        <Text
+          variant="micro"
+          color="textSecondary"
+          align="center"
+          style={styles.timestamp}>
           {timestamp}
         </Text>
       )}
@@ -58,10 +71,18 @@ export function MessageRow({message, isOwn, isNewest, hasSender, timestamp, onRe
               {message.sender.displayName}
             </Text>
           )}
-          {message.photo && <MessagePhoto message={message} onLongPress={report} />}
-          {message.placeId && <MessagePlace placeId={message.placeId} onLongPress={report} />}
-          {message.body !== '' && <Bubble body={message.body} isOwn={isOwn} onReport={report} />}
-          {isOwn && (isNewest || message.status) && <DeliveryStatus message={message} />}
+          {message.photo && (
+            <MessagePhoto message={message} onLongPress={report} />
+          )}
+          {message.placeId && (
+            <MessagePlace placeId={message.placeId} onLongPress={report} />
+          )}
+          {message.body !== '' && (
+            <Bubble body={message.body} isOwn={isOwn} onReport={report} />
+          )}
+          {isOwn && (isNewest || message.status) && (
+            <DeliveryStatus message={message} />
+          )}
         </View>
       </View>
     </View>
@@ -73,7 +94,11 @@ const styles = StyleSheet.create({
   timestamp: {paddingVertical: SPACING.sm},
   row: {flexDirection: 'row', alignItems: 'flex-end'},
   ownRow: {justifyContent: 'flex-end'},
-  sender: {width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, justifyContent: 'flex-end'},
+  sender: {
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    justifyContent: 'flex-end',
+  },
   content: {maxWidth: '80%', alignItems: 'flex-start', gap: SPACING.xs},
   ownContent: {alignItems: 'flex-end'},
   bubble: {

@@ -9,6 +9,14 @@ import {CountButton} from '../Common/CountBadge';
 export function MessagesButton() {
   const {t} = useLocale();
   const navigation = useNavigation();
-  const count = useSelector(selectUnreadChatCount) + useSelector(selectRequestCount);
-  return <CountButton icon="chatbubbles-outline" label={t('chats.title')} count={count} onPress={() => navigation.navigate(ROUTES.CHATS)} />;
+  const count =
+    useSelector(selectUnreadChatCount) + useSelector(selectRequestCount);
+  return (
+    <CountButton
+      icon="chatbubbles-outline"
+      label={t('chats.title')}
+      count={count}
+      onPress={() => navigation.navigate(ROUTES.CHATS)}
+    />
+  );
 }

@@ -15,7 +15,14 @@ const MAX_OPTION_COUNT = 5;
 
 function PlaceOption({place, onSelect}) {
   const {name, categoryLabel, areaName} = usePlaceSummary(place);
-  return <ListRow icon="location-outline" title={name} subtitle={joinDetails(categoryLabel, areaName)} onPress={() => onSelect(place.id)} />;
+  return (
+    <ListRow
+      icon="location-outline"
+      title={name}
+      subtitle={joinDetails(categoryLabel, areaName)}
+      onPress={() => onSelect(place.id)}
+    />
+  );
 }
 
 function PlaceSearch({onSelect}) {
@@ -29,12 +36,20 @@ function PlaceSearch({onSelect}) {
 
   return (
     <>
-      <TextField isInSheet icon="search-outline" label={t('chats.placeName')} value={query} onChangeText={setQuery} />
+      <TextField
+        isInSheet
+        icon="search-outline"
+        label={t('chats.placeName')}
+        value={query}
+        onChangeText={setQuery}
+      />
       <View>
         {places.map(place => (
           <PlaceOption key={place.id} place={place} onSelect={onSelect} />
         ))}
-        {places.length === 0 && <Text color="textSecondary">{t('chats.noPlaceMatch')}</Text>}
+        {places.length === 0 && (
+          <Text color="textSecondary">{t('chats.noPlaceMatch')}</Text>
+        )}
       </View>
     </>
   );
@@ -49,7 +64,10 @@ export function SharePlaceSheet({isVisible, onSelect, onClose}) {
   }
 
   return (
-    <Sheet isVisible={isVisible} title={t('chats.sharePlace')} onClose={onClose}>
+    <Sheet
+      isVisible={isVisible}
+      title={t('chats.sharePlace')}
+      onClose={onClose}>
       <PlaceSearch onSelect={selectPlaceId} />
     </Sheet>
   );

@@ -27,7 +27,9 @@ export function CountButton({count, label, ...props}) {
     <View>
       <IconButton
         variant="header"
-        label={count > 0 ? t('notifications.labelWithCount', {label, count}) : label}
+        label={
+          count > 0 ? t('notifications.labelWithCount', {label, count}) : label
+        }
         {...props}
       />
       <View aria-hidden style={styles.corner}>

@@ -7,7 +7,9 @@ import {MemberByline} from '../Members/MemberByline';
 import {FriendshipActions} from './FriendshipActions';
 
 export function FriendRow({member}) {
-  const hasTwoButtons = useSelector(state => selectFriendshipState(state, member.id)) === 'incoming';
+  const hasTwoButtons =
+    useSelector(state => selectFriendshipState(state, member.id)) ===
+    'incoming';
   const actions = <FriendshipActions member={member} isWide={hasTwoButtons} />;
   return (
     <Card style={styles.card}>
@@ -17,4 +19,6 @@ export function FriendRow({member}) {
   );
 }
 
-const styles = StyleSheet.create({card: {gap: SPACING.sm, padding: SPACING.md}});
+const styles = StyleSheet.create({
+  card: {gap: SPACING.sm, padding: SPACING.md},
+});

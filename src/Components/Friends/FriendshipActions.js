@@ -3,7 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
 import {useRequireSignIn} from '../../Hooks/useRequireSignIn';
-import {changeFriendship, selectIsFriendshipBusy} from '../../Reducers/friendRequestsSlice';
+import {
+  changeFriendship,
+  selectIsFriendshipBusy,
+} from '../../Reducers/friendRequestsSlice';
 import {selectFriendshipState} from '../../Reducers/friendsSlice';
 import {ROUTES} from '../../Services/routeNames';
 import {SPACING} from '../../Theme/layout';
@@ -28,12 +31,16 @@ export function FriendshipActions({member, isWide = false}) {
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
   const memberId = member.id;
-  const friendshipState = useSelector(state => selectFriendshipState(state, memberId));
+  const friendshipState = useSelector(state =>
+    selectFriendshipState(state, memberId),
+  );
   const isBusy = useSelector(state => selectIsFriendshipBusy(state, memberId));
 
   function runOperation(operation) {
     if (operation) {
-      requireSignIn(() => dispatch(changeFriendship({memberId, operation})), {title: t('friends.guestTitle')});
+      requireSignIn(() => dispatch(changeFriendship({memberId, operation})), {
+        title: t('friends.guestTitle'),
+      });
     } else {
       navigation.navigate(ROUTES.CHAT, {memberId});
     }

@@ -1,7 +1,10 @@
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
-import {searchMembers, selectMemberSearch} from '../../Reducers/friendRequestsSlice';
+import {
+  searchMembers,
+  selectMemberSearch,
+} from '../../Reducers/friendRequestsSlice';
 import {ScreenList} from '../Common/ScreenList';
 import {StateView} from '../Common/StateView';
 import {MemberListGate} from '../Members/MemberListGate';
@@ -17,7 +20,10 @@ export function MemberResults({query}) {
   }, [dispatch, query]);
 
   return (
-    <MemberListGate isLoaded={members !== null} failure={searchFailure} onRetry={() => dispatch(searchMembers(query))}>
+    <MemberListGate
+      isLoaded={members !== null}
+      failure={searchFailure}
+      onRetry={() => dispatch(searchMembers(query))}>
       <ScreenList
         data={members}
         keyExtractor={member => member.id}

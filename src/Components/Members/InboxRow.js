@@ -8,7 +8,14 @@ import {Card} from '../Common/Card';
 import {Text} from '../Common/Text';
 
 /** A conversation or a notification. `unreadMark` is an element, shown only while it is unread. */
-export function InboxRow({leading, title, preview, createdAt, unreadMark, onPress}) {
+export function InboxRow({
+  leading,
+  title,
+  preview,
+  createdAt,
+  unreadMark,
+  onPress,
+}) {
   const locale = useLocale();
   const nowMs = useSelector(selectNowMs);
   return (
@@ -19,7 +26,10 @@ export function InboxRow({leading, title, preview, createdAt, unreadMark, onPres
           {title}
         </Text>
         {Boolean(preview) && (
-          <Text variant="caption" color={unreadMark ? 'textPrimary' : 'textSecondary'} numberOfLines={2}>
+          <Text
+            variant="caption"
+            color={unreadMark ? 'textPrimary' : 'textSecondary'}
+            numberOfLines={2}>
             {preview}
           </Text>
         )}
@@ -37,7 +47,12 @@ export function InboxRow({leading, title, preview, createdAt, unreadMark, onPres
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md},
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+  },
   texts: {flex: 1, gap: 2},
   status: {maxWidth: '30%', alignItems: 'flex-end', gap: SPACING.xs},
 });

@@ -27,7 +27,10 @@ export function MemberListGate({isLoaded, failure, onRetry, children}) {
           icon="people"
           title={t('friends.guestTitle')}
           message={t('friends.guestMessage')}
-          action={{label: t('friends.signIn'), onPress: () => requireSignIn(refreshAll)}}
+          action={{
+            label: t('friends.signIn'),
+            onPress: () => requireSignIn(refreshAll),
+          }}
         />
       </ScreenScroll>
     );
@@ -35,7 +38,11 @@ export function MemberListGate({isLoaded, failure, onRetry, children}) {
   if (!isLoaded) {
     return failure ? (
       <ScreenScroll>
-        <ErrorView title={t('friends.loadFailed')} failure={failure} onRetry={retry} />
+        <ErrorView
+          title={t('friends.loadFailed')}
+          failure={failure}
+          onRetry={retry}
+        />
       </ScreenScroll>
     ) : (
       <RowCardsSkeleton />

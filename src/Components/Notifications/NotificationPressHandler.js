@@ -6,6 +6,9 @@ import {useOpenNotification} from '../../Hooks/useOpenNotification';
 export function NotificationPressHandler() {
   const {push} = useAdapters();
   const openNotification = useOpenNotification();
-  useEffect(() => push.subscribeToPresses(openNotification), [push, openNotification]);
+  useEffect(
+    () => push.subscribeToPresses(openNotification),
+    [push, openNotification],
+  );
   return null;
 }

@@ -9,5 +9,12 @@ export function NotificationsButton() {
   const {t} = useLocale();
   const navigation = useNavigation();
   const count = useSelector(selectUnreadNotificationCount);
-  return <CountButton icon="notifications-outline" label={t('notifications.title')} count={count} onPress={() => navigation.navigate(ROUTES.NOTIFICATIONS)} />;
+  return (
+    <CountButton
+      icon="notifications-outline"
+      label={t('notifications.title')}
+      count={count}
+      onPress={() => navigation.navigate(ROUTES.NOTIFICATIONS)}
+    />
+  );
 }

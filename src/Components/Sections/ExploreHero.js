@@ -7,6 +7,7 @@ import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {selectIsOnline} from '../../Reducers/deviceSlice';
 import {selectRegion, selectTimeOfDay} from '../../Reducers/regionSelectors';
+import {selectIsSignedIn} from '../../Reducers/sessionSlice';
 import {getDisplayName} from '../../Services/names';
 import {ROUTES} from '../../Services/routeNames';
 import {SCREEN_MARGIN, SPACING} from '../../Theme/layout';
@@ -15,6 +16,7 @@ import {HeaderPill} from '../Common/HeaderPill';
 import {IconButton} from '../Common/IconButton';
 import {SearchButton} from '../Common/SearchField';
 import {Text} from '../Common/Text';
+import {NotificationsButton} from '../Notifications/NotificationsButton';
 import {RegionSheet} from './RegionSheet';
 
 const HEIGHT_BELOW_STATUS_BAR = 261;
@@ -35,6 +37,7 @@ export function ExploreHero() {
   const regionName = getDisplayName(useSelector(selectRegion), language);
   const timeOfDay = useSelector(selectTimeOfDay);
   const isOnline = useSelector(selectIsOnline);
+  const isSignedIn = useSelector(selectIsSignedIn);
   const [isRegionSheetVisible, setIsRegionSheetVisible] = useState(false);
 
   return (
@@ -63,11 +66,14 @@ export function ExploreHero() {
             aria-label={t('regions.change', {region: regionName})}
             onPress={() => setIsRegionSheetVisible(true)}
           />
-          <HeaderPill
-            icon="medkit"
-            label={t('emergency.title')}
-            onPress={() => navigation.navigate(ROUTES.EMERGENCY)}
-          />
+          <View style={styles.controls}>
+            <HeaderPill
+              icon="medkit"
+              label={t('emergency.title')}
+              onPress={() => navigation.navigate(ROUTES.EMERGENCY)}
+            />
+            {isSignedIn && <NotificationsButton />}
+          </View>
         </View>
         <Text
           variant={language === 'th' ? 'title' : 'display'}
@@ -108,6 +114,7 @@ const styles = StyleSheet.create({
   },
   controls: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },

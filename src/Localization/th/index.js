@@ -6,6 +6,7 @@ import emergency from './emergency.json';
 import explore from './explore.json';
 import listings from './listings.json';
 import map from './map.json';
+import messages from './messages.json';
 import places from './places.json';
 import plan from './plan.json';
 import posts from './posts.json';
@@ -24,6 +25,7 @@ export default {
   ...explore,
   ...listings,
   ...map,
+  ...messages,
   ...places,
   ...plan,
   ...posts,

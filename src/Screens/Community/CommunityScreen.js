@@ -1,4 +1,5 @@
 import {RowCardsSkeleton} from '../../Components/Cards/RowCard';
+import {MessagesButton} from '../../Components/Chats/MessagesButton';
 import {CatalogGate} from '../../Components/Common/CatalogGate';
 import {Screen} from '../../Components/Common/Screen';
 import {ScreenHeader} from '../../Components/Common/ScreenHeader';
@@ -22,7 +23,10 @@ export function CommunityScreen({navigation, route}) {
 
   return (
     <Screen>
-      <ScreenHeader title={t('community.title')} leading={null}>
+      <ScreenHeader
+        title={t('community.title')}
+        leading={null}
+        trailing={<MessagesButton />}>
         <SegmentedControl
           variant="header"
           options={Object.keys(LISTS_BY_SECTION).map(value => ({

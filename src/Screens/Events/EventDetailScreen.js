@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
+import {MeetupRow} from '../../Components/Chats/MeetupRow';
 import {ActionBar} from '../../Components/Common/ActionBar';
 import {Notice} from '../../Components/Common/Notice';
 import {Text} from '../../Components/Common/Text';
@@ -90,6 +91,7 @@ export function EventDetailScreen({route: {params}}) {
               />
             )}
           <Text>{event.details}</Text>
+          <MeetupRow eventId={event.id} />
         </>
       }
       actionBar={hasPosition && <ActionBar primaryAction={directionsAction} />}>

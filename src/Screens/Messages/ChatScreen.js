@@ -10,7 +10,12 @@ import {MemberListGate} from '../../Components/Members/MemberListGate';
 import {useLocale} from '../../Hooks/useLocale';
 import {usePushPermission} from '../../Hooks/usePushPermission';
 import {selectChat, selectChatsFailure} from '../../Reducers/chatsSlice';
-import {closeChat, openChat, requestChat, selectOpenChatFailure} from '../../Reducers/openChatSlice';
+import {
+  closeChat,
+  openChat,
+  requestChat,
+  selectOpenChatFailure,
+} from '../../Reducers/openChatSlice';
 import {selectIsSignedIn} from '../../Reducers/sessionSlice';
 
 function Thread({chat}) {
@@ -56,13 +61,19 @@ export function ChatScreen({navigation, route: {params}}) {
     }
   }, [chatId, navigation, params]);
 
-  const subtitle = chat?.peer ? t(`roles.${chat.peer.role}`) : chat && t('chats.memberCount', {count: chat.memberCount});
+  const subtitle = chat?.peer
+    ? t(`roles.${chat.peer.role}`)
+    : chat && t('chats.memberCount', {count: chat.memberCount});
   return (
     <Screen>
-      <ScreenHeader title={chat?.title ?? t('chats.title')} subtitle={subtitle} trailing={chat && <ChatMenu chat={chat} />} />
+      <ScreenHeader
+        title={chat?.title ?? t('chats.title')}
+        subtitle={subtitle}
+        trailing={chat && <ChatMenu chat={chat} />}
+      />
       <MemberListGate
         isLoaded={Boolean(chat)}
-        failure={chat ? failure : failure ?? listFailure}
+        failure={chat ? failure : (failure ?? listFailure)}
         onRetry={chat ? undefined : () => dispatch(requestChat(params))}>
         <Thread chat={chat} />
       </MemberListGate>

@@ -12,13 +12,17 @@ import {InboxRow} from '../../Components/Members/InboxRow';
 import {MemberListGate} from '../../Components/Members/MemberListGate';
 import {useLocale} from '../../Hooks/useLocale';
 import {usePushPermission} from '../../Hooks/usePushPermission';
-import {refreshChats, selectChats, selectChatsFailure} from '../../Reducers/chatsSlice';
+import {
+  refreshChats,
+  selectChats,
+  selectChatsFailure,
+} from '../../Reducers/chatsSlice';
 import {selectRequestCount} from '../../Reducers/friendsSlice';
 import {selectProfile} from '../../Reducers/profileSlice';
 import {buildChatPreview} from '../../Services/messages';
 import {ROUTES} from '../../Services/routeNames';
 
-const AVATAR_SIZE = 48;
+const AVATAR_SIZE = 40;
 
 export function ChatsScreen({navigation}) {
   const {t} = useLocale();
@@ -38,15 +42,21 @@ export function ChatsScreen({navigation}) {
     <InboxRow
       leading={
         chat.peer ? (
-          <Avatar name={chat.title} source={chat.peer.avatarUrl} size={AVATAR_SIZE} />
+          <Avatar
+            name={chat.title}
+            source={chat.peer.avatarUrl}
+            size={AVATAR_SIZE}
+          />
         ) : (
-          <IconTile icon="mdi:calendar-star" color="event" size={AVATAR_SIZE} />
+          <IconTile icon="mdi:calendar-star" color="event" />
         )
       }
       title={chat.title}
       preview={buildChatPreview(chat, ownId, t)}
       createdAt={chat.lastMessage?.createdAt}
-      unreadMark={chat.unreadCount > 0 && <CountBadge count={chat.unreadCount} />}
+      unreadMark={
+        chat.unreadCount > 0 && <CountBadge count={chat.unreadCount} />
+      }
       onPress={() => navigation.navigate(ROUTES.CHAT, {chatId: chat.id})}
     />
   );
@@ -55,7 +65,14 @@ export function ChatsScreen({navigation}) {
     <Screen>
       <ScreenHeader
         title={t('chats.title')}
-        trailing={<CountButton icon="people-outline" label={t('friends.title')} count={requestCount} onPress={openFriends} />}
+        trailing={
+          <CountButton
+            icon="people-outline"
+            label={t('friends.title')}
+            count={requestCount}
+            onPress={openFriends}
+          />
+        }
       />
       <MemberListGate isLoaded={chats !== null} failure={failure}>
         <ScreenList

@@ -10,7 +10,7 @@ import {refreshFriends} from '../../Reducers/friendsSlice';
 import {selectIsSignedIn} from '../../Reducers/sessionSlice';
 
 const MIN_QUERY_LENGTH = 2;
-const MAX_QUERY_LENGTH = 40;
+const MAX_QUERY_LENGTH = 50;
 
 export function FriendsScreen() {
   const {t} = useLocale();
@@ -27,10 +27,19 @@ export function FriendsScreen() {
     <Screen>
       <ScreenHeader title={t('friends.title')}>
         {isSignedIn && (
-          <SearchField placeholder={t('friends.search')} maxLength={MAX_QUERY_LENGTH} value={text} onChangeText={setText} />
+          <SearchField
+            placeholder={t('friends.search')}
+            maxLength={MAX_QUERY_LENGTH}
+            value={text}
+            onChangeText={setText}
+          />
         )}
       </ScreenHeader>
-      {query.length >= MIN_QUERY_LENGTH ? <MemberResults query={query} /> : <FriendList />}
+      {query.length >= MIN_QUERY_LENGTH ? (
+        <MemberResults query={query} />
+      ) : (
+        <FriendList />
+      )}
     </Screen>
   );
 }

@@ -33,11 +33,24 @@ function SafetyActions({member, friendshipState}) {
     <>
       <RowGroup>
         {friendshipState === 'accepted' && (
-          <ListRow icon="person-remove-outline" title={t('friends.remove.action')} onPress={() => setSheetName('remove')} />
+          <ListRow
+            icon="person-remove-outline"
+            title={t('friends.remove.action')}
+            onPress={() => setSheetName('remove')}
+          />
         )}
-        <ListRow icon="flag-outline" title={t('friends.report')} onPress={() => setSheetName('report')} />
+        <ListRow
+          icon="flag-outline"
+          title={t('friends.report')}
+          onPress={() => setSheetName('report')}
+        />
         {friendshipState !== 'blocked' && (
-          <ListRow isDestructive icon="ban-outline" title={t('friends.block.action')} onPress={() => requireSignIn(() => setSheetName('block'))} />
+          <ListRow
+            isDestructive
+            icon="ban-outline"
+            title={t('friends.block.action')}
+            onPress={() => requireSignIn(() => setSheetName('block'))}
+          />
         )}
       </RowGroup>
       {CONFIRMED_OPERATIONS.map(operation => (
@@ -47,11 +60,17 @@ function SafetyActions({member, friendshipState}) {
           title={t(`friends.${operation}.title`, {name: member.displayName})}
           message={t(`friends.${operation}.message`)}
           confirmLabel={t(`friends.${operation}.action`)}
-          onConfirm={() => dispatch(changeFriendship({memberId: member.id, operation}))}
+          onConfirm={() =>
+            dispatch(changeFriendship({memberId: member.id, operation}))
+          }
           onClose={closeSheet}
         />
       ))}
-      <ReportSheet isVisible={sheetName === 'report'} target={{targetType: 'profile', targetId: member.id}} onClose={closeSheet} />
+      <ReportSheet
+        isVisible={sheetName === 'report'}
+        target={{targetType: 'profile', targetId: member.id}}
+        onClose={closeSheet}
+      />
     </>
   );
 }
@@ -61,14 +80,20 @@ export function MemberScreen({navigation, route}) {
   const {t} = useLocale();
   const {member} = route.params;
   const isSelf = useSelector(selectProfile)?.id === member.id;
-  const friendshipState = useSelector(state => selectFriendshipState(state, member.id));
+  const friendshipState = useSelector(state =>
+    selectFriendshipState(state, member.id),
+  );
 
   return (
     <Screen>
       <ScreenHeader title={t('friends.profile')} />
       <ScreenScroll>
         <View style={styles.identity}>
-          <Avatar name={member.displayName} source={member.avatarUrl} size={104} />
+          <Avatar
+            name={member.displayName}
+            source={member.avatarUrl}
+            size={104}
+          />
           <Text variant="title" role="heading" align="center">
             {member.displayName}
           </Text>
@@ -78,7 +103,11 @@ export function MemberScreen({navigation, route}) {
           </Text>
         </View>
         {isSelf ? (
-          <Button variant="secondary" label={t('friends.editProfile')} onPress={() => navigation.navigate(ROUTES.EDIT_PROFILE)} />
+          <Button
+            variant="secondary"
+            label={t('friends.editProfile')}
+            onPress={() => navigation.navigate(ROUTES.EDIT_PROFILE)}
+          />
         ) : (
           <>
             <FriendshipActions isWide member={member} />

@@ -13,7 +13,12 @@ import {MemberListGate} from '../../Components/Members/MemberListGate';
 import {useLocale} from '../../Hooks/useLocale';
 import {useOpenNotification} from '../../Hooks/useOpenNotification';
 import {usePushPermission} from '../../Hooks/usePushPermission';
-import {loadOlderNotifications, markNotificationsRead, refreshNotifications, selectNotifications} from '../../Reducers/notificationsSlice';
+import {
+  loadOlderNotifications,
+  markNotificationsRead,
+  refreshNotifications,
+  selectNotifications,
+} from '../../Reducers/notificationsSlice';
 import {describeNotification} from '../../Services/notifications';
 
 function NotificationRow({notification}) {
@@ -23,11 +28,17 @@ function NotificationRow({notification}) {
   const {actor} = notification;
   return (
     <InboxRow
-      leading={<Avatar name={actor.displayName} source={actor.avatarUrl} size={44} />}
+      leading={
+        <Avatar name={actor.displayName} source={actor.avatarUrl} size={44} />
+      }
       title={title}
       preview={body}
       createdAt={notification.createdAt}
-      unreadMark={!notification.read && <Badge tone="warning" label={t('notifications.unread')} />}
+      unreadMark={
+        !notification.read && (
+          <Badge tone="warning" label={t('notifications.unread')} />
+        )
+      }
       onPress={() => openNotification(notification)}
     />
   );
@@ -53,7 +64,11 @@ export function NotificationsScreen() {
               variant="header"
               icon="checkmark-done"
               label={t('notifications.markAllRead')}
-              onPress={() => dispatch(markNotificationsRead({until: page.items[0].createdAt}))}
+              onPress={() =>
+                dispatch(
+                  markNotificationsRead({until: page.items[0].createdAt}),
+                )
+              }
             />
           )
         }

@@ -46,6 +46,11 @@ export function MoreScreen({navigation}) {
             value={rideCount}
             onPress={() => navigation.navigate(ROUTES.RIDES)}
           />
+          <ListRow
+            icon="people-outline"
+            title={t('friends.title')}
+            onPress={() => navigation.navigate(ROUTES.FRIENDS)}
+          />
           <OfflinePacksRow />
         </RowGroup>
         <RowGroup>

@@ -21,12 +21,14 @@ export async function deleteMeetupChat(client, eventId) {
 
 /** @returns {Promise<import('./schema').MessagePage>} */
 export async function fetchMessages(client, chatId, cursor) {
-  return (await client.get(`/chats/${chatId}/messages`, {params: {cursor}})).data;
+  return (await client.get(`/chats/${chatId}/messages`, {params: {cursor}}))
+    .data;
 }
 
 /** @returns {Promise<import('./schema').Message>} */
 export async function putMessage(client, {id, chatId, body, photoId, placeId}) {
-  return (await client.put(`/messages/${id}`, {chatId, body, photoId, placeId})).data;
+  return (await client.put(`/messages/${id}`, {chatId, body, photoId, placeId}))
+    .data;
 }
 
 export async function putChatReadMark(client, {chatId, until}) {

@@ -1,6 +1,3 @@
-// A photo takes longer than an ordinary request on a weak mobile connection.
-const UPLOAD_TIMEOUT_MS = 60000;
-
 /** @returns {Promise<import('./schema').ReviewPage>} */
 export async function fetchReviewPage(client, {targetType, targetId}, cursor) {
   const path = `/reviews/${targetType}/${targetId}`;
@@ -20,15 +17,6 @@ export async function fetchRatings(client, regionId) {
 /** @returns {Promise<import('./schema').Review[]>} */
 export async function fetchOwnReviews(client) {
   return (await client.get('/reviews')).data.items;
-}
-
-export async function putReviewPhoto(client, photoId, uploadPart) {
-  const form = new FormData();
-  form.append('photo', uploadPart);
-  await client.put(`/member-photos/${photoId}`, form, {
-    headers: {'Content-Type': 'multipart/form-data'},
-    timeout: UPLOAD_TIMEOUT_MS,
-  });
 }
 
 /** @returns {Promise<import('./schema').Review>} */
