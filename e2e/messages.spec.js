@@ -113,7 +113,7 @@ test('older messages load while scrolling back', async ({app}) => {
   await expect(async () => {
     await app.page
       .getByTestId('message-list')
-      .evaluate(list => list.scrollTo(0, list.scrollHeight));
+      .evaluate(list => list.scrollBy(0, list.scrollHeight));
     await expect(app.getText('Message 1')).toBeVisible({timeout: 1000});
   }).toPass();
 });

@@ -4,7 +4,7 @@ const {launchWithFriend} = require('../support/friends');
 const getTray = ({page}) =>
   page.evaluate(() => window.device.getState().systemNotifications);
 
-test('10: a message in the background arrives as a push and an unread notification', async ({
+test('acceptance 10: a message in the background arrives as a push and an unread notification', async ({
   app,
 }) => {
   const friend = await launchWithFriend(app);

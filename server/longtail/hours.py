@@ -139,3 +139,11 @@ def normalize_hours(expression: str, today: date) -> Hours:
             raise HoursError(f"{expression!r} differs between weeks, first on {day}")
         weekly[day.weekday()] = intervals
     return Hours(weekly=weekly, closures=find_closures(dates, set(intervals_by_date), weekly))
+
+
+def find_hours(expression: str | None, today: date) -> Hours | None:
+    """Return None for unknown hours, which includes an expression whose dates have all passed."""
+    try:
+        return normalize_hours(expression, today) if expression else None
+    except HoursError:
+        return None

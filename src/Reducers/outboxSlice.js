@@ -4,6 +4,7 @@ import {
   receiveNewestMessages,
   selectThread,
 } from './chatsSlice';
+import {selectSyncEntries} from './syncQueueSlice';
 
 /** Payload: `{chatId}` with `body` or `placeId`. */
 export const sendMessage = createAction('outbox/sendMessage');
@@ -56,6 +57,10 @@ export const outboxSlice = createSlice({
 export const {discardMessage, failMessage, queueMessage, resendMessage} =
   outboxSlice.actions;
 export const {selectNextOutgoingMessage, selectOutbox} = outboxSlice.selectors;
+
+/** The number of writes and messages that signing out would discard. */
+export const selectUnsentCount = state =>
+  selectSyncEntries(state).length + selectOutbox(state).length;
 
 /** A chat's unsent and stored messages, newest first. */
 export const selectMessages = createSelector(

@@ -2,18 +2,10 @@ from datetime import date
 
 from longtail.day_passes import schemas
 from longtail.day_passes.models import DayPass
-from longtail.hours import Hours, HoursError, normalize_hours
+from longtail.hours import find_hours
 from longtail.listings.service import list_listings, serialize_venue
 from longtail.localization import Language, localize_text
 from longtail.regions.models import Region
-
-
-def get_hours(day_pass: DayPass, today: date) -> Hours | None:
-    """Return None for unknown hours, which includes an expression whose dates have all passed."""
-    try:
-        return normalize_hours(day_pass.opening_hours, today) if day_pass.opening_hours else None
-    except HoursError:
-        return None
 
 
 def serialize_day_passes(region: Region, language: Language, today: date) -> list[schemas.DayPass]:
@@ -30,7 +22,7 @@ def serialize_day_passes(region: Region, language: Language, today: date) -> lis
             source=day_pass.source,
             is_agent_price=day_pass.is_agent_price or None,
             price_valid_until=day_pass.price_valid_until,
-            hours=get_hours(day_pass, today),
+            hours=find_hours(day_pass.opening_hours, today),
             note=localize_text(day_pass.note, language) if day_pass.note else None,
         )
         for day_pass in list_listings(DayPass, region)

@@ -4,7 +4,7 @@ from datetime import date
 from sqlalchemy import select
 
 from longtail.extensions import db
-from longtail.hours import Hours, HoursError, normalize_hours
+from longtail.hours import find_hours
 from longtail.localization import Language, localize_text
 from longtail.photos.schemas import Photo
 from longtail.places import schemas
@@ -25,14 +25,6 @@ def list_places(region: Region, *, is_withdrawn: bool = False) -> Sequence[Place
 def list_curated_places(region: Region) -> Sequence[Place]:
     statement = select(Place).filter_by(region_id=region.id, is_curated=True, is_withdrawn=False)
     return db.session.scalars(statement.order_by(Place.priority.desc(), Place.id)).all()
-
-
-def get_hours(place: Place, today: date) -> Hours | None:
-    """Return None for unknown hours, which includes an expression whose dates have all passed."""
-    try:
-        return normalize_hours(place.opening_hours, today) if place.opening_hours else None
-    except HoursError:
-        return None
 
 
 def serialize_place(
@@ -56,7 +48,7 @@ def serialize_place(
         tip=localize_text(place.tip, language) if place.tip else None,
         phone=place.phone,
         website=place.website,
-        hours=get_hours(place, today),
+        hours=find_hours(place.opening_hours, today),
         price_level=place.price_level,
         foreigner_fee_thb=place.foreigner_fee_thb,
         thai_fee_thb=place.thai_fee_thb,

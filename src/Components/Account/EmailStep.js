@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
+import {selectUnsentCount} from '../../Reducers/outboxSlice';
 import {selectProfile} from '../../Reducers/profileSlice';
 import {selectHasUnsavedRide} from '../../Reducers/recordingSlice';
 import {requestCode, selectSignIn} from '../../Reducers/signInSlice';
-import {selectSyncEntries} from '../../Reducers/syncQueueSlice';
 import {describeFailure} from '../../Services/formatting';
 import {normalizeEmail} from '../../Services/signInInput';
 import {Button} from '../Common/Button';
@@ -21,7 +21,7 @@ export function EmailStep({title, onCancel}) {
   const {email, isPending, failure} = useSelector(selectSignIn);
   // While the sheet is visible, a stored profile means that its session has expired.
   const expiredProfile = useSelector(selectProfile);
-  const unsentCount = useSelector(selectSyncEntries).length;
+  const unsentCount = useSelector(selectUnsentCount);
   const hasUnsavedRide = useSelector(selectHasUnsavedRide);
   const [text, setText] = useState(email || (expiredProfile?.email ?? ''));
   const isSwitchingMember =

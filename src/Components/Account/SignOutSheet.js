@@ -1,14 +1,14 @@
 import {useDispatch, useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
+import {selectUnsentCount} from '../../Reducers/outboxSlice';
 import {selectHasUnsavedRide} from '../../Reducers/recordingSlice';
 import {signOut} from '../../Reducers/sessionSlice';
-import {selectSyncEntries} from '../../Reducers/syncQueueSlice';
 import {ConfirmSheet} from '../Common/ConfirmSheet';
 
 export function SignOutSheet({isVisible, onClose}) {
   const {t} = useLocale();
   const dispatch = useDispatch();
-  const unsentCount = useSelector(selectSyncEntries).length;
+  const unsentCount = useSelector(selectUnsentCount);
   const hasUnsavedRide = useSelector(selectHasUnsavedRide);
   const rideTexts = hasUnsavedRide && {
     title: t('recorder.signOutTitle'),

@@ -1,4 +1,5 @@
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {
   MIN_TARGET_SIZE,
   RADII,
@@ -14,7 +15,6 @@ import {RatingLabel} from './RatingLabel';
 
 const IMAGE_SIZE = 108;
 const NARROW_IMAGE_WIDTH = 76;
-const MIN_REGULAR_SCREEN_WIDTH = 360;
 const SKELETON_ROW_KEYS = [1, 2, 3, 4];
 
 /** A list card. `target` is `{targetType, targetId}` of a record that can be saved; `children` are badges. */
@@ -28,7 +28,7 @@ export function RowCard({
   onPress,
   children,
 }) {
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <View>

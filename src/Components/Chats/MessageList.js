@@ -69,6 +69,7 @@ export function MessageList({chat}) {
         keyExtractor={message => message.id}
         renderItem={renderMessage}
         onEndReached={() => dispatch(loadOlderMessages(chat.id))}
+        onEndReachedThreshold={0.5}
         ListFooterComponent={
           hasOlderMessages && !failure ? (
             <ActivityIndicator color={colors.primary} />

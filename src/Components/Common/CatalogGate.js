@@ -10,7 +10,7 @@ import {ScreenScroll} from './Screen';
 import {ErrorView} from './StateView';
 
 /** Shows `children` once there is a catalog; before that, `skeleton` or the cause of the failure. */
-export function CatalogGate({skeleton, children}) {
+export function CatalogGate({skeleton, isCompact = false, children}) {
   const {t} = useLocale();
   const dispatch = useDispatch();
   const catalog = useSelector(selectCatalog);
@@ -28,6 +28,7 @@ export function CatalogGate({skeleton, children}) {
       <ErrorView
         title={t('offline.firstLoadFailed')}
         failure={failure}
+        isCompact={isCompact}
         isRetrying={isRefreshing}
         onRetry={() => dispatch(refreshContent())}
       />

@@ -11,7 +11,7 @@ import {Text} from './Text';
 
 const ARCH_WIDTH = 168;
 
-/** An empty or failed state that says what to do next. `action` holds Button's props. */
+/** An empty or failed state that says what to do next. `action` holds Button's props, and `illustration` is optional. */
 export function StateView({
   illustration,
   icon,
@@ -26,7 +26,9 @@ export function StateView({
 
   return (
     <View style={styles.container}>
-      <Artwork illustration={illustration} style={styles.arch} />
+      {illustration && (
+        <Artwork illustration={illustration} style={styles.arch} />
+      )}
       <View
         style={[
           styles.emblem,
@@ -49,12 +51,12 @@ export function StateView({
   );
 }
 
-export function ErrorView({title, failure, onRetry, isRetrying}) {
+export function ErrorView({title, failure, onRetry, isRetrying, isCompact}) {
   const locale = useLocale();
 
   return (
     <StateView
-      illustration={{scene: 'island', palette: 'dusk'}}
+      illustration={isCompact ? null : {scene: 'island', palette: 'dusk'}}
       icon={
         failure.code === 'unreachable'
           ? 'cloud-offline-outline'

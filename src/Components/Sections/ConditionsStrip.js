@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useCurrentWeather} from '../../Hooks/useCurrentWeather';
 import {useInstantFormatter} from '../../Hooks/useInstantFormatter';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectLocalTime, selectSunTimes} from '../../Reducers/regionSelectors';
 import {formatClockTime, joinDetails} from '../../Services/formatting';
@@ -17,9 +18,10 @@ import {Text} from '../Common/Text';
 import {Touchable} from '../Common/Touchable';
 
 function Condition({icon, color = 'primary', value, label}) {
+  const isNarrow = useIsNarrowScreen();
   return (
     <View style={styles.condition}>
-      <Icon name={icon} size={24} color={color} />
+      {!isNarrow && <Icon name={icon} size={24} color={color} />}
       <View style={styles.texts}>
         <Text variant="subheading">{value}</Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>

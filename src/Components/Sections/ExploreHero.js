@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {selectIsOnline} from '../../Reducers/deviceSlice';
@@ -29,6 +30,21 @@ const PALETTES_BY_TIME_OF_DAY = {
   evening: 'dusk',
 };
 
+function EmergencyButton({isCompact}) {
+  const {t} = useLocale();
+  const navigation = useNavigation();
+  const props = {
+    icon: 'medkit',
+    label: t('emergency.title'),
+    onPress: () => navigation.navigate(ROUTES.EMERGENCY),
+  };
+  return isCompact ? (
+    <IconButton variant="header" {...props} />
+  ) : (
+    <HeaderPill {...props} />
+  );
+}
+
 export function ExploreHero() {
   const {isDark} = useTheme();
   const {t, language} = useLocale();
@@ -38,6 +54,7 @@ export function ExploreHero() {
   const timeOfDay = useSelector(selectTimeOfDay);
   const isOnline = useSelector(selectIsOnline);
   const isSignedIn = useSelector(selectIsSignedIn);
+  const isNarrow = useIsNarrowScreen();
   const [isRegionSheetVisible, setIsRegionSheetVisible] = useState(false);
 
   return (
@@ -67,11 +84,7 @@ export function ExploreHero() {
             onPress={() => setIsRegionSheetVisible(true)}
           />
           <View style={styles.controls}>
-            <HeaderPill
-              icon="medkit"
-              label={t('emergency.title')}
-              onPress={() => navigation.navigate(ROUTES.EMERGENCY)}
-            />
+            <EmergencyButton isCompact={isSignedIn && isNarrow} />
             {isSignedIn && <NotificationsButton />}
           </View>
         </View>
@@ -114,7 +127,6 @@ const styles = StyleSheet.create({
   },
   controls: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },

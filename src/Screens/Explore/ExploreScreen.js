@@ -43,7 +43,7 @@ export function ExploreScreen() {
         <ExploreHero />
         <ConditionsStrip />
         <RecordingNotice style={styles.inset} />
-        <CatalogGate skeleton={<ExploreSkeleton />}>
+        <CatalogGate isCompact skeleton={<ExploreSkeleton />}>
           <CatalogNotice style={styles.inset} />
           <ChipRow>
             <CategoryChips />
