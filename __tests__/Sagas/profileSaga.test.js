@@ -1,0 +1,25 @@
+import {selectProfile, updateProfile} from '../../src/Reducers/profileSlice';
+import {setLanguage} from '../../src/Reducers/settingsSlice';
+import {createPhone, launchStore, signIn} from '../support/phone';
+
+test('change of language keeps a queued role', async () => {
+  const phone = createPhone();
+  const app = await launchStore(phone);
+  await signIn(app);
+  phone.device.update({isAirplaneMode: true});
+  app.dispatch(
+    updateProfile({
+      displayName: 'Emma',
+      homeCountry: null,
+      language: 'en',
+      role: 'expat',
+    }),
+  );
+
+  app.dispatch(setLanguage('th'));
+
+  expect(app.select(selectProfile)).toMatchObject({
+    language: 'th',
+    role: 'expat',
+  });
+});

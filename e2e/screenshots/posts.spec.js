@@ -1,0 +1,157 @@
+const path = require('node:path');
+const {test} = require('../support/fixtures');
+const {
+  addReviewPhoto,
+  createAuthor,
+  fillReview,
+  openQuestion,
+  postAnswer,
+  postQuestion,
+  postReview,
+  uploadPhoto,
+} = require('../support/posts');
+const {captureFullLength, captureScreen} = require('../support/screenshots');
+
+const PHOTO_PATH = path.join(
+  __dirname,
+  '../../src/Assets/Illustrations/temple-sunset.webp',
+);
+const QUESTION_TITLE = 'What’s the cheapest way from the airport to Kata?';
+const EXTERNAL_REVIEW = {
+  id: '1',
+  source: 'Sample source',
+  authorName: 'Lena',
+  rating: 4.5,
+  text: 'Free to enter, with sarongs to borrow at the door.',
+  url: 'https://example.com/reviews/1',
+  photos: [],
+  publishedAt: '2026-11-02',
+};
+
+async function postSampleReviews(app) {
+  const nok = await createAuthor(app.page, 'Nok S.', 'local');
+  await postReview(
+    app,
+    await createAuthor(app.page, 'Ravi K.'),
+    'Wat Chalong',
+    {rating: 3, body: 'Very busy by ten.'},
+  );
+  for (const name of ['Tom H.', 'Jonas Maximilian Mustermann']) {
+    await postReview(
+      app,
+      await createAuthor(app.page, name, 'expat'),
+      'Wat Chalong',
+      {
+        rating: 5,
+        body: 'Calm and beautifully kept. We borrowed a sarong at the door.',
+      },
+    );
+  }
+  await postReview(app, nok, 'Wat Chalong', {
+    rating: 5,
+    body: 'Come early, before the tour buses. The top terrace of the chedi catches the breeze.',
+    photoIds: [await uploadPhoto(nok, PHOTO_PATH)],
+  });
+}
+
+async function postSampleQuestions(page) {
+  const emma = await createAuthor(page, 'Emma L.');
+  const nok = await createAuthor(page, 'Nok', 'local');
+  const tom = await createAuthor(page, 'Tom', 'expat');
+  await postQuestion(tom, {
+    title: 'Where can I eat vegan in Old Town?',
+    tags: ['food'],
+  });
+  const questionId = await postQuestion(emma, {
+    title: QUESTION_TITLE,
+    body: 'We land at noon with two backpacks.',
+    tags: ['transport', 'beaches'],
+  });
+  await postAnswer(tom, questionId, 'A shared minivan leaves once it is full.');
+  const answerId = await postAnswer(
+    nok,
+    questionId,
+    'Take the Smart Bus down the west coast. It takes about two hours.',
+  );
+  await tom.put(`/answers/${answerId}/vote`);
+}
+
+test('reviews', async ({app, page}) => {
+  await page.route('**/external-reviews', route =>
+    route.fulfill({json: {items: [EXTERNAL_REVIEW]}}),
+  );
+  await postSampleReviews(app);
+  await app.launchLoaded({clockOffsetMs: 0});
+  await app.signIn();
+  await app.search('Wat Chalong');
+  await captureScreen(app, 'reviews-card');
+  await app.getCard('Wat Chalong').click();
+  await captureFullLength(app, 'reviews-detail', 2300);
+  await app.openTab('From the web');
+  await captureScreen(app, 'reviews-web');
+  await app.press('Write a review: Reviews');
+  await app.press('Post review');
+  await captureScreen(app, 'reviews-form-errors');
+  await fillReview(app, 'The firecrackers made us jump.');
+  await addReviewPhoto(app, PHOTO_PATH);
+  await captureScreen(app, 'reviews-form');
+  await app.updateDevice({isAirplaneMode: true});
+  await app.press('Post review');
+  await app.press('Write a review: Reviews');
+  await captureScreen(app, 'reviews-second-attempt');
+  await app.press('Back');
+  await app.press('See all reviews');
+  await captureScreen(app, 'reviews-list-offline');
+  await page.emulateMedia({colorScheme: 'dark'});
+  await app.press('Report Nok S.’s review');
+  await captureScreen(app, 'reviews-report-dark');
+});
+
+test('questions', async ({app, page}) => {
+  await postSampleQuestions(page);
+  await app.launchLoaded({clockOffsetMs: 0});
+  await app.openTab('Community');
+  await captureScreen(app, 'questions-feed');
+  await page.getByRole('searchbox').fill('snowboard');
+  await app.getHeading('Nobody has asked that').waitFor();
+  await captureScreen(app, 'questions-no-matches');
+  await app.press('Ask');
+  await captureScreen(app, 'questions-ask');
+  await app.press('Back');
+  await openQuestion(app, QUESTION_TITLE);
+  await captureScreen(app, 'questions-thread');
+  await app.updateDevice({isAirplaneMode: true});
+  await app.press('Write an answer');
+  await page
+    .getByRole('textbox', {name: 'Your answer'})
+    .fill('The bus takes cards.');
+  await captureScreen(app, 'questions-answer-offline');
+});
+
+test('questions in Thai and dark', async ({app, page}) => {
+  const nok = await createAuthor(page, 'นก', 'local');
+  const questionId = await postQuestion(nok, {
+    title: 'หาดไหนเหมาะกับเด็กเล็กบ้าง',
+    tags: ['family'],
+  });
+  await postAnswer(nok, questionId, 'หาดในยางน้ำตื้นและมีร่มไม้');
+  await page.emulateMedia({colorScheme: 'dark'});
+  await app.launchLoaded({clockOffsetMs: 0, language: 'th'});
+  await app.openTab('ชุมชน');
+  await captureScreen(app, 'questions-feed-thai-dark');
+  await app.getCard('หาดไหนเหมาะกับเด็กเล็กบ้าง').click();
+  await captureScreen(app, 'questions-thread-thai-dark');
+});
+
+test('role and deletion', async ({app}) => {
+  await app.launchLoaded();
+  await app.signIn();
+  await app.openTab('More');
+  await app.press('Edit profile');
+  await captureScreen(app, 'privacy-role');
+  await app.press('Back');
+  await app.getCard('Delete my data').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'privacy-rows');
+  await app.press('Delete my data');
+  await captureScreen(app, 'privacy-delete');
+});
