@@ -4,7 +4,9 @@ const {
   addReviewPhoto,
   createAuthor,
   fillReview,
+  getSignedInAuthor,
   openQuestion,
+  openReviewForm,
   postAnswer,
   postQuestion,
   postReview,
@@ -141,6 +143,42 @@ test('questions in Thai and dark', async ({app, page}) => {
   await captureScreen(app, 'questions-feed-thai-dark');
   await app.getCard('หาดไหนเหมาะกับเด็กเล็กบ้าง').click();
   await captureScreen(app, 'questions-thread-thai-dark');
+});
+
+test('refused review on a small phone', async ({app, page}) => {
+  await page.setViewportSize({width: 320, height: 640});
+  await openReviewForm(app, 'Promthep Cape');
+  await postReview(app, await getSignedInAuthor(app), 'Promthep Cape', {
+    rating: 2,
+    body: 'Too crowded at sunset.',
+  });
+  await fillReview(app, 'Walk down the path for some space.');
+  await app.press('Post review');
+  await app.getButton('Edit your review').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'reviews-refused-small');
+  await app.getButton('Options for your review').first().click();
+  await captureScreen(app, 'reviews-menu-small');
+  await app.press('Close');
+  await app.press('Edit your review');
+  await captureScreen(app, 'reviews-replace-small');
+});
+
+test('question failures', async ({app, page}) => {
+  const title = 'Is the Rawai pier open on Sundays?';
+  await postQuestion(await createAuthor(page, 'Mia B.'), {title});
+  await app.launchLoaded({clockOffsetMs: 0});
+  await app.updateDevice({isAirplaneMode: true});
+  await app.openTab('Community');
+  await captureScreen(app, 'questions-error');
+  await app.updateDevice({isAirplaneMode: false});
+  await page.route('**/api/v1/questions/*', route => route.abort());
+  await openQuestion(app, title);
+  await captureScreen(app, 'questions-thread-error');
+  await page.route('**/api/v1/questions/*', route =>
+    route.fulfill({status: 404, json: {code: 'not_found', message: ''}}),
+  );
+  await app.press('Try again');
+  await captureScreen(app, 'questions-removed');
 });
 
 test('role and deletion', async ({app}) => {

@@ -1,7 +1,8 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../Hooks/useLocale';
 import {formatNumber} from '../../Services/formatting';
 import {countCharacters, findLengthError} from '../../Services/postText';
+import {SPACING} from '../../Theme/layout';
 import {Text} from '../Common/Text';
 import {TextField} from '../Common/TextField';
 
@@ -13,7 +14,7 @@ export function PostTextField({value, limits, isValidated, ...props}) {
   const maxLength = formatNumber(limits.maxLength, language);
 
   return (
-    <View>
+    <View style={styles.field}>
       <TextField
         value={value}
         error={
@@ -31,3 +32,5 @@ export function PostTextField({value, limits, isValidated, ...props}) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({field: {gap: SPACING.xs}});

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
 import {getReviewRecordKey, removeReview} from '../../Reducers/ownReviewsSlice';
@@ -15,6 +15,9 @@ import {PostCard} from '../Members/PostCard';
 import {PostMenu} from '../Members/PostMenu';
 import {ReviewPhotos} from './ReviewPhotos';
 import {Stars} from './Stars';
+
+// Below this width, stars beside the byline would leave no room for the name.
+const MIN_REGULAR_SCREEN_WIDTH = 360;
 
 /** Why the member's own review is not public, if it is not. */
 function ReviewStatus({review, onEdit}) {
@@ -65,6 +68,8 @@ export function ReviewCard({review, targetName}) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const profile = useSelector(selectProfile);
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_SCREEN_WIDTH;
+  const stars = <Stars rating={review.rating} />;
   const {id, targetType, targetId} = review;
   // A review that has not reached the server has no author yet.
   const author = review.author ?? profile;
@@ -82,7 +87,7 @@ export function ReviewCard({review, targetName}) {
         createdAt={review.createdAt}
         trailing={
           <>
-            <Stars rating={review.rating} />
+            {!isNarrow && stars}
             <PostMenu
               postType="review"
               postId={id}
@@ -93,6 +98,7 @@ export function ReviewCard({review, targetName}) {
           </>
         }
       />
+      {isNarrow && stars}
       <Text selectable>{review.body}</Text>
       <ReviewPhotos photos={review.photos} author={author.displayName} />
       <ReviewStatus review={review} onEdit={openForm} />
