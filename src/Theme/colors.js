@@ -24,6 +24,7 @@ export const LIGHT_COLORS = {
   onHeader: '#FFFFFF',
   onHeaderMuted: '#D3E9EA',
   skeleton: '#ECE6D8',
+  ratingStar: '#B97D0E',
   photoBackdrop: '#050F13',
   photoOverlay: '#050F13B3',
 

@@ -1,3 +1,4 @@
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
@@ -20,4 +21,4 @@ class MemberList(ApiSchema):
 
 
 class MemberQuery(ApiSchema):
-    query: SingleLineText = Field(min_length=2, max_length=MAX_DISPLAY_NAME_LENGTH)
+    query: Annotated[SingleLineText, Field(min_length=2, max_length=MAX_DISPLAY_NAME_LENGTH)]

@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
@@ -17,7 +18,7 @@ class QuestionQuery(PageQuery):
 
 
 class QuestionInput(ApiSchema):
-    title: SingleLineText = Field(min_length=10, max_length=150)
+    title: Annotated[SingleLineText, Field(min_length=10, max_length=150)]
     body: OptionalMultilineText = Field(max_length=MAX_BODY_LENGTH)
     tags: list[QuestionTag] = Field(max_length=3)
 

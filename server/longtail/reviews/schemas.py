@@ -1,4 +1,5 @@
 from datetime import date, datetime
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
@@ -13,14 +14,14 @@ from longtail.reviews.models import (
     MIN_BODY_LENGTH,
     ReviewTargetType,
 )
-from longtail.schemas import ApiSchema, OptionalMultilineText, Slug
+from longtail.schemas import ApiSchema, MultilineText, Slug
 
 
 class ReviewInput(ApiSchema):
     target_type: ReviewTargetType
     target_id: Slug
     rating: int = Field(ge=1, le=5)
-    body: OptionalMultilineText = Field(min_length=MIN_BODY_LENGTH, max_length=MAX_BODY_LENGTH)
+    body: Annotated[MultilineText, Field(min_length=MIN_BODY_LENGTH, max_length=MAX_BODY_LENGTH)]
     photo_ids: list[UUID] = Field(default=[], max_length=MAX_PHOTO_COUNT)
 
 
