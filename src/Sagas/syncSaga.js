@@ -9,15 +9,8 @@ import {
   race,
   select,
   take,
-  takeLatest,
 } from 'redux-saga/effects';
 import {refreshContent} from '../Reducers/deviceSlice';
-import {
-  endSession,
-  expireSession,
-  selectIsSignedIn,
-  startSession,
-} from '../Reducers/sessionSlice';
 import {
   completeSyncEntry,
   isQueuedAction,
@@ -25,6 +18,7 @@ import {
   selectSyncEntries,
 } from '../Reducers/syncQueueSlice';
 import {toFailure} from '../Services/Api/client';
+import {runWhileSignedIn} from './effects';
 import {REFRESHERS, SENDERS} from './memberResources';
 
 const FIRST_RETRY_DELAY_MS = 1000;
@@ -71,9 +65,6 @@ function* synchronizeRecords(progress) {
  * A change of session cancels the loop, so a queue is never sent under another member's token.
  */
 function* runSyncLoop() {
-  if (!(yield select(selectIsSignedIn))) {
-    return;
-  }
   const triggers = yield actionChannel(
     [isQueuedAction, refreshContent, rejectSyncEntry],
     buffers.expanding(),
@@ -101,6 +92,4 @@ function* runSyncLoop() {
   }
 }
 
-export function* watchSyncQueue() {
-  yield takeLatest([startSession, endSession, expireSession], runSyncLoop);
-}
+export const watchSyncQueue = () => runWhileSignedIn(runSyncLoop);

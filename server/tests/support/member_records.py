@@ -5,6 +5,7 @@ from uuid import uuid4
 
 from tests.support.community import API, get_member_id, open_direct_chat, put_report, upload_photo
 from tests.support.images import build_image_bytes
+from tests.support.itineraries import build_request
 from tests.support.trails import build_trail
 
 PRIVATE_TEXT = "Known only to its owner"
@@ -33,6 +34,7 @@ def build_bodies(ids):
             "elevationGainM": 0,
             "points": [[7.81, 98.3, None, None, 0], [7.82, 98.3, None, None, 0]],
         },
+        "/itineraries/{itinerary_id}": build_request(status="draft", title=PRIVATE_TEXT),
         "/messages/{message_id}": {
             "chatId": ids["chat_id"],
             "body": PRIVATE_TEXT,
@@ -48,8 +50,8 @@ def build_upload():
 
 def create_every_record(client, friend_client):
     """Return the records' ids, by the name that each has as a path parameter."""
-    id_names = ["question_id", "answer_id", "review_id", "tip_id", "ride_id", "message_id"]
-    ids = {name: str(uuid4()) for name in id_names} | {
+    record_names = ["question", "answer", "review", "tip", "ride", "itinerary", "message"]
+    ids = {f"{name}_id": str(uuid4()) for name in record_names} | {
         "member_id": get_member_id(client),
         "chat_id": open_direct_chat(client, friend_client),
         "photo_id": upload_photo(client),

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {getReviewRecordKey, removeReview} from '../../Reducers/ownReviewsSlice';
 import {selectProfile} from '../../Reducers/profileSlice';
@@ -15,9 +16,6 @@ import {PostCard} from '../Members/PostCard';
 import {PostMenu} from '../Members/PostMenu';
 import {ReviewPhotos} from './ReviewPhotos';
 import {Stars} from './Stars';
-
-// Below this width, stars beside the byline would leave no room for the name.
-const MIN_REGULAR_SCREEN_WIDTH = 360;
 
 /** Why the member's own review is not public, if it is not. */
 function ReviewStatus({review, onEdit}) {
@@ -68,7 +66,7 @@ export function ReviewCard({review, targetName}) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const profile = useSelector(selectProfile);
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const stars = <Stars rating={review.rating} />;
   const {id, targetType, targetId} = review;
   // A review that has not reached the server has no author yet.

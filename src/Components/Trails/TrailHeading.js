@@ -6,6 +6,7 @@ import {joinDetails} from '../../Services/formatting';
 import {RADII, SPACING} from '../../Theme/layout';
 import {pickSceneIllustration} from '../../Theme/listingTheme';
 import {ACTIVITY_ICONS} from '../../Theme/trailTheme';
+import {RatingLabel} from '../Cards/RatingLabel';
 import {Artwork} from '../Common/Artwork';
 import {Badge} from '../Common/Badge';
 import {DetailHeading} from '../Detail/DetailHeading';
@@ -32,6 +33,7 @@ export function TrailHeading({trail}) {
             {trail.isPlannedFromMap && (
               <Badge icon="map-outline" label={t('trails.planned.title')} />
             )}
+            <RatingLabel target={{targetType: 'trail', targetId: trail.id}} />
           </View>
         </DetailHeading>
       </View>

@@ -4,6 +4,7 @@ import {useLocale} from '../../Hooks/useLocale';
 import {ROUTES} from '../../Services/routeNames';
 import {describeDistanceAndGain} from '../../Services/Tracks/trackText';
 import {pickSceneIllustration} from '../../Theme/listingTheme';
+import {RatingLabel} from '../Cards/RatingLabel';
 import {PinCard} from '../Map/PinCard';
 import {DifficultyBadge} from './DifficultyBadge';
 
@@ -21,6 +22,7 @@ export function TrailPinCard({pin}) {
       onPress={() =>
         navigation.navigate(ROUTES.TRAIL_DETAIL, {trailId: trail.id})
       }>
+      <RatingLabel target={{targetType: 'trail', targetId: trail.id}} />
       <DifficultyBadge difficulty={trail.difficulty} />
     </PinCard>
   );

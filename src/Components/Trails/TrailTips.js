@@ -31,7 +31,7 @@ export function TrailTips({trailId}) {
   const {tips, nextCursor, isLoading, failure} = useSelector(state =>
     selectTipList(state, trailId),
   );
-  const otherTips = tips?.filter(tip => tip.authorId !== profile?.id);
+  const otherTips = tips?.filter(tip => tip.author.id !== profile?.id);
   const openEditor = tipId =>
     navigation.navigate(ROUTES.TRAIL_TIP, {trailId, tipId});
 
@@ -50,12 +50,12 @@ export function TrailTips({trailId}) {
         <TipCard
           key={tip.id}
           tip={tip}
-          authorName={profile.displayName}
+          author={profile}
           onEdit={() => openEditor(tip.id)}
         />
       ))}
       {otherTips?.map(tip => (
-        <TipCard key={tip.id} tip={tip} authorName={tip.authorName} />
+        <TipCard key={tip.id} tip={tip} author={tip.author} />
       ))}
       {otherTips?.length === 0 && ownTips.length === 0 && !failure && (
         <Text color="textSecondary">{t('tips.empty')}</Text>

@@ -5,6 +5,7 @@ import {Notice} from '../../Components/Common/Notice';
 import {Text} from '../../Components/Common/Text';
 import {NotFoundScreen} from '../../Components/Detail/NotFoundScreen';
 import {ListingActions} from '../../Components/Listings/ListingActions';
+import {ReviewsSection} from '../../Components/Reviews/ReviewsSection';
 import {NavigateBar} from '../../Components/Trails/NavigateBar';
 import {RoutePlanning} from '../../Components/Trails/RoutePlanning';
 import {TrackDetailLayout} from '../../Components/Trails/TrackDetailLayout';
@@ -85,6 +86,7 @@ function TrailDetail({trail}) {
       }>
       <TrailNotes trail={trail} />
       <TrailTips trailId={id} />
+      <ReviewsSection targetType="trail" targetId={id} targetName={name} />
       <TrailTimes trail={trail} />
     </TrackDetailLayout>
   );
