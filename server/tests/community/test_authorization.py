@@ -55,6 +55,8 @@ def call_every_operation(client, ids):
         body = {"json": bodies.get(path)} if method == "put" else {}
         if path == "/member-photos/{photo_id}":
             body = {"data": build_upload()}
+        if path.startswith("/reports/"):
+            path, body = "/reports/message/{message_id}", {"json": {"reason": "spam"}}
         return client.open(API + path.format(**ids), method=method, **body)
 
     keys = [(method, path) for method, path, _ in OPERATIONS]
