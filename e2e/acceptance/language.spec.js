@@ -11,6 +11,7 @@ test('acceptance 12: switching to Thai shows the interface and guides in Thai', 
   await page.getByRole('dialog').waitFor({state: 'detached'});
 
   await app.openTab('ชุมชน');
+  await app.openTab('คู่มือ');
   await app.getCard('วีซ่าและการเข้าเมือง').click();
   await expect(app.getHeading('พำนักได้นานเท่าไร')).toBeVisible();
   await expect(app.getHeading('แหล่งข้อมูล')).toBeVisible();
