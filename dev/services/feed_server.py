@@ -1,4 +1,4 @@
-"""Serves sample feeds for the current time on FEED_PORT, as Open-Meteo and RainViewer would."""
+"""Serves sample feeds for the current time on FEED_PORT, in the formats of the real sources."""
 
 import logging
 import os
@@ -9,6 +9,7 @@ from typing import Any
 
 from flask import Flask, Response, request
 from sample_radar import render_tile
+from sample_rates import RATES_FROM_THB
 from sample_weather import sample_air, sample_conditions, sample_sea, summarize_day
 from werkzeug.serving import make_server
 
@@ -73,6 +74,12 @@ def get_marine() -> dict[str, Any]:
 @app.get("/air_quality")
 def get_air_quality() -> dict[str, Any]:
     return build_response(sample_air)
+
+
+@app.get("/rates")
+def get_rates() -> dict[str, Any]:
+    today = datetime.now(timezone(UTC_OFFSET))
+    return {"amount": 1.0, "base": "THB", "date": f"{today:%Y-%m-%d}", "rates": RATES_FROM_THB}
 
 
 @app.get("/radar")

@@ -10,6 +10,7 @@ export function useHandoff() {
 
   return {
     openUrl: url => linking.openUrl(url).catch(reportFailure),
+    shareFile: file => share.shareFile(file).catch(reportFailure),
     shareText: text => share.shareText(text).catch(reportFailure),
   };
 }

@@ -26,6 +26,8 @@ export const selectDayPass = (state, id) =>
 export const selectWithdrawnDayPass = (state, id) =>
   selectRecord(state, 'withdrawnDayPasses', id);
 
+export const selectPrices = state => selectList(state, 'prices');
+
 export const selectGuides = state => selectList(state, 'guides');
 export const selectGuide = (state, id) => selectRecord(state, 'guides', id);
 

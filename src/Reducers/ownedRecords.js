@@ -1,5 +1,5 @@
 /**
- * Sync rules of rides and tips, which are kept in a `byId` object. A record that the server refused
+ * Sync rules of records that are kept in a `byId` object. A record that the server refused
  * stays on the phone with its `failure`, so that nothing the member made is lost.
  */
 

@@ -4,9 +4,11 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
 
-from longtail.feeds.models import FeedKind
+from longtail.feeds.exchange_rates import parse_rates
+from longtail.feeds.models import Feed, FeedKind
 from longtail.feeds.open_meteo import parse_air_quality, parse_forecast, parse_sea_forecast
 from longtail.feeds.rainviewer import parse_radar
+from longtail.rates.service import store_rates
 from longtail.schemas import ApiSchema
 
 
@@ -15,6 +17,8 @@ class FeedFormat:
     # Raises ValueError for a malformed body.
     parse_body: Callable[[bytes], ApiSchema]
     refresh_interval: timedelta
+    # Copies a newly fetched value into the tables of its feature.
+    store_rows: Callable[[Feed], None] | None = None
 
 
 FEED_FORMATS = {
@@ -22,4 +26,5 @@ FEED_FORMATS = {
     FeedKind.MARINE: FeedFormat(parse_sea_forecast, timedelta(hours=1)),
     FeedKind.AIR_QUALITY: FeedFormat(parse_air_quality, timedelta(hours=1)),
     FeedKind.RADAR: FeedFormat(parse_radar, timedelta(minutes=5)),
+    FeedKind.RATES: FeedFormat(parse_rates, timedelta(hours=1), store_rates),
 }

@@ -13,12 +13,15 @@ class FeedKind(StrEnum):
     MARINE = "marine"
     AIR_QUALITY = "air_quality"
     RADAR = "radar"
+    RATES = "rates"
 
 
 class Feed(Model):
     __tablename__ = "feeds"
     __table_args__ = (
-        UniqueConstraint("region_id", "area_id", "kind", postgresql_nulls_not_distinct=True),
+        UniqueConstraint(
+            "region_id", "area_id", "kind", "source_number", postgresql_nulls_not_distinct=True
+        ),
     )
 
     id: Mapped[int] = mapped_column(primary_key=True)
@@ -26,6 +29,8 @@ class Feed(Model):
     # Null for the feed that serves every area without one of its own.
     area_id: Mapped[str | None] = mapped_column(ForeignKey("areas.id"))
     kind: Mapped[FeedKind]
+    # Distinguishes the feeds of a kind whose sources are merged, and is 1 for any other kind.
+    source_number: Mapped[int] = mapped_column(server_default="1")
     url: Mapped[str]
     credit: Mapped[str]
     # The last response that parsed, in the schema of its kind.

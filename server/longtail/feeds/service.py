@@ -17,22 +17,34 @@ MAX_ERROR_LENGTH = 300
 
 
 def list_feeds() -> Sequence[Feed]:
-    statement = select(Feed).order_by(Feed.region_id, Feed.kind, Feed.area_id.nulls_first())
+    statement = select(Feed).order_by(
+        Feed.region_id, Feed.kind, Feed.area_id.nulls_first(), Feed.source_number
+    )
     return db.session.scalars(statement).all()
 
 
-def find_feed(kind: FeedKind, region_id: str, area_id: str | None) -> Feed | None:
-    statement = select(Feed).filter_by(kind=kind, region_id=region_id, area_id=area_id)
+def find_feed(
+    kind: FeedKind, region_id: str, area_id: str | None, source_number: int = 1
+) -> Feed | None:
+    statement = select(Feed).filter_by(
+        kind=kind, region_id=region_id, area_id=area_id, source_number=source_number
+    )
     return db.session.scalar(statement)
 
 
 def register_feed(
-    kind: FeedKind, region_id: str, area_id: str | None, *, url: str, credit: str
+    kind: FeedKind,
+    region_id: str,
+    area_id: str | None,
+    *,
+    url: str,
+    credit: str,
+    source_number: int = 1,
 ) -> None:
     """Add or replace a feed, due at once. A new `url` drops the value of the previous source."""
-    feed = find_feed(kind, region_id, area_id)
+    feed = find_feed(kind, region_id, area_id, source_number)
     if feed is None:
-        feed = Feed(kind=kind, region_id=region_id, area_id=area_id)
+        feed = Feed(kind=kind, region_id=region_id, area_id=area_id, source_number=source_number)
         db.session.add(feed)
     if feed.url != url:
         feed.value = feed.fetched_at = feed.last_error = None
@@ -80,3 +92,5 @@ def refresh_feed(feed: Feed) -> None:
     feed.last_error = None
     feed.fetched_at = get_utc_now()
     feed.next_fetch_at = feed.fetched_at + feed_format.refresh_interval
+    if feed_format.store_rows:
+        feed_format.store_rows(feed)

@@ -3,6 +3,7 @@
 from io import BytesIO
 from uuid import uuid4
 
+from tests.support.budgets import build_budget_trip, build_expense
 from tests.support.community import API, get_member_id, open_direct_chat, put_report, upload_photo
 from tests.support.images import build_image_bytes
 from tests.support.itineraries import build_request
@@ -35,6 +36,8 @@ def build_bodies(ids):
             "points": [[7.81, 98.3, None, None, 0], [7.82, 98.3, None, None, 0]],
         },
         "/itineraries/{itinerary_id}": build_request(status="draft", title=PRIVATE_TEXT),
+        "/budget-trips/{budget_trip_id}": build_budget_trip(name=PRIVATE_TEXT),
+        "/expenses/{expense_id}": build_expense(ids["budget_trip_id"], note=PRIVATE_TEXT),
         "/messages/{message_id}": {
             "chatId": ids["chat_id"],
             "body": PRIVATE_TEXT,
@@ -50,7 +53,17 @@ def build_upload():
 
 def create_every_record(client, friend_client):
     """Return the records' ids, by the name that each has as a path parameter."""
-    record_names = ["question", "answer", "review", "tip", "ride", "itinerary", "message"]
+    record_names = [
+        "question",
+        "answer",
+        "review",
+        "tip",
+        "ride",
+        "itinerary",
+        "message",
+        "budget_trip",
+        "expense",
+    ]
     ids = {f"{name}_id": str(uuid4()) for name in record_names} | {
         "member_id": get_member_id(client),
         "chat_id": open_direct_chat(client, friend_client),

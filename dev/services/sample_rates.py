@@ -1,0 +1,26 @@
+"""Made-up exchange rates for development."""
+
+RATES_FROM_THB = {
+    "AED": 0.1028,
+    "AUD": 0.043,
+    "CAD": 0.039,
+    "CHF": 0.023,
+    "CNY": 0.2,
+    "EUR": 0.025,
+    "GBP": 0.021,
+    "HKD": 0.218,
+    "IDR": 465.0,
+    "ILS": 0.095,
+    "INR": 2.45,
+    "JPY": 4.3,
+    "KRW": 39.5,
+    "KWD": 0.0086,
+    "KZT": 14.6,
+    "MYR": 0.12,
+    "NZD": 0.048,
+    "RUB": 2.3,
+    "SEK": 0.27,
+    "SGD": 0.036,
+    "USD": 0.028,
+    "VND": 735.0,
+}

@@ -1,0 +1,1 @@
+"""Members' trip budgets and their expenses."""

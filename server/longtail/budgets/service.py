@@ -1,0 +1,60 @@
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import selectinload
+
+from longtail.accounts.models import Profile
+from longtail.budgets import schemas
+from longtail.budgets.models import BudgetTrip, Expense
+from longtail.errors import ApiError
+from longtail.extensions import db
+from longtail.member_records import MemberRecord, find_record
+
+# The limits bound a member's list, which is therefore not paginated.
+MAX_TRIP_COUNT = 50
+MAX_EXPENSE_COUNT = 5000
+
+
+def count_records(model: type[MemberRecord], owner: Profile) -> int:
+    return db.session.execute(select(func.count()).where(model.user_id == owner.id)).scalar_one()
+
+
+def list_trips(owner: Profile) -> list[schemas.BudgetTrip]:
+    statement = (
+        select(BudgetTrip)
+        .filter_by(user_id=owner.id)
+        .options(selectinload(BudgetTrip.expenses))
+        .order_by(BudgetTrip.created_at.desc())
+    )
+    return [schemas.BudgetTrip.model_validate(trip) for trip in db.session.scalars(statement)]
+
+
+def save_trip(trip_id: UUID, trip_input: schemas.BudgetTripInput, owner: Profile) -> None:
+    trip = find_record(BudgetTrip, trip_id, owner, for_update=True)
+    if trip is None:
+        if count_records(BudgetTrip, owner) >= MAX_TRIP_COUNT:
+            raise ApiError(422, "budget_trip_limit_reached", max_count=MAX_TRIP_COUNT)
+        trip = BudgetTrip(id=trip_id, user_id=owner.id, created_at=trip_input.created_at)
+        db.session.add(trip)
+    trip.name = trip_input.name
+    trip.total_thb = trip_input.total_thb
+
+
+def save_expense(expense_id: UUID, expense_input: schemas.ExpenseInput, owner: Profile) -> None:
+    """Convert at the input's rate, which the member saw and which may be days old."""
+    expense = find_record(Expense, expense_id, owner, for_update=True)
+    if find_record(BudgetTrip, expense_input.trip_id, owner) is None:
+        raise ApiError(422, "budget_trip_unknown")
+    if expense is None:
+        if count_records(Expense, owner) >= MAX_EXPENSE_COUNT:
+            raise ApiError(422, "expense_limit_reached", max_count=MAX_EXPENSE_COUNT)
+        expense = Expense(id=expense_id, user_id=owner.id, created_at=expense_input.created_at)
+        db.session.add(expense)
+    expense.trip_id = expense_input.trip_id
+    expense.amount = schemas.to_decimal(expense_input.amount)
+    expense.currency = expense_input.currency
+    expense.rate = schemas.to_decimal(expense_input.rate)
+    expense.amount_thb = expense_input.calculate_amount_thb()
+    expense.category = expense_input.category
+    expense.date = expense_input.date
+    expense.note = expense_input.note

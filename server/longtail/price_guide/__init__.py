@@ -1,0 +1,1 @@
+"""Everyday prices, as sourced ranges."""

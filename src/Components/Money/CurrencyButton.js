@@ -1,0 +1,46 @@
+import {useState} from 'react';
+import {Keyboard} from 'react-native';
+
+import {useLocale} from '../../Hooks/useLocale';
+import {Chip} from '../Common/Chip';
+import {HeaderPill} from '../Common/HeaderPill';
+import {CurrencySheet} from './CurrencySheet';
+
+/** Shows `currency` and opens the currency search. `variant` is `chip` or `header`. */
+export function CurrencyButton({
+  currency,
+  hasBaht,
+  variant = 'chip',
+  onChange,
+}) {
+  const {t} = useLocale();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsSheetVisible(true);
+  }
+
+  const buttonProps = {
+    label: currency,
+    'aria-label': t('money.changeCurrency', {currency}),
+    onPress: openSheet,
+  };
+
+  return (
+    <>
+      {variant === 'header' ? (
+        <HeaderPill hasChevron {...buttonProps} />
+      ) : (
+        <Chip trailingIcon="chevron-down" {...buttonProps} />
+      )}
+      <CurrencySheet
+        isVisible={isSheetVisible}
+        selectedCurrency={currency}
+        hasBaht={hasBaht}
+        onSelect={onChange}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
