@@ -318,7 +318,7 @@
   category: service
   low_thb: 250
   high_thb: 350
-  detail: { en: 'Per withdrawal; Visa is the lower, Mastercard the higher', th: ต่อครั้ง Visa ถูกกว่า Mastercard }
+  detail: { en: 'Per withdrawal at Kasikorn; Visa costs less than Mastercard', th: ต่อครั้งที่กสิกรไทย Visa ถูกกว่า Mastercard }
   source_url: https://www.kasikornbank.com/th/rate/fee/feePDF/servicingfees-th-25082026.pdf
   source_date: 2026-08-25
 

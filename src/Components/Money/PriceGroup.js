@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import {useHandoff} from '../../Hooks/useHandoff';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectHomeRate} from '../../Reducers/ratesSlice';
-import {formatSourceDate, joinDetails} from '../../Services/formatting';
+import {formatSourceDate} from '../../Services/formatting';
 import {convertFromThb} from '../../Services/Money/conversion';
 import {BAHT} from '../../Services/Money/currencies';
 import {formatMoneyRange} from '../../Services/Money/moneyText';
@@ -28,10 +28,7 @@ function PriceRow({price}) {
     <ListRow
       role="link"
       title={price.title}
-      subtitle={joinDetails(
-        price.detail,
-        formatSourceDate(price.source.date, language),
-      )}
+      subtitle={`${price.detail}\n${formatSourceDate(price.source.date, language)}`}
       accessibilityHint={t('prices.sourceHint')}
       trailing={
         <AmountPair
