@@ -12,7 +12,7 @@ EXPENSE_URL = f"/api/v1/expenses/{uuid4()}"
 
 
 @pytest.fixture(autouse=True)
-def trip(member_client):
+def create_trip(member_client):
     member_client.put(TRIP_URL, json=build_budget_trip())
 
 
