@@ -5,6 +5,7 @@ const ES_MODULE_DEPENDENCIES = [
   '@reduxjs',
   '@shopify',
   'cheap-ruler',
+  'country-to-currency',
   'github-slugger',
   'immer',
   'kdbush',

@@ -1,5 +1,6 @@
 import {AxiosError} from 'axios';
 
+import {handleBudgetRequest} from './budgetRecords';
 import {handleMessageRequest} from './messageRecords';
 import {handleReviewRequest, listReviews} from './reviewRecords';
 import {handleTrailRecordRequest, listTrailTips} from './trailRecords';
@@ -65,6 +66,8 @@ export function createFakeApiServer({catalog}) {
       };
       membersByEmail.set(email, {
         profile,
+        budgetTrips: new Map(),
+        expenses: new Map(),
         favourites: new Map(),
         itineraries: new Map(),
         messages: new Map(),
@@ -133,6 +136,12 @@ export function createFakeApiServer({catalog}) {
       case 'GET notifications':
       case 'PUT notifications':
         return handleMessageRequest({method, path, body}, member);
+      case 'GET budget-trips':
+      case 'PUT budget-trips':
+      case 'DELETE budget-trips':
+      case 'PUT expenses':
+      case 'DELETE expenses':
+        return handleBudgetRequest({method, path, body}, member);
       case 'GET rides':
       case 'PUT rides':
       case 'DELETE rides':

@@ -7,6 +7,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from longtail.accounts.routes import blueprint as accounts_blueprint
 from longtail.accounts.sockets import register_device
+from longtail.budgets.routes import blueprint as budgets_blueprint
 from longtail.catalog.routes import blueprint as catalog_blueprint
 from longtail.chats.routes import blueprint as chats_blueprint
 from longtail.config import API_PREFIX, SERVER_DIRECTORY, Settings, load_settings
@@ -31,6 +32,7 @@ from longtail.packs.routes import blueprint as packs_blueprint
 from longtail.photos.routes import blueprint as photos_blueprint
 from longtail.privacy.routes import blueprint as privacy_blueprint
 from longtail.questions.routes import blueprint as questions_blueprint
+from longtail.rates.routes import blueprint as rates_blueprint
 from longtail.reviews.commands import review_commands
 from longtail.reviews.routes import blueprint as reviews_blueprint
 from longtail.rides.routes import blueprint as rides_blueprint
@@ -57,6 +59,7 @@ SOCKET_OPTIONS: dict[str, Any] = {
 
 BLUEPRINTS = [
     accounts_blueprint,
+    budgets_blueprint,
     catalog_blueprint,
     favourites_blueprint,
     gpx_blueprint,
@@ -64,6 +67,7 @@ BLUEPRINTS = [
     itineraries_blueprint,
     packs_blueprint,
     photos_blueprint,
+    rates_blueprint,
     routing_blueprint,
     tiles_blueprint,
     rides_blueprint,

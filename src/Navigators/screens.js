@@ -21,6 +21,12 @@ import {ChatsScreen} from '../Screens/Messages/ChatsScreen';
 import {FriendsScreen} from '../Screens/Messages/FriendsScreen';
 import {MemberScreen} from '../Screens/Messages/MemberScreen';
 import {NotificationsScreen} from '../Screens/Messages/NotificationsScreen';
+import {BudgetScreen} from '../Screens/Money/BudgetScreen';
+import {BudgetFormScreen} from '../Screens/Money/BudgetFormScreen';
+import {BudgetsScreen} from '../Screens/Money/BudgetsScreen';
+import {ConverterScreen} from '../Screens/Money/ConverterScreen';
+import {ExpenseFormScreen} from '../Screens/Money/ExpenseFormScreen';
+import {PriceGuideScreen} from '../Screens/Money/PriceGuideScreen';
 import {AttributionsScreen} from '../Screens/More/AttributionsScreen';
 import {EditProfileScreen} from '../Screens/More/EditProfileScreen';
 import {FavouritesScreen} from '../Screens/More/FavouritesScreen';
@@ -136,6 +142,12 @@ export const FULL_SCREENS = [
   {name: ROUTES.ANSWER_FORM, component: AnswerFormScreen},
   {name: ROUTES.REVIEWS, component: ReviewsScreen},
   {name: ROUTES.REVIEW_FORM, component: ReviewFormScreen},
+  {name: ROUTES.BUDGET, component: BudgetScreen},
+  {name: ROUTES.BUDGET_FORM, component: BudgetFormScreen},
+  {name: ROUTES.BUDGETS, component: BudgetsScreen},
+  {name: ROUTES.CONVERTER, component: ConverterScreen},
+  {name: ROUTES.EXPENSE_FORM, component: ExpenseFormScreen},
+  {name: ROUTES.PRICE_GUIDE, component: PriceGuideScreen},
   {name: ROUTES.RADAR, component: RadarScreen},
   {name: ROUTES.STOP_SEARCH, component: StopSearchScreen},
   {name: ROUTES.TRIP_FORM, component: TripFormScreen, options: SLIDE_UP},

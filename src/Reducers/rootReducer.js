@@ -1,4 +1,5 @@
 import {combineSlices} from '@reduxjs/toolkit';
+import {budgetsSlice} from './budgetsSlice';
 import {catalogSlice} from './catalogSlice';
 import {chatsSlice} from './chatsSlice';
 import {deviceSlice} from './deviceSlice';
@@ -22,6 +23,7 @@ import {privacySlice} from './privacySlice';
 import {profileSlice} from './profileSlice';
 import {publishingSlice} from './publishingSlice';
 import {questionFeedSlice} from './questionFeedSlice';
+import {ratesSlice} from './ratesSlice';
 import {ratingsSlice} from './ratingsSlice';
 import {recentSearchesSlice} from './recentSearchesSlice';
 import {roadsSlice} from './roadsSlice';
@@ -42,6 +44,7 @@ import {weatherSlice} from './weatherSlice';
 
 /** Persisted, and erased at sign-out. */
 const MEMBER_SLICES = [
+  budgetsSlice,
   chatsSlice,
   favouritesSlice,
   friendsSlice,
@@ -62,6 +65,7 @@ const MEMBER_SLICES = [
 /** Persisted, and kept at sign-out. */
 const PHONE_SLICES = [
   packListSlice,
+  ratesSlice,
   ratingsSlice,
   settingsSlice,
   trailTipsSlice,

@@ -1,4 +1,5 @@
 /** What the sync loop sends and refreshes. A feature with member records adds its entries here. */
+import {BUDGET_SENDERS, refreshBudgets} from './budgetsSaga';
 import {CHAT_SENDERS} from './chatsSaga';
 import {FAVOURITE_SENDERS, refreshFavourites} from './favouritesSaga';
 import {ITINERARY_SENDERS, refreshItineraries} from './itinerariesSaga';
@@ -11,6 +12,7 @@ import {TIP_SENDERS, refreshOwnTips} from './trailTipsSaga';
 
 /** Maps an entry's `operation` to the saga that sends its payload. The names are persisted. */
 export const SENDERS = {
+  ...BUDGET_SENDERS,
   ...CHAT_SENDERS,
   ...FAVOURITE_SENDERS,
   ...ITINERARY_SENDERS,
@@ -23,6 +25,7 @@ export const SENDERS = {
 };
 
 export const REFRESHERS = [
+  refreshBudgets,
   refreshFavourites,
   refreshItineraries,
   refreshOwnReviews,

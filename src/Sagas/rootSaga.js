@@ -20,6 +20,7 @@ import {watchPrivacy} from './privacySaga';
 import {watchProfile} from './profileSaga';
 import {watchPush} from './pushSaga';
 import {watchQuestions} from './questionsSaga';
+import {watchRates} from './ratesSaga';
 import {watchRecorder} from './recorderSaga';
 import {watchReviews} from './reviewsSaga';
 import {watchRides} from './ridesSaga';
@@ -48,6 +49,7 @@ const WATCHERS = [
   watchProfile,
   watchPush,
   watchQuestions,
+  watchRates,
   watchRecorder,
   watchReviews,
   watchRides,

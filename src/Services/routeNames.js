@@ -56,6 +56,12 @@ export const ROUTES = {
   EDIT_TRIP: 'EditTrip',
   MORE: 'More',
   FAVOURITES: 'Favourites',
+  BUDGET: 'Budget',
+  BUDGET_FORM: 'BudgetForm',
+  BUDGETS: 'Budgets',
+  CONVERTER: 'Converter',
+  EXPENSE_FORM: 'ExpenseForm',
+  PRICE_GUIDE: 'PriceGuide',
   EDIT_PROFILE: 'EditProfile',
   ATTRIBUTIONS: 'Attributions',
 };

@@ -5,6 +5,7 @@ from longtail.guides.schemas import Guide
 from longtail.listings.schemas import WithdrawnListing
 from longtail.localization import Language
 from longtail.places.schemas import Place, WithdrawnPlace
+from longtail.price_guide.schemas import PriceGuideItem
 from longtail.regions.schemas import Area, Region
 from longtail.schemas import ApiSchema
 from longtail.trails.schemas import Trail
@@ -30,6 +31,7 @@ class Catalog(ApiSchema):
     withdrawn_day_passes: list[WithdrawnListing] = []
     trails: list[Trail] = []
     withdrawn_trails: list[WithdrawnListing] = []
+    prices: list[PriceGuideItem] = []
     guides: list[Guide] = []
     videos: list[Video] = []
     cams: list[Cam] = []

@@ -19,6 +19,7 @@ from longtail.localization import Language
 from longtail.photos.service import serialize_photos_by_place_id
 from longtail.places.schemas import WithdrawnPlace
 from longtail.places.service import list_places, serialize_place
+from longtail.price_guide.service import serialize_prices
 from longtail.regions import service as regions
 from longtail.regions.models import Region
 from longtail.trails.models import Trail
@@ -50,6 +51,7 @@ def build_catalog(region: Region, language: Language) -> Catalog:
         withdrawn_day_passes=serialize_withdrawn(DayPass, region, language),
         trails=serialize_trails(region, language),
         withdrawn_trails=serialize_withdrawn(Trail, region, language),
+        prices=serialize_prices(region, language),
         guides=serialize_guides(region, language),
         videos=serialize_videos(region, language),
         cams=serialize_cams(region, language),

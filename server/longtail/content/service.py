@@ -7,6 +7,7 @@ from longtail.guides.content import import_guides
 from longtail.packs.content import import_packs
 from longtail.photos.service import import_photo_files
 from longtail.places.content import import_places
+from longtail.price_guide.content import import_prices
 from longtail.regions.content import import_areas, import_regions
 from longtail.regions.models import Region, RegionStatus
 from longtail.tiles.sources import import_overview
@@ -25,6 +26,7 @@ def import_region_content(region: Region, region_directory: Path) -> dict[str, i
         "trails": import_trails(region, region_directory),
         "events": import_events(region, region_directory),
         "day passes": import_day_passes(region, region_directory),
+        "prices": import_prices(region, region_directory),
         "guides": import_guides(region, region_directory),
         "videos": import_videos(region, region_directory),
         "cams": import_cams(region, region_directory),

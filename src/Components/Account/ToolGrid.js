@@ -21,6 +21,24 @@ const TOOLS = [
     color: 'event',
   },
   {
+    route: ROUTES.CONVERTER,
+    titleKey: 'converter.title',
+    icon: 'swap-horizontal',
+    color: 'primary',
+  },
+  {
+    route: ROUTES.BUDGETS,
+    titleKey: 'budget.title',
+    icon: 'wallet-outline',
+    color: 'temple',
+  },
+  {
+    route: ROUTES.PRICE_GUIDE,
+    titleKey: 'prices.title',
+    icon: 'pricetags-outline',
+    color: 'market',
+  },
+  {
     route: ROUTES.WEATHER,
     titleKey: 'weather.shortTitle',
     icon: 'partly-sunny-outline',

@@ -2,11 +2,13 @@ import account from './account.json';
 import buses from './buses.json';
 import common from './common.json';
 import community from './community.json';
+import currencies from './currencies.json';
 import emergency from './emergency.json';
 import explore from './explore.json';
 import listings from './listings.json';
 import map from './map.json';
 import messages from './messages.json';
+import money from './money.json';
 import places from './places.json';
 import plan from './plan.json';
 import posts from './posts.json';
@@ -21,11 +23,13 @@ export default {
   ...buses,
   ...common,
   ...community,
+  ...currencies,
   ...emergency,
   ...explore,
   ...listings,
   ...map,
   ...messages,
+  ...money,
   ...places,
   ...plan,
   ...posts,
