@@ -1,0 +1,1 @@
+"""The curated phrases and lessons, published as one snapshot."""
