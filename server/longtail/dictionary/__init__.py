@@ -1,0 +1,1 @@
+"""The dictionary and the example sentences, imported from open data."""

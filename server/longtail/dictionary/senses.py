@@ -1,0 +1,172 @@
+"""Choosing one sense per term from the Volubilis dictionary and our own common words."""
+
+import re
+from collections import defaultdict
+from collections.abc import Container, Iterator
+from pathlib import Path
+from typing import NamedTuple
+
+from longtail.content_files import ContentError
+from longtail.dictionary.tsv import read_rows
+from longtail.phrasebook.schemas import PhraseLanguage
+from longtail.phrasebook.words import UNSPACED_LANGUAGES, split_words
+
+COMMON_WORDS_PATH = Path(__file__).with_name("common_words.tsv")
+MAX_TERM_WORD_COUNT = 3
+MAX_TERM_CHARACTER_COUNT = 20
+LANGUAGES = tuple(PhraseLanguage)
+# In the order of LANGUAGES.
+TEXT_COLUMNS = ("english", "thai", "chinese", "russian", "german")
+COLUMNS = ("level", "usage", "part_of_speech", "domain", "romanisation", *TEXT_COLUMNS)
+# Lower is more common. Levels that are not listed, such as the rare words of `X`, are skipped.
+RANKS_BY_LEVEL = {
+    "A0 B": 1,
+    "A1 B": 2,
+    "A2 I": 3,
+    "I": 3,
+    "A2 M": 4,
+    "M": 4,
+    "A2 S": 5,
+    "S": 5,
+    "A2 U": 6,
+    "U": 7,
+}
+MAX_BASIC_COST = 1
+# Later alternatives of a sense are loose equivalents.
+MAX_ALTERNATIVE_COUNT = 3
+POSITION_COST = 2
+# Any other usage note marks a word as vulgar, royal, obsolete, regional or gendered.
+NEUTRAL_USAGES = ("", "(oral)", "(form.)")
+SINGLE_WORD_PARTS_OF_SPEECH = ("n.", "v.", "adj.", "adv.")
+TRAVEL_DOMAIN = re.compile("TOURIST|HOTEL|CULINA|MEDIC")
+AMBIGUOUS_WORDS_PATH = Path(__file__).with_name("ambiguous_words.txt")
+# English words whose sense depends on the sentence. Only our own common words translate them.
+AMBIGUOUS_WORDS = frozenset(AMBIGUOUS_WORDS_PATH.read_text(encoding="utf-8").split())
+ANNOTATION = re.compile(r"\([^)]*\)|\[[^]]*\]")
+ALTERNATIVE_SEPARATOR = re.compile(r";| = | / ")
+
+
+TermKey = tuple[PhraseLanguage, str]
+
+
+class Sense(NamedTuple):
+    rank: int
+    # The part of speech without its qualifiers: `n` for both `n.` and `n. exp.`.
+    word_class: str
+    alternatives_by_language: dict[PhraseLanguage, list[str]]
+    # The first alternative of each language, and `romanised`.
+    texts: dict[str, str]
+
+
+class Candidate(NamedTuple):
+    """A sense of a term. `cost` is low when the sense is basic and lists the term early."""
+
+    cost: int
+    frequency: int
+    sense: Sense
+
+
+def split_alternatives(cell: str) -> list[str]:
+    alternatives = map(str.strip, ALTERNATIVE_SEPARATOR.split(ANNOTATION.sub("", cell)))
+    # An ellipsis or an outer hyphen marks a pattern or an affix.
+    return [text for text in alternatives if text and text == text.strip("-") and "..." not in text]
+
+
+def build_sense(romanisation: str, cells: list[str], rank: int, part_of_speech: str) -> Sense:
+    alternatives_by_language = {
+        language: alternatives
+        for language, cell in zip(LANGUAGES, cells, strict=True)
+        if cell and (alternatives := split_alternatives(cell))
+    }
+    texts: dict[str, str] = {key: values[0] for key, values in alternatives_by_language.items()}
+    texts["romanised"] = next(iter(split_alternatives(romanisation)), "")
+    return Sense(rank, part_of_speech.partition(".")[0], alternatives_by_language, texts)
+
+
+def is_useful(level: str, usage: str, part_of_speech: str, domain: str) -> bool:
+    if level not in RANKS_BY_LEVEL or usage not in NEUTRAL_USAGES:
+        return False
+    is_rare_expression = level == "U" and part_of_speech not in SINGLE_WORD_PARTS_OF_SPEECH
+    return not is_rare_expression or TRAVEL_DOMAIN.search(domain) is not None
+
+
+def read_senses(volubilis_path: Path) -> Iterator[Sense]:
+    for level, usage, part_of_speech, domain, romanisation, *cells in read_rows(
+        volubilis_path, COLUMNS
+    ):
+        if is_useful(level, usage, part_of_speech, domain):
+            sense = build_sense(romanisation, cells, RANKS_BY_LEVEL[level], part_of_speech)
+            if PhraseLanguage.THAI in sense.texts and PhraseLanguage.ENGLISH in sense.texts:
+                yield sense
+
+
+def read_frequencies(path: Path) -> dict[str, int]:
+    try:
+        return {word: int(count) for word, count in read_rows(path, ("word", "count"))}
+    except ValueError as error:
+        raise ContentError(f"{path}: {error}") from error
+
+
+def build_term(text: str, language: PhraseLanguage) -> str:
+    return text if language in UNSPACED_LANGUAGES else " ".join(split_words(text, language))
+
+
+def build_dictionary_term(text: str, language: PhraseLanguage) -> str | None:
+    """Return the lookup key of a Volubilis text, or None when a gloss must not use it."""
+    if language in UNSPACED_LANGUAGES:
+        return text if len(text) <= MAX_TERM_CHARACTER_COUNT and " " not in text else None
+    if language is not PhraseLanguage.ENGLISH:
+        return build_term(text, language) if text.count(" ") < MAX_TERM_WORD_COUNT else None
+    words = text.lower().removeprefix("be ").replace("-", " ").split()
+    is_usable = len(words) <= MAX_TERM_WORD_COUNT and AMBIGUOUS_WORDS.isdisjoint(words)
+    return " ".join(words) if is_usable and "".join(words).isalpha() else None
+
+
+def collect_candidates(
+    volubilis_path: Path, frequencies: dict[str, int]
+) -> dict[TermKey, list[Candidate]]:
+    candidates_by_key = defaultdict(list)
+    for sense in read_senses(volubilis_path):
+        frequency = frequencies.get(sense.texts[PhraseLanguage.THAI], 0)
+        for language, alternatives in sense.alternatives_by_language.items():
+            for position, text in enumerate(alternatives[:MAX_ALTERNATIVE_COUNT]):
+                if term := build_dictionary_term(text, language):
+                    cost = sense.rank + POSITION_COST * position
+                    candidates_by_key[language, term].append(Candidate(cost, frequency, sense))
+    return candidates_by_key
+
+
+def choose_sense(candidates: list[Candidate], language: PhraseLanguage) -> Sense | None:
+    """Return the best sense, or None for an English term that is as often another word class."""
+    best = min(candidates, key=lambda candidate: (candidate.cost, -candidate.frequency))
+    word_classes = {item.sense.word_class for item in candidates if item.cost == best.cost}
+    is_ambiguous = language is PhraseLanguage.ENGLISH and word_classes >= {"n", "v"}
+    return None if is_ambiguous else best.sense
+
+
+def read_common_senses() -> dict[TermKey, Sense]:
+    """Return our own words. A term that several rows list belongs to the first."""
+    senses: dict[TermKey, Sense] = {}
+    for romanisation, *cells in read_rows(COMMON_WORDS_PATH, ("romanisation", *TEXT_COLUMNS)):
+        sense = build_sense(romanisation, cells, rank=0, part_of_speech="")
+        for language, alternatives in sense.alternatives_by_language.items():
+            for term in filter(None, (build_term(text, language) for text in alternatives)):
+                senses.setdefault((language, term), sense)
+    return senses
+
+
+def is_regular_plural(term: str, terms: Container[TermKey]) -> bool:
+    return term.endswith("s") and (PhraseLanguage.ENGLISH, term[:-1]) in terms
+
+
+def choose_senses(volubilis_path: Path, frequencies_path: Path) -> dict[TermKey, Sense]:
+    candidates_by_key = collect_candidates(volubilis_path, read_frequencies(frequencies_path))
+    senses = {}
+    for (language, term), candidates in candidates_by_key.items():
+        # A plural's own entry tends to be a special sense, such as "minutes" of a meeting.
+        is_rare = all(candidate.cost > MAX_BASIC_COST for candidate in candidates)
+        if is_rare and is_regular_plural(term, candidates_by_key):
+            continue
+        if sense := choose_sense(candidates, language):
+            senses[language, term] = sense
+    return senses | read_common_senses()

@@ -1,0 +1,1 @@
+"""Translation by phrase, by LibreTranslate or word by word."""
