@@ -30,6 +30,7 @@ from longtail.openapi import flatten_schema_names
 from longtail.packs.commands import pack_commands
 from longtail.packs.routes import blueprint as packs_blueprint
 from longtail.photos.routes import blueprint as photos_blueprint
+from longtail.phrasebook.routes import blueprint as phrasebook_blueprint
 from longtail.privacy.routes import blueprint as privacy_blueprint
 from longtail.questions.routes import blueprint as questions_blueprint
 from longtail.rates.routes import blueprint as rates_blueprint
@@ -40,6 +41,7 @@ from longtail.routing.routes import blueprint as routing_blueprint
 from longtail.schemas import SlugConverter, StrictJsonProvider
 from longtail.tiles.routes import blueprint as tiles_blueprint
 from longtail.trail_tips.routes import blueprint as trail_tips_blueprint
+from longtail.translator.routes import blueprint as translator_blueprint
 from longtail.weather.commands import weather_commands
 from longtail.weather.routes import blueprint as weather_blueprint
 
@@ -81,6 +83,8 @@ BLUEPRINTS = [
     privacy_blueprint,
     questions_blueprint,
     reviews_blueprint,
+    phrasebook_blueprint,
+    translator_blueprint,
 ]
 COMMAND_GROUPS = [
     content_commands,

@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Literal
 
 from flask import current_app
-from pydantic import Field, SecretStr, ValidationError
+from pydantic import Field, HttpUrl, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
@@ -21,6 +21,8 @@ class Settings(BaseSettings):
     content_directory: Path = SERVER_DIRECTORY / "content"
     open_data_directory: Path | None = None
     trusted_proxy_count: int = Field(default=0, ge=0)
+    translation_url: HttpUrl | None = None
+    translation_api_key: SecretStr = SecretStr("")
 
     mail_sender: str
     smtp_host: str

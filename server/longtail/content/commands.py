@@ -15,10 +15,10 @@ content_commands = AppGroup("content", help="Manage curated content.")
 def import_curated_content() -> None:
     """Load CONTENT_DIRECTORY in one transaction and publish the catalogs."""
     with publish_on_success():
-        counts_by_region_id = import_content(get_settings().content_directory)
+        counts_by_directory = import_content(get_settings().content_directory)
     queue_map_builds()
-    for region_id, counts in counts_by_region_id.items():
-        click.echo(f"{region_id}: {', '.join(f'{count} {kind}' for kind, count in counts.items())}")
+    for directory, counts in counts_by_directory.items():
+        click.echo(f"{directory}: {', '.join(f'{count} {kind}' for kind, count in counts.items())}")
 
 
 @content_commands.command("fetch-photos")

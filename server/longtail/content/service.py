@@ -6,6 +6,7 @@ from longtail.events.content import import_events
 from longtail.guides.content import import_guides
 from longtail.packs.content import import_packs
 from longtail.photos.service import import_photo_files
+from longtail.phrasebook.content import import_phrasebook
 from longtail.places.content import import_places
 from longtail.price_guide.content import import_prices
 from longtail.regions.content import import_areas, import_regions
@@ -35,9 +36,10 @@ def import_region_content(region: Region, region_directory: Path) -> dict[str, i
 
 
 def import_content(content_directory: Path) -> dict[str, dict[str, int]]:
-    """Import every live region. Returns the record counts per region id."""
-    return {
+    """Import every live region, then the phrasebook. Returns the record counts per directory."""
+    counts = {
         region.id: import_region_content(region, content_directory / region.id)
         for region in import_regions(content_directory)
         if region.status is RegionStatus.LIVE
     }
+    return counts | {"phrasebook": import_phrasebook(content_directory / "phrasebook")}
