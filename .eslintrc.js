@@ -22,7 +22,9 @@ const IMPORT_ZONES = [
 ];
 
 const NATIVE_ONLY_LIBRARIES = [
+  '@dbkable/react-native-speech-to-text',
   '@dr.pogodin/react-native-fs',
+  '@mhpdev/react-native-speech',
   '@notifee/react-native',
   '@react-native-async-storage/*',
   '@react-native-community/*',
@@ -37,6 +39,7 @@ const NATIVE_ONLY_LIBRARIES = [
   'react-native-maps',
   'react-native-permissions',
   'react-native-share',
+  'react-native-sound',
   'react-native-webview',
   'react-native-zip-archive',
 ];

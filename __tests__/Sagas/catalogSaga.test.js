@@ -32,6 +32,11 @@ function relaunchOffline(phone, app) {
   return launchStore(phone);
 }
 
+const listCatalogPaths = async phone =>
+  (await phone.files.listKeys()).filter(path =>
+    path.startsWith('snapshots/catalog/'),
+  );
+
 test('3 MB catalog loads whole after an offline relaunch', async () => {
   const places = Array.from({length: 6000}, (_, index) =>
     buildPlace({id: `place-${index}`, description: 'ก'.repeat(400)}),
@@ -61,7 +66,7 @@ test('new catalog replaces the previous file', async () => {
   await refreshCatalog(app);
 
   expect(app.select(selectCatalog)).toEqual(UPDATED_CATALOG);
-  expect(await phone.files.listKeys()).toHaveLength(1);
+  expect(await listCatalogPaths(phone)).toHaveLength(1);
 });
 
 test('failed write reports the cause and leaves the previous catalog stored', async () => {
@@ -82,7 +87,7 @@ test('failed write reports the cause and leaves the previous catalog stored', as
 test('corrupt catalog file is fetched again', async () => {
   const phone = createPhone();
   (await launchWithCatalog(phone)).stop();
-  const [path] = await phone.files.listKeys();
+  const [path] = await listCatalogPaths(phone);
   await phone.adapters.fileSystem.writeText(path, '{"places": [');
 
   const app = await launchWithCatalog(phone);

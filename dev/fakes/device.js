@@ -6,7 +6,14 @@ export const INITIAL_DEVICE_STATE = {
   clockOffsetMs: 0,
   language: 'en',
   position: KATA_POSITION,
-  permissions: {location: 'granted'},
+  permissions: {location: 'granted', microphone: 'granted'},
+  // See speech.js.
+  voiceLanguages: ['en', 'th', 'zh', 'ru', 'de'],
+  hasRecognizer: true,
+  listeningLanguage: null,
+  heardSpeech: null,
+  utterances: [],
+  playedUrls: [],
   // How a web view's page turns out: 'loaded', 'loading' or 'failed'.
   webViewStatus: 'loaded',
   isServiceRunning: false,

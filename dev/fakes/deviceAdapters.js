@@ -1,5 +1,6 @@
 import {createLocationAdapters} from './location';
 import {createFakePush} from './push';
+import {createFakeSound, createFakeSpeech} from './speech';
 import {createFakeWebView} from './webView';
 
 const CLOCK_TICK_INTERVAL_MS = 15000;
@@ -52,6 +53,8 @@ export function createDeviceAdapters(device) {
     ...createLocationAdapters(device),
 
     push: createFakePush(device),
+    sound: createFakeSound(device),
+    speech: createFakeSpeech(device),
     keepAwake: {
       acquire() {
         device.update({isKeptAwake: true});

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {DeviceControls} from './DeviceControls';
 import {FriendControls} from './FriendControls';
+import {SpeechControls} from './SpeechControls';
 import {TrailReplay} from './TrailReplay';
 import {useDeviceState} from './useDeviceState';
 import {useMailbox} from './useMailbox';
@@ -38,6 +39,10 @@ export function Workbench({device}) {
           <button onClick={() => setLaunchCount(launchCount + 1)}>
             Restart the app
           </button>
+        </section>
+        <section>
+          <h2>Speech</h2>
+          <SpeechControls device={device} />
         </section>
         <section>
           <h2>Community</h2>

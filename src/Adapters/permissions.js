@@ -16,20 +16,29 @@ const NATIVE_PERMISSIONS = {
       PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
     ],
   }),
+  microphone: Platform.select({
+    ios: [PERMISSIONS.IOS.MICROPHONE, PERMISSIONS.IOS.SPEECH_RECOGNITION],
+    android: [PERMISSIONS.ANDROID.RECORD_AUDIO],
+  }),
 };
 
 /** @returns {'granted' | 'undetermined' | 'blocked'} */
-function toStatus(resultsByPermission) {
+function toStatus(name, resultsByPermission) {
   const results = Object.values(resultsByPermission);
-  if (results.includes(RESULTS.GRANTED)) {
+  const isGranted = result => result === RESULTS.GRANTED;
+  // Either accuracy gives a position, whereas listening needs all of its permissions.
+  if (
+    name === 'location' ? results.some(isGranted) : results.every(isGranted)
+  ) {
     return 'granted';
   }
   return results.includes(RESULTS.DENIED) ? 'undetermined' : 'blocked';
 }
 
 export const permissions = {
-  check: async name => toStatus(await checkMultiple(NATIVE_PERMISSIONS[name])),
+  check: async name =>
+    toStatus(name, await checkMultiple(NATIVE_PERMISSIONS[name])),
   request: async name =>
-    toStatus(await requestMultiple(NATIVE_PERMISSIONS[name])),
+    toStatus(name, await requestMultiple(NATIVE_PERMISSIONS[name])),
   openSettings: () => openSettings('application'),
 };

@@ -10,7 +10,7 @@ import {Icon} from '../Common/Icon';
 import {IconButton} from '../Common/IconButton';
 
 /** The buttons over the map. Without `rideDetails`, `{activity, trailId}`, no recording can start. */
-export function GuidanceControls({rideDetails, onLocate}) {
+export function GuidanceControls({rideDetails, voice, onLocate}) {
   const {t} = useLocale();
   const navigation = useNavigation();
   const {recording, start} = useRecorder();
@@ -39,6 +39,16 @@ export function GuidanceControls({rideDetails, onLocate}) {
         />
       )}
       <View style={styles.spacer} />
+      {voice.isAvailable && (
+        <IconButton
+          variant="floating"
+          icon={voice.isMuted ? 'volume-mute-outline' : 'volume-high-outline'}
+          label={
+            voice.isMuted ? t('speech.unmuteTurns') : t('speech.muteTurns')
+          }
+          onPress={voice.toggleMute}
+        />
+      )}
       <IconButton
         variant="floating"
         label={t('emergency.title')}
@@ -56,6 +66,6 @@ export function GuidanceControls({rideDetails, onLocate}) {
 }
 
 const styles = StyleSheet.create({
-  chip: {minHeight: MIN_TARGET_SIZE},
+  chip: {minHeight: MIN_TARGET_SIZE, flexShrink: 1},
   spacer: {flex: 1, pointerEvents: 'none'},
 });

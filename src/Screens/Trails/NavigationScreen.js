@@ -14,6 +14,7 @@ import {useFollowCamera} from '../../Hooks/useFollowCamera';
 import {useGuidance} from '../../Hooks/useGuidance';
 import {useLocale} from '../../Hooks/useLocale';
 import {useRecorder} from '../../Hooks/useRecorder';
+import {useSpokenGuidance} from '../../Hooks/useSpokenGuidance';
 import {selectLocationPermission} from '../../Reducers/deviceSlice';
 import {getBoundsOfPoints} from '../../Services/Map/bounds';
 import {ROUTES} from '../../Services/routeNames';
@@ -35,6 +36,7 @@ export function NavigationScreen({navigation, route: {params}}) {
   );
   const camera = useFollowCamera(fix, routeBounds);
   const isWalk = activity === 'walk';
+  const voice = useSpokenGuidance(route, guidance);
 
   function finishRecording() {
     pause();
@@ -98,6 +100,7 @@ export function NavigationScreen({navigation, route: {params}}) {
       controls={
         <GuidanceControls
           rideDetails={hasPermission && !isWalk && {activity, trailId}}
+          voice={voice}
           onLocate={camera.follow}
         />
       }>

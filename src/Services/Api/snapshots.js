@@ -21,3 +21,7 @@ export function fetchCatalog(client, {regionId, language, etag}) {
 export function fetchWalkingGraph(client, {regionId, etag}) {
   return fetchSnapshot(client, `/regions/${regionId}/walking-graph`, {etag});
 }
+
+export function fetchPhrasebook(client, {etag}) {
+  return fetchSnapshot(client, '/phrasebook', {etag});
+}

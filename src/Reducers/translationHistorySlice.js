@@ -1,0 +1,29 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+const MAX_ENTRY_COUNT = 20;
+
+export const translationHistorySlice = createSlice({
+  name: 'translationHistory',
+  initialState: {entries: []},
+  reducers: {
+    addToTranslationHistory(state, {payload: translation}) {
+      const otherEntries = state.entries.filter(
+        entry =>
+          entry.sourceText !== translation.sourceText ||
+          entry.targetLanguage !== translation.targetLanguage,
+      );
+      state.entries = [
+        {...translation, suggestions: []},
+        ...otherEntries,
+      ].slice(0, MAX_ENTRY_COUNT);
+    },
+    clearTranslationHistory(state) {
+      state.entries = [];
+    },
+  },
+  selectors: {selectTranslationHistory: state => state.entries},
+});
+
+export const {addToTranslationHistory, clearTranslationHistory} =
+  translationHistorySlice.actions;
+export const {selectTranslationHistory} = translationHistorySlice.selectors;

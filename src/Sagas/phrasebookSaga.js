@@ -1,0 +1,53 @@
+import {call, put, select} from 'redux-saga/effects';
+
+import {refreshContent} from '../Reducers/deviceSlice';
+import {
+  finishPhrasebookRefresh,
+  receivePhrasebook,
+  selectPhrasebookEtag,
+  startPhrasebookRefresh,
+} from '../Reducers/phrasebookSlice';
+import {showToast} from '../Reducers/toastSlice';
+import {toFailure} from '../Services/Api/client';
+import {fetchPhrasebook} from '../Services/Api/snapshots';
+import {readSnapshot, storeSnapshot} from '../Services/snapshotStorage';
+import {callApi, getAdapters, repeatSerially} from './effects';
+
+const SNAPSHOT_NAME = 'phrasebook';
+
+function* persistPhrasebook(response) {
+  const adapters = yield getAdapters();
+  try {
+    yield call(storeSnapshot, adapters, SNAPSHOT_NAME, {
+      ...response,
+      refreshedAtMs: adapters.clock.getNowMs(),
+    });
+  } catch {
+    yield put(showToast({textKey: 'errors.storage'}));
+  }
+}
+
+function* refreshPhrasebook() {
+  yield put(startPhrasebookRefresh());
+  try {
+    const response = yield call(callApi, fetchPhrasebook, {
+      etag: yield select(selectPhrasebookEtag),
+    });
+    if (response) {
+      yield call(persistPhrasebook, response);
+      yield put(receivePhrasebook(response));
+    }
+    yield put(finishPhrasebookRefresh(null));
+  } catch (error) {
+    yield put(finishPhrasebookRefresh(toFailure(error)));
+  }
+}
+
+/** Fetches at launch, not at first use, because the first use is often offline. */
+export function* watchPhrasebook() {
+  const stored = yield call(readSnapshot, yield getAdapters(), SNAPSHOT_NAME);
+  if (stored) {
+    yield put(receivePhrasebook(stored));
+  }
+  yield call(repeatSerially, refreshContent, refreshPhrasebook);
+}
