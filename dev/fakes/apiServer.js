@@ -2,6 +2,7 @@ import {AxiosError} from 'axios';
 
 import {handleBudgetRequest} from './budgetRecords';
 import {handleMessageRequest} from './messageRecords';
+import {PHRASEBOOK} from './phrasebook';
 import {handleReviewRequest, listReviews} from './reviewRecords';
 import {handleTrailRecordRequest, listTrailTips} from './trailRecords';
 
@@ -163,6 +164,9 @@ export function createFakeApiServer({catalog}) {
     }
     if (request.path.endsWith('/catalog')) {
       return getCatalog(request);
+    }
+    if (request.path === '/phrasebook') {
+      return {status: 200, data: PHRASEBOOK, headers: {etag: 'W/"1"'}};
     }
     if (request.path.endsWith('/tips')) {
       return listTrailTips(request, membersByEmail);

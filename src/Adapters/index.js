@@ -17,6 +17,8 @@ import {permissions} from './permissions';
 import {push} from './push';
 import {secureStorage} from './secureStorage';
 import {share} from './share';
+import {sound} from './sound';
+import {speech} from './speech';
 import {splashScreen} from './splashScreen';
 import {vibration} from './vibration';
 import {WebView} from './WebView';
@@ -46,6 +48,8 @@ export function createNativeAdapters() {
     push,
     secureStorage,
     share,
+    sound,
+    speech,
     splashScreen,
     vibration,
     WebView,

@@ -12,6 +12,12 @@ import {AreasScreen} from '../Screens/Explore/AreasScreen';
 import {ExploreScreen} from '../Screens/Explore/ExploreScreen';
 import {SearchScreen} from '../Screens/Explore/SearchScreen';
 import {SuggestionsScreen} from '../Screens/Explore/SuggestionsScreen';
+import {ConversationScreen} from '../Screens/Language/ConversationScreen';
+import {LessonScreen} from '../Screens/Language/LessonScreen';
+import {LessonsScreen} from '../Screens/Language/LessonsScreen';
+import {PhrasebookScreen} from '../Screens/Language/PhrasebookScreen';
+import {PhraseCardScreen} from '../Screens/Language/PhraseCardScreen';
+import {TranslateScreen} from '../Screens/Language/TranslateScreen';
 import {LocationMapScreen} from '../Screens/Map/LocationMapScreen';
 import {MapScreen} from '../Screens/Map/MapScreen';
 import {OfflinePacksScreen} from '../Screens/Map/OfflinePacksScreen';
@@ -148,6 +154,12 @@ export const FULL_SCREENS = [
   {name: ROUTES.CONVERTER, component: ConverterScreen},
   {name: ROUTES.EXPENSE_FORM, component: ExpenseFormScreen},
   {name: ROUTES.PRICE_GUIDE, component: PriceGuideScreen},
+  {name: ROUTES.TRANSLATE, component: TranslateScreen},
+  {name: ROUTES.PHRASEBOOK, component: PhrasebookScreen},
+  {name: ROUTES.PHRASE_CARD, component: PhraseCardScreen, options: SLIDE_UP},
+  {name: ROUTES.CONVERSATION, component: ConversationScreen, options: SLIDE_UP},
+  {name: ROUTES.LESSONS, component: LessonsScreen},
+  {name: ROUTES.LESSON, component: LessonScreen},
   {name: ROUTES.RADAR, component: RadarScreen},
   {name: ROUTES.STOP_SEARCH, component: StopSearchScreen},
   {name: ROUTES.TRIP_FORM, component: TripFormScreen, options: SLIDE_UP},

@@ -10,6 +10,7 @@ import {guidanceSlice} from './guidanceSlice';
 import {imagesSlice} from './imagesSlice';
 import {itinerariesSlice} from './itinerariesSlice';
 import {importedRoutesSlice} from './importedRoutesSlice';
+import {lessonProgressSlice} from './lessonProgressSlice';
 import {liveTrackSlice} from './liveTrackSlice';
 import {notificationsSlice} from './notificationsSlice';
 import {openChatSlice} from './openChatSlice';
@@ -18,6 +19,7 @@ import {ownReviewsSlice} from './ownReviewsSlice';
 import {ownTipsSlice} from './ownTipsSlice';
 import {packListSlice} from './packListSlice';
 import {packsSlice} from './packsSlice';
+import {phrasebookSlice} from './phrasebookSlice';
 import {postDraftsSlice} from './postDraftsSlice';
 import {privacySlice} from './privacySlice';
 import {profileSlice} from './profileSlice';
@@ -33,12 +35,14 @@ import {ridesSlice} from './ridesSlice';
 import {clearMemberState, sessionSlice} from './sessionSlice';
 import {settingsSlice} from './settingsSlice';
 import {signInSlice} from './signInSlice';
+import {speechSettingsSlice} from './speechSettingsSlice';
 import {syncQueueSlice} from './syncQueueSlice';
 import {threadsSlice} from './threadsSlice';
 import {toastSlice} from './toastSlice';
 import {trackFilesSlice} from './trackFilesSlice';
 import {trackingSlice} from './trackingSlice';
 import {trailTipsSlice} from './trailTipsSlice';
+import {translationHistorySlice} from './translationHistorySlice';
 import {walkingGraphSlice} from './walkingGraphSlice';
 import {weatherSlice} from './weatherSlice';
 
@@ -61,13 +65,16 @@ const MEMBER_SLICES = [
   recordingSlice,
   ridesSlice,
   syncQueueSlice,
+  translationHistorySlice,
 ];
 /** Persisted, and kept at sign-out. */
 const PHONE_SLICES = [
+  lessonProgressSlice,
   packListSlice,
   ratesSlice,
   ratingsSlice,
   settingsSlice,
+  speechSettingsSlice,
   trailTipsSlice,
   weatherSlice,
 ];
@@ -80,6 +87,7 @@ const TRANSIENT_SLICES = [
   liveTrackSlice,
   openChatSlice,
   packsSlice,
+  phrasebookSlice,
   privacySlice,
   publishingSlice,
   reviewsSlice,

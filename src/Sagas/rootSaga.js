@@ -16,6 +16,7 @@ import {watchLocation} from './locationSaga';
 import {watchNotifications} from './notificationsSaga';
 import {watchOutbox} from './outboxSaga';
 import {restorePacks, watchPacks} from './packsSaga';
+import {watchPhrasebook} from './phrasebookSaga';
 import {watchPrivacy} from './privacySaga';
 import {watchProfile} from './profileSaga';
 import {watchPush} from './pushSaga';
@@ -45,6 +46,7 @@ const WATCHERS = [
   watchNotifications,
   watchOutbox,
   watchPacks,
+  watchPhrasebook,
   watchPrivacy,
   watchProfile,
   watchPush,

@@ -9,6 +9,24 @@ import {Text} from '../Common/Text';
 
 const TOOLS = [
   {
+    route: ROUTES.TRANSLATE,
+    titleKey: 'translator.title',
+    icon: 'language-outline',
+    color: 'primary',
+  },
+  {
+    route: ROUTES.PHRASEBOOK,
+    titleKey: 'phrasebook.title',
+    icon: 'book-outline',
+    color: 'market',
+  },
+  {
+    route: ROUTES.LESSONS,
+    titleKey: 'lessons.title',
+    icon: 'school-outline',
+    color: 'temple',
+  },
+  {
     route: ROUTES.TRAILS,
     titleKey: 'trails.title',
     icon: 'trail-sign-outline',

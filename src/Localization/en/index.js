@@ -5,6 +5,7 @@ import community from './community.json';
 import currencies from './currencies.json';
 import emergency from './emergency.json';
 import explore from './explore.json';
+import language from './language.json';
 import listings from './listings.json';
 import map from './map.json';
 import messages from './messages.json';
@@ -26,6 +27,7 @@ export default {
   ...currencies,
   ...emergency,
   ...explore,
+  ...language,
   ...listings,
   ...map,
   ...messages,
