@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "0008"
-down_revision = "0006"
+down_revision = "0007"
 
 LANGUAGE = sa.Enum(
     "en", "th", "zh", "ru", "de", name="phraselanguage", native_enum=False, length=32
