@@ -1,4 +1,5 @@
 import {PHRASEBOOK} from '../../../dev/fakes/phrasebook';
+import {findExactPhrase} from '../../../src/Services/Language/phraseMatching';
 import {translateText} from '../../../src/Services/Language/translation';
 
 const offlineClient = {post: () => Promise.reject(new Error('No signal'))};
@@ -72,4 +73,22 @@ test('no phrasebook and no signal gives no translation', async () => {
   );
 
   expect(translation).toMatchObject({text: null, suggestions: []});
+});
+
+test('a comma after "no" keeps a request from matching the refusal', () => {
+  const phrasebook = {
+    phrases: [{texts: {en: 'No sugar, please'}, rewordings: []}],
+  };
+
+  expect(findExactPhrase(phrasebook, 'no sugar please', 'en')).not.toBeNull();
+  expect(findExactPhrase(phrasebook, 'No, sugar please', 'en')).toBeNull();
+});
+
+test('a number with a separator is not copied between Thai and German', async () => {
+  const languages = {sourceLanguage: 'th', targetLanguage: 'de'};
+
+  expect((await translateOffline('1500 บาท', languages)).text).toContain(
+    '1500',
+  );
+  expect((await translateOffline('1,500 บาท', languages)).text).toBeNull();
 });

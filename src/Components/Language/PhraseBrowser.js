@@ -95,7 +95,7 @@ export function PhraseBrowser({query, onClearQuery}) {
         ListEmptyComponent={
           isSearching && results ? (
             <StateView
-              illustration={{scene: 'night-market', palette: 'dusk'}}
+              illustration={{scene: 'night_market', palette: 'dusk'}}
               icon="search-outline"
               title={t('phrasebook.noResults')}
               message={t('phrasebook.noResultsHint')}

@@ -13,6 +13,9 @@ const CONTRACTIONS = [
 ];
 // Separators inside a number are kept, so that 1.5 differs from 15.
 const PUNCTUATION = /[.,:](?!\d)|[!?;"“”«»„()…。，！？、]/g;
+// "No, sugar please" asks for sugar, and "No sugar please" refuses it.
+const DETACHED_NEGATION =
+  /(^|\s)(no|nein|нет|不)\s*[,.!;，。！]+\s*(?=[^\s,.!;，。！])/g;
 const THAI_PARTICLE = /(ครับ|ค่ะ|คะ)$/;
 const UNSPACED_LANGUAGES = ['th', 'zh'];
 
@@ -24,7 +27,11 @@ function buildMatchKey(text, language) {
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text.toLowerCase().replace(/’/g, "'"),
   );
-  const words = expanded.replace(PUNCTUATION, ' ').trim().split(/\s+/);
+  const words = expanded
+    .replace(DETACHED_NEGATION, '$1$2| ')
+    .replace(PUNCTUATION, ' ')
+    .trim()
+    .split(/\s+/);
   return words
     .join(UNSPACED_LANGUAGES.includes(language) ? '' : ' ')
     .replace(THAI_PARTICLE, '');

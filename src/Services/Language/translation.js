@@ -22,6 +22,7 @@ import {findSimilarPhrases, getPhraseIndex} from './phraseSearch';
  */
 
 export const MAX_TRANSLATION_LENGTH = 1000;
+const DECIMAL_COMMA_LANGUAGES = ['de', 'ru'];
 
 /** A word-by-word gloss is not a sentence, so it is never spoken or shown full screen. */
 export function isSentence({translationSource}) {
@@ -81,6 +82,19 @@ async function suggestLocally(phrasebook, request) {
   };
 }
 
+/** The server rewrites separators, so that the German 1.500 is not read as one and a half. */
+function needsNumberConversion(
+  {number = ''},
+  {sourceLanguage, targetLanguage},
+) {
+  return (
+    /[.,]/.test(number) &&
+    [sourceLanguage, targetLanguage].some(language =>
+      DECIMAL_COMMA_LANGUAGES.includes(language),
+    )
+  );
+}
+
 /**
  * Answers an exact phrase from the phone, and asks the server for anything else. Never rejects.
  * @param {{text: string, sourceLanguage: string, targetLanguage: string, speaker: string | null}} request
@@ -90,7 +104,7 @@ export async function translateText({client, phrasebook}, request) {
   const match =
     phrasebook &&
     findExactPhrase(phrasebook, request.text, request.sourceLanguage);
-  if (match) {
+  if (match && !needsNumberConversion(match, request)) {
     return translatePhrase(match.phrase, {...request, number: match.number});
   }
   try {
