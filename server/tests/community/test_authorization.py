@@ -21,7 +21,7 @@ OPERATIONS = [
     for path, operations in SPECIFICATION["paths"].items()
     for method, operation in operations.items()
 ]
-PUBLIC_WRITE_PATHS = {"/sessions", "/sign-in-codes"}
+PUBLIC_WRITE_PATHS = {"/sessions", "/sign-in-codes", "/translations"}
 PUBLIC_IDS = {
     "area_id": "kata",
     "event_id": "market",
