@@ -33,7 +33,8 @@ function prepareDatabase(environment) {
   );
   runServerCommand(['flask', 'db', 'upgrade'], environment);
   runServerCommand(['flask', 'content', 'import'], environment);
-  if (environment.OPEN_DATA_DIRECTORY) {
+  // The `dev` stack imports it in the background; see startStack.js.
+  if (environment.OPEN_DATA_DIRECTORY && environment.STACK_NAME !== 'dev') {
     runServerCommand(['flask', 'open-data', 'import'], environment);
   }
   runServerCommand(

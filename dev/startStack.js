@@ -20,6 +20,12 @@ const previewCommand =
     ? vite
     : `NODE_ENV=development ${vite} build --mode development && ${vite} preview`;
 
+// The first import takes most of a minute, during which the curated guide is already usable.
+const importPrefix =
+  stackName === 'dev' && environment.OPEN_DATA_DIRECTORY
+    ? 'flask open-data import && '
+    : '';
+
 const PROCESSES = [
   {
     name: 'api',
@@ -32,8 +38,7 @@ const PROCESSES = [
   },
   {
     name: 'maps',
-    command:
-      'celery --quiet --app wsgi:celery_app worker --queues maps --concurrency 1 --hostname maps@%h',
+    command: `${importPrefix}celery --quiet --app wsgi:celery_app worker --queues maps --concurrency 1 --hostname maps@%h`,
   },
   {name: 'feeds', command: 'python ../dev/services/feed_server.py'},
   {name: 'mailbox', command: 'python ../dev/services/mailbox_server.py'},
