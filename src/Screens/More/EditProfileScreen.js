@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {AvatarEditor} from '../../Components/Account/AvatarEditor';
 import {CountrySheet} from '../../Components/Account/CountrySheet';
@@ -11,6 +11,7 @@ import {Notice} from '../../Components/Common/Notice';
 import {Screen, ScreenScroll} from '../../Components/Common/Screen';
 import {ScreenHeader} from '../../Components/Common/ScreenHeader';
 import {TextField} from '../../Components/Common/TextField';
+import {useLeaveAfterSave} from '../../Hooks/useLeaveAfterSave';
 import {useLocale} from '../../Hooks/useLocale';
 import {
   selectProfile,
@@ -32,19 +33,12 @@ function ProfileForm({profile, onSaved}) {
   const [homeCountry, setHomeCountry] = useState(initialValues.homeCountry);
   const [role, setRole] = useState(initialValues.role);
   const [isCountrySheetVisible, setIsCountrySheetVisible] = useState(false);
-  const [isSaved, setIsSaved] = useState(false);
+  const [isLeaving, leave] = useLeaveAfterSave();
   const isNameMissing = displayName.trim() === '';
   const isChanged =
     displayName !== initialValues.displayName ||
     homeCountry !== initialValues.homeCountry ||
     role !== initialValues.role;
-
-  // Leaves after the render that has switched DiscardGuard off.
-  useEffect(() => {
-    if (isSaved) {
-      onSaved();
-    }
-  }, [isSaved, onSaved]);
 
   function saveProfile() {
     dispatch(
@@ -55,7 +49,7 @@ function ProfileForm({profile, onSaved}) {
         role,
       }),
     );
-    setIsSaved(true);
+    leave(onSaved);
   }
 
   return (
@@ -110,7 +104,7 @@ function ProfileForm({profile, onSaved}) {
         onSelect={setHomeCountry}
         onClose={() => setIsCountrySheetVisible(false)}
       />
-      <DiscardGuard hasUnsavedChanges={isChanged && !isSaved} />
+      <DiscardGuard hasUnsavedChanges={isChanged && !isLeaving} />
     </>
   );
 }

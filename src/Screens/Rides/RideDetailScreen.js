@@ -10,12 +10,11 @@ import {NotFoundScreen} from '../../Components/Detail/NotFoundScreen';
 import {RideBadges} from '../../Components/Rides/RideBadges';
 import {TrackPlaceholder} from '../../Components/Rides/TrackPlaceholder';
 import {TrackDetailLayout} from '../../Components/Trails/TrackDetailLayout';
-import {useAdapters} from '../../Hooks/useAdapters';
+import {useHandoff} from '../../Hooks/useHandoff';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTrackPoints} from '../../Hooks/useTrackPoints';
 import {selectRegion} from '../../Reducers/regionSelectors';
 import {saveRide, selectRide, selectRides} from '../../Reducers/ridesSlice';
-import {showToast} from '../../Reducers/toastSlice';
 import {selectTrail} from '../../Reducers/trailSelectors';
 import {describeFailure} from '../../Services/formatting';
 import {ROUTES} from '../../Services/routeNames';
@@ -38,7 +37,7 @@ export function RideDetailScreen({navigation, route: {params}}) {
   const locale = useLocale();
   const {t, language} = locale;
   const dispatch = useDispatch();
-  const {share} = useAdapters();
+  const {shareFile} = useHandoff();
   const {timeZone} = useSelector(selectRegion);
   const ride = useSelector(state => selectRide(state, params.rideId));
   const trail = useSelector(state => selectTrail(state, ride?.trailId));
@@ -71,13 +70,11 @@ export function RideDetailScreen({navigation, route: {params}}) {
   );
 
   function exportGpx() {
-    share
-      .shareFile({
-        name: getGpxFileName(ride.name),
-        mimeType: GPX_MIME_TYPE,
-        text: formatGpx(ride, track.points),
-      })
-      .catch(() => dispatch(showToast({textKey: 'errors.noApp'})));
+    shareFile({
+      name: getGpxFileName(ride.name),
+      mimeType: GPX_MIME_TYPE,
+      text: formatGpx(ride, track.points),
+    });
   }
 
   return (
