@@ -2,7 +2,7 @@
 
 import re
 from collections import defaultdict
-from collections.abc import Container, Iterator
+from collections.abc import Iterator
 from pathlib import Path
 from typing import NamedTuple
 
@@ -17,7 +17,7 @@ MAX_TERM_CHARACTER_COUNT = 20
 LANGUAGES = tuple(PhraseLanguage)
 # In the order of LANGUAGES.
 TEXT_COLUMNS = ("english", "thai", "chinese", "russian", "german")
-COLUMNS = ("level", "usage", "part_of_speech", "domain", "romanisation", *TEXT_COLUMNS)
+COLUMNS = ("level", "usage", "part_of_speech", "domain", "french", "romanisation", *TEXT_COLUMNS)
 # Lower is more common. Levels that are not listed, such as the rare words of `X`, are skipped.
 RANKS_BY_LEVEL = {
     "A0 B": 1,
@@ -35,6 +35,11 @@ MAX_BASIC_COST = 1
 # Later alternatives of a sense are loose equivalents.
 MAX_ALTERNATIVE_COUNT = 3
 POSITION_COST = 2
+# A sense within this cost of the best one is common enough to be the one that a sentence means.
+RIVAL_COST_MARGIN = 3
+# A costlier sense is often literary or figurative, as "heated" for angry. A noun seldom is.
+MAX_NOUN_COST = 7
+MAX_OTHER_COST = 4
 # Any other usage note marks a word as vulgar, royal, obsolete, regional or gendered.
 NEUTRAL_USAGES = ("", "(oral)", "(form.)")
 SINGLE_WORD_PARTS_OF_SPEECH = ("n.", "v.", "adj.", "adv.")
@@ -53,6 +58,8 @@ class Sense(NamedTuple):
     rank: int
     # The part of speech without its qualifiers: `n` for both `n.` and `n. exp.`.
     word_class: str
+    # Senses that share a French translation are synonyms. No other column is as complete.
+    french_texts: frozenset[str]
     alternatives_by_language: dict[PhraseLanguage, list[str]]
     # The first alternative of each language, and `romanised`.
     texts: dict[str, str]
@@ -72,7 +79,9 @@ def split_alternatives(cell: str) -> list[str]:
     return [text for text in alternatives if text and text == text.strip("-") and "..." not in text]
 
 
-def build_sense(romanisation: str, cells: list[str], rank: int, part_of_speech: str) -> Sense:
+def build_sense(
+    romanisation: str, cells: list[str], rank: int = 0, part_of_speech: str = "", french: str = ""
+) -> Sense:
     alternatives_by_language = {
         language: alternatives
         for language, cell in zip(LANGUAGES, cells, strict=True)
@@ -80,7 +89,9 @@ def build_sense(romanisation: str, cells: list[str], rank: int, part_of_speech: 
     }
     texts: dict[str, str] = {key: values[0] for key, values in alternatives_by_language.items()}
     texts["romanised"] = next(iter(split_alternatives(romanisation)), "")
-    return Sense(rank, part_of_speech.partition(".")[0], alternatives_by_language, texts)
+    word_class = part_of_speech.partition(".")[0]
+    french_texts = frozenset(split_alternatives(french))
+    return Sense(rank, word_class, french_texts, alternatives_by_language, texts)
 
 
 def is_useful(level: str, usage: str, part_of_speech: str, domain: str) -> bool:
@@ -91,11 +102,11 @@ def is_useful(level: str, usage: str, part_of_speech: str, domain: str) -> bool:
 
 
 def read_senses(volubilis_path: Path) -> Iterator[Sense]:
-    for level, usage, part_of_speech, domain, romanisation, *cells in read_rows(
+    for level, usage, part_of_speech, domain, french, romanisation, *cells in read_rows(
         volubilis_path, COLUMNS
     ):
         if is_useful(level, usage, part_of_speech, domain):
-            sense = build_sense(romanisation, cells, RANKS_BY_LEVEL[level], part_of_speech)
+            sense = build_sense(romanisation, cells, RANKS_BY_LEVEL[level], part_of_speech, french)
             if PhraseLanguage.THAI in sense.texts and PhraseLanguage.ENGLISH in sense.texts:
                 yield sense
 
@@ -136,37 +147,53 @@ def collect_candidates(
     return candidates_by_key
 
 
+def have_same_meaning(sense: Sense, other: Sense) -> bool:
+    if sense.texts[PhraseLanguage.THAI] == other.texts[PhraseLanguage.THAI]:
+        return True
+    return not sense.french_texts.isdisjoint(other.french_texts)
+
+
 def choose_sense(candidates: list[Candidate], language: PhraseLanguage) -> Sense | None:
-    """Return the best sense, or None for an English term that is as often another word class."""
+    """Return the best sense, or None when it is rare or the term commonly has another meaning."""
     best = min(candidates, key=lambda candidate: (candidate.cost, -candidate.frequency))
-    word_classes = {item.sense.word_class for item in candidates if item.cost == best.cost}
-    is_ambiguous = language is PhraseLanguage.ENGLISH and word_classes >= {"n", "v"}
-    return None if is_ambiguous else best.sense
+    # Without its entry, a Thai or Chinese word would be split into unrelated shorter words.
+    if language in UNSPACED_LANGUAGES:
+        return best.sense
+    if best.cost > (MAX_NOUN_COST if best.sense.word_class == "n" else MAX_OTHER_COST):
+        return None
+    rivals = [item.sense for item in candidates if item.cost <= best.cost + RIVAL_COST_MARGIN]
+    return best.sense if all(have_same_meaning(best.sense, rival) for rival in rivals) else None
 
 
 def read_common_senses() -> dict[TermKey, Sense]:
     """Return our own words. A term that several rows list belongs to the first."""
     senses: dict[TermKey, Sense] = {}
     for romanisation, *cells in read_rows(COMMON_WORDS_PATH, ("romanisation", *TEXT_COLUMNS)):
-        sense = build_sense(romanisation, cells, rank=0, part_of_speech="")
+        sense = build_sense(romanisation, cells)
         for language, alternatives in sense.alternatives_by_language.items():
             for term in filter(None, (build_term(text, language) for text in alternatives)):
                 senses.setdefault((language, term), sense)
     return senses
 
 
-def is_regular_plural(term: str, terms: Container[TermKey]) -> bool:
-    return term.endswith("s") and (PhraseLanguage.ENGLISH, term[:-1]) in terms
+def add_plural_ending(term: str) -> str:
+    """Return the regular plural of an English noun, or the third person of a verb."""
+    if re.search("[^aeiou]y$", term):
+        return f"{term[:-1]}ies"
+    return f"{term}es" if re.search("(s|x|ch|sh)$", term) else f"{term}s"
 
 
 def choose_senses(volubilis_path: Path, frequencies_path: Path) -> dict[TermKey, Sense]:
     candidates_by_key = collect_candidates(volubilis_path, read_frequencies(frequencies_path))
-    senses = {}
-    for (language, term), candidates in candidates_by_key.items():
-        # A plural's own entry tends to be a special sense, such as "minutes" of a meeting.
-        is_rare = all(candidate.cost > MAX_BASIC_COST for candidate in candidates)
-        if is_rare and is_regular_plural(term, candidates_by_key):
-            continue
-        if sense := choose_sense(candidates, language):
-            senses[language, term] = sense
+    senses = {
+        key: sense
+        for key, candidates in candidates_by_key.items()
+        if (sense := choose_sense(candidates, key[0]))
+    }
+    for (language, term), sense in list(senses.items()):
+        if language is PhraseLanguage.ENGLISH and sense.word_class in ("n", "v"):
+            plural_key = (language, add_plural_ending(term))
+            # A plural's own rare entry tends to be a special sense, such as "arms" for weapons.
+            if all(item.cost > MAX_BASIC_COST for item in candidates_by_key.get(plural_key, [])):
+                senses[plural_key] = sense
     return senses | read_common_senses()

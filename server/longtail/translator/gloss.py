@@ -4,11 +4,7 @@ import re
 from collections.abc import Iterator
 from typing import NamedTuple
 
-from longtail.dictionary.senses import (
-    AMBIGUOUS_WORDS,
-    MAX_TERM_CHARACTER_COUNT,
-    MAX_TERM_WORD_COUNT,
-)
+from longtail.dictionary.senses import MAX_TERM_CHARACTER_COUNT, MAX_TERM_WORD_COUNT
 from longtail.dictionary.service import find_texts_by_term
 from longtail.phrasebook.schemas import PhraseLanguage
 from longtail.phrasebook.words import (
@@ -24,11 +20,9 @@ from longtail.translator.numbers import convert_number
 MAX_TEXT_LENGTH = 200
 # Articles, copulas and auxiliaries, which Thai does without.
 OMITTED_WORDS = {
-    PhraseLanguage.ENGLISH: "a an the am is are was were be been do does did to of some any",
+    PhraseLanguage.ENGLISH: "a an the am is are was were be do does did to of some any",
     PhraseLanguage.GERMAN: "der die das den dem ein eine einen einem einer bin ist sind",
 }
-ENGLISH_INFLECTIONS = [("s", ""), ("es", ""), ("ies", "y"), ("ed", "e"), ("ed", ""), ("ing", "")]
-MIN_STEM_LENGTH = 3
 # A capitalised word inside an English sentence, other than a weekday, stays as it is.
 ENGLISH_NAME = re.compile(r"(?<=[a-z] )(?![A-Z][a-z]+day\b)[A-Z][a-z]+")
 UNKNOWN_UNIT_COST = 3
@@ -43,18 +37,6 @@ class Segment(NamedTuple):
     source_text: str
     # The dictionary's texts, or None for an unknown word.
     texts: dict[str, str] | None
-
-
-def list_lookup_terms(text: str, language: PhraseLanguage) -> list[str]:
-    """Return `text`, then the uninflected forms that it may have."""
-    if language is not PhraseLanguage.ENGLISH or text in AMBIGUOUS_WORDS:
-        return [text]
-    stems = [
-        text.removesuffix(suffix) + ending
-        for suffix, ending in ENGLISH_INFLECTIONS
-        if text.endswith(suffix)
-    ]
-    return [text, *(stem for stem in stems if len(stem) >= MIN_STEM_LENGTH)]
 
 
 def list_spans(units: list[str], language: PhraseLanguage) -> Iterator[tuple[int, int, str]]:
@@ -77,12 +59,10 @@ def split_units(words: list[str], language: PhraseLanguage) -> list[str]:
 def segment_units(units: list[str], language: PhraseLanguage) -> list[Segment]:
     """Cover `units` with as few dictionary terms and unknown units as possible."""
     spans = list(list_spans(units, language))
-    terms = {term for *_, text in spans for term in list_lookup_terms(text, language)}
-    texts_by_term = find_texts_by_term(terms, language)
+    texts_by_term = find_texts_by_term({text for *_, text in spans}, language)
     best_by_end: dict[int, tuple[int, list[Segment]]] = {0: (0, [])}
     for start, end, text in spans:
-        known_terms = (term for term in list_lookup_terms(text, language) if term in texts_by_term)
-        texts = texts_by_term.get(next(known_terms, ""))
+        texts = texts_by_term.get(text)
         if texts is None and end - start > 1:
             continue
         start_cost, segments = best_by_end[start]

@@ -65,7 +65,8 @@ def encode_tsv(columns, rows):
 
 
 def import_dictionary(open_data, *senses):
-    rows = [[({"level": "A0 B"} | sense).get(column, "") for column in COLUMNS] for sense in senses]
+    defaults = {"level": "A0 B", "part_of_speech": "n."}
+    rows = [[(defaults | sense).get(column, "") for column in COLUMNS] for sense in senses]
     data = gzip.compress(encode_tsv(COLUMNS, rows))
     open_data.content.write_file("open-data/language/volubilis.tsv.gz", data)
     return open_data.run_import()

@@ -76,14 +76,38 @@ def test_plural_takes_the_sense_of_its_singular(open_data, client):
     assert translate_text(client, "arms")["text"] == "แขน"
 
 
-def test_word_that_is_equally_noun_and_verb_is_not_glossed(open_data, client):
+def test_word_with_two_common_meanings_is_not_glossed(open_data, client):
     import_dictionary(
         open_data,
-        {"english": "fly", "thai": "แมลงวัน", "part_of_speech": "n."},
-        {"english": "fly", "thai": "บิน", "part_of_speech": "v."},
+        {"english": "bank", "thai": "ธนาคาร", "french": "banque"},
+        {"english": "bank", "thai": "ฝั่ง", "french": "rive", "level": "A1 B"},
     )
 
-    assert translate_text(client, "fly")["translationSource"] == "none"
+    assert translate_text(client, "bank")["translationSource"] == "none"
+
+
+def test_word_with_two_synonyms_is_glossed(open_data, client):
+    import_dictionary(
+        open_data,
+        {"english": "doctor", "thai": "หมอ", "french": "médecin ; docteur"},
+        {"english": "doctor", "thai": "แพทย์", "french": "docteur", "level": "A1 B"},
+    )
+
+    assert translate_text(client, "doctor")["text"] == "หมอ"
+
+
+def test_rare_figurative_sense_is_not_glossed(open_data, client):
+    import_dictionary(
+        open_data, {"english": "heated", "thai": "โกรธ", "part_of_speech": "adj.", "level": "U"}
+    )
+
+    assert translate_text(client, "heated")["translationSource"] == "none"
+
+
+def test_plural_ending_is_not_removed_from_another_word(open_data, client):
+    import_dictionary(open_data, {"english": "new", "thai": "ใหม่", "part_of_speech": "adj."})
+
+    assert translate_text(client, "news")["translationSource"] == "none"
 
 
 def test_import_without_the_file_removes_the_dictionary(open_data, client, settings):
