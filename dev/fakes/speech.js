@@ -46,7 +46,7 @@ export function createFakeSound(device) {
   return {
     async play(url) {
       const {isAirplaneMode, playedUrls} = device.getState();
-      if (isAirplaneMode) {
+      if (isAirplaneMode && url.startsWith('http')) {
         throw new Error('Airplane mode is on');
       }
       device.update({playedUrls: [...playedUrls, url]});

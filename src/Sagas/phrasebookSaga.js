@@ -4,12 +4,14 @@ import {refreshContent} from '../Reducers/deviceSlice';
 import {
   finishPhrasebookRefresh,
   receivePhrasebook,
+  selectPhrasebook,
   selectPhrasebookEtag,
   startPhrasebookRefresh,
 } from '../Reducers/phrasebookSlice';
 import {showToast} from '../Reducers/toastSlice';
 import {toFailure} from '../Services/Api/client';
 import {fetchPhrasebook} from '../Services/Api/snapshots';
+import {storeRecordings} from '../Services/Language/recordings';
 import {readSnapshot, storeSnapshot} from '../Services/snapshotStorage';
 import {callApi, getAdapters, repeatSerially} from './effects';
 
@@ -38,6 +40,8 @@ function* refreshPhrasebook() {
       yield put(receivePhrasebook(response));
     }
     yield put(finishPhrasebookRefresh(null));
+    const {lessons} = yield select(selectPhrasebook);
+    yield call(storeRecordings, yield getAdapters(), lessons);
   } catch (error) {
     yield put(finishPhrasebookRefresh(toFailure(error)));
   }

@@ -1,4 +1,6 @@
 /** Server images are kept as files, so that a photo seen once also shows offline. */
+import {deleteUnlistedFiles, downloadMissingFile} from './fileDownload';
+
 export const PHOTO_DIRECTORY = 'photos';
 /** Holds every file of the signed-in member. Sign-out deletes it. */
 export const MEMBER_DIRECTORY = 'member';
@@ -21,26 +23,13 @@ export function getImagePath(source) {
 /** Returns a URI of the image `source`, downloading it first if it is not stored. */
 export async function loadImage({apiUrl, fileSystem}, source, token) {
   const path = getImagePath(source);
-  if (!(await fileSystem.exists(path))) {
-    const partialPath = `${path}.partial`;
-    try {
-      const {statusCode} = await fileSystem.download({
-        url: apiUrl + source,
-        path: partialPath,
-        headers: source.startsWith(CHAT_PHOTO_PREFIX)
-          ? {Authorization: `Bearer ${token}`}
-          : {},
-      });
-      if (statusCode !== 200) {
-        throw new Error(
-          `Download of ${source} failed with status ${statusCode}`,
-        );
-      }
-      await fileSystem.move(partialPath, path);
-    } finally {
-      await fileSystem.remove(partialPath);
-    }
-  }
+  await downloadMissingFile(fileSystem, {
+    url: apiUrl + source,
+    path,
+    headers: source.startsWith(CHAT_PHOTO_PREFIX)
+      ? {Authorization: `Bearer ${token}`}
+      : {},
+  });
   return fileSystem.getUri(path);
 }
 
@@ -50,11 +39,5 @@ export async function deleteUnlistedPhotos({fileSystem}, catalog) {
   const listedNames = new Set(
     photos.flatMap(photo => [photo.url, photo.thumbnailUrl]).map(getFileName),
   );
-  const names = await fileSystem.listNames(PHOTO_DIRECTORY);
-  const unlistedNames = names.filter(
-    name => !listedNames.has(name.replace(/\.partial$/, '')),
-  );
-  await Promise.all(
-    unlistedNames.map(name => fileSystem.remove(`${PHOTO_DIRECTORY}/${name}`)),
-  );
+  await deleteUnlistedFiles(fileSystem, PHOTO_DIRECTORY, listedNames);
 }

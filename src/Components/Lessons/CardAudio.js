@@ -1,16 +1,15 @@
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 
 import {useAdapters} from '../../Hooks/useAdapters';
-import {selectIsOnline} from '../../Reducers/deviceSlice';
 import {showToast} from '../../Reducers/toastSlice';
+import {getRecordingUri} from '../../Services/Language/recordings';
 import {ListenButtons} from '../Language/ListenButtons';
 
 /** Plays a card's recording, or the system voice when it has none or it cannot be loaded. */
 export function CardAudio({card: {text, audioUrl}, voice}) {
   const dispatch = useDispatch();
-  const {apiUrl, sound} = useAdapters();
-  const isOnline = useSelector(selectIsOnline);
-  const hasRecording = Boolean(audioUrl) && isOnline;
+  const adapters = useAdapters();
+  const hasRecording = Boolean(audioUrl);
 
   function speakText() {
     if (voice.canSpeak('th')) {
@@ -21,8 +20,8 @@ export function CardAudio({card: {text, audioUrl}, voice}) {
   }
 
   function playRecording() {
-    sound
-      .play(audioUrl.startsWith('/') ? apiUrl + audioUrl : audioUrl)
+    getRecordingUri(adapters, audioUrl)
+      .then(uri => adapters.sound.play(uri))
       .catch(speakText);
   }
 

@@ -22,6 +22,7 @@ export function fetchWalkingGraph(client, {regionId, etag}) {
   return fetchSnapshot(client, `/regions/${regionId}/walking-graph`, {etag});
 }
 
+/** @returns {Promise<{body: import('./schema').Phrasebook, etag: string} | null>} */
 export function fetchPhrasebook(client, {etag}) {
   return fetchSnapshot(client, '/phrasebook', {etag});
 }

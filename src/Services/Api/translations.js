@@ -1,6 +1,10 @@
 // Someone is waiting for the answer, and the phrasebook on the phone is the fallback.
 const TRANSLATION_TIMEOUT_MS = 8000;
 
+/**
+ * @param {import('./schema').TranslationRequest} request
+ * @returns {Promise<import('./schema').Translation>}
+ */
 export async function fetchTranslation(client, request) {
   return (
     await client.post('/translations', request, {
