@@ -17,10 +17,15 @@ test('dragging a stop reorders the day', async ({app, page}) => {
   const handles = page.getByTestId('drag-handle');
   await handles.nth(1).hover();
   const source = await handles.nth(1).boundingBox();
-  const target = await handles.nth(0).boundingBox();
+  const firstHandle = handles.first();
+  const target = await firstHandle.boundingBox();
 
   await page.mouse.down();
   await page.mouse.move(source.x + 22, target.y - 20, {steps: 30});
+  // The other stop makes room on a later animation frame, and only while the drag lasts.
+  await expect
+    .poll(async () => (await firstHandle.boundingBox()).y)
+    .toBeGreaterThan(target.y + target.height);
   await page.mouse.up();
 
   await expect(getStopNames(app)).toHaveText([second, first, ...rest]);

@@ -28,6 +28,9 @@ import {PlanNotices} from './PlanNotices';
 import {StopSheet} from './StopSheet';
 import {TimelineStop} from './TimelineStop';
 
+// The default of 5 points cancels a drag that moves within its first frame.
+const DRAG_FAIL_OFFSET = 200;
+
 const getEntryKey = entry => entry.stop.id;
 
 function CostCard({entries}) {
@@ -122,6 +125,7 @@ export function DayView({itinerary, dayIndex}) {
             overDrag="vertical"
             activeItemScale={1.02}
             dragActivationDelay={0}
+            dragActivationFailOffset={DRAG_FAIL_OFFSET}
             onDragEnd={handleDragEnd}
             renderItem={({item, index}) => (
               <TimelineStop
