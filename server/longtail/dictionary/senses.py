@@ -3,6 +3,7 @@
 import re
 from collections import defaultdict
 from collections.abc import Iterator
+from functools import cache
 from pathlib import Path
 from typing import NamedTuple
 
@@ -47,6 +48,9 @@ TRAVEL_DOMAIN = re.compile("TOURIST|HOTEL|CULINA|MEDIC")
 AMBIGUOUS_WORDS_PATH = Path(__file__).with_name("ambiguous_words.txt")
 # English words whose sense depends on the sentence. Only our own common words translate them.
 AMBIGUOUS_WORDS = frozenset(AMBIGUOUS_WORDS_PATH.read_text(encoding="utf-8").split())
+SENTENCE_WORDS_PATH = Path(__file__).with_name("sentence_words.txt")
+# English words whose best dictionary sense is the one that a traveller's sentence means.
+SENTENCE_WORDS = frozenset(SENTENCE_WORDS_PATH.read_text(encoding="utf-8").split())
 ANNOTATION = re.compile(r"\([^)]*\)|\[[^]]*\]")
 ALTERNATIVE_SEPARATOR = re.compile(r";| = | / ")
 
@@ -153,11 +157,13 @@ def have_same_meaning(sense: Sense, other: Sense) -> bool:
     return not sense.french_texts.isdisjoint(other.french_texts)
 
 
-def choose_sense(candidates: list[Candidate], language: PhraseLanguage) -> Sense | None:
+def choose_sense(candidates: list[Candidate], language: PhraseLanguage, term: str) -> Sense | None:
     """Return the best sense, or None when it is rare or the term commonly has another meaning."""
     best = min(candidates, key=lambda candidate: (candidate.cost, -candidate.frequency))
     # Without its entry, a Thai or Chinese word would be split into unrelated shorter words.
     if language in UNSPACED_LANGUAGES:
+        return best.sense
+    if language is PhraseLanguage.ENGLISH and term in SENTENCE_WORDS:
         return best.sense
     if best.cost > (MAX_NOUN_COST if best.sense.word_class == "n" else MAX_OTHER_COST):
         return None
@@ -183,12 +189,21 @@ def add_plural_ending(term: str) -> str:
     return f"{term}es" if re.search("(s|x|ch|sh)$", term) else f"{term}s"
 
 
+@cache
+def list_sentence_terms() -> frozenset[str]:
+    """Return the single English words that the gloss of a sentence may use."""
+    own_terms = (
+        term for language, term in read_common_senses() if language is PhraseLanguage.ENGLISH
+    )
+    return frozenset([*own_terms, *SENTENCE_WORDS, *map(add_plural_ending, SENTENCE_WORDS)])
+
+
 def choose_senses(volubilis_path: Path, frequencies_path: Path) -> dict[TermKey, Sense]:
     candidates_by_key = collect_candidates(volubilis_path, read_frequencies(frequencies_path))
     senses = {
         key: sense
         for key, candidates in candidates_by_key.items()
-        if (sense := choose_sense(candidates, key[0]))
+        if (sense := choose_sense(candidates, *key))
     }
     for (language, term), sense in list(senses.items()):
         if language is PhraseLanguage.ENGLISH and sense.word_class in ("n", "v"):

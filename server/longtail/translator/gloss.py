@@ -4,7 +4,11 @@ import re
 from collections.abc import Iterator
 from typing import NamedTuple
 
-from longtail.dictionary.senses import MAX_TERM_CHARACTER_COUNT, MAX_TERM_WORD_COUNT
+from longtail.dictionary.senses import (
+    MAX_TERM_CHARACTER_COUNT,
+    MAX_TERM_WORD_COUNT,
+    list_sentence_terms,
+)
 from longtail.dictionary.service import find_texts_by_term
 from longtail.phrasebook.schemas import PhraseLanguage
 from longtail.phrasebook.words import (
@@ -59,7 +63,11 @@ def split_units(words: list[str], language: PhraseLanguage) -> list[str]:
 def segment_units(units: list[str], language: PhraseLanguage) -> list[Segment]:
     """Cover `units` with as few dictionary terms and unknown units as possible."""
     spans = list(list_spans(units, language))
-    texts_by_term = find_texts_by_term({text for *_, text in spans}, language)
+    terms = {text for *_, text in spans}
+    if language is PhraseLanguage.ENGLISH and len(units) > 1:
+        # Several words together have one sense, whereas a single word's depends on its sentence.
+        terms = {term for term in terms if " " in term or term in list_sentence_terms()}
+    texts_by_term = find_texts_by_term(terms, language)
     best_by_end: dict[int, tuple[int, list[Segment]]] = {0: (0, [])}
     for start, end, text in spans:
         texts = texts_by_term.get(text)

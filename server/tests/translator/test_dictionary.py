@@ -79,21 +79,28 @@ def test_plural_takes_the_sense_of_its_singular(open_data, client):
 def test_word_with_two_common_meanings_is_not_glossed(open_data, client):
     import_dictionary(
         open_data,
-        {"english": "bank", "thai": "ธนาคาร", "french": "banque"},
-        {"english": "bank", "thai": "ฝั่ง", "french": "rive", "level": "A1 B"},
+        {"english": "tank", "thai": "รถถัง", "french": "char"},
+        {"english": "tank", "thai": "ถัง", "french": "cuve", "level": "A1 B"},
     )
 
-    assert translate_text(client, "bank")["translationSource"] == "none"
+    assert translate_text(client, "tank")["translationSource"] == "none"
 
 
 def test_word_with_two_synonyms_is_glossed(open_data, client):
     import_dictionary(
         open_data,
-        {"english": "doctor", "thai": "หมอ", "french": "médecin ; docteur"},
-        {"english": "doctor", "thai": "แพทย์", "french": "docteur", "level": "A1 B"},
+        {"english": "physician", "thai": "หมอ", "french": "médecin ; docteur"},
+        {"english": "physician", "thai": "แพทย์", "french": "docteur", "level": "A1 B"},
     )
 
-    assert translate_text(client, "doctor")["text"] == "หมอ"
+    assert translate_text(client, "physician")["text"] == "หมอ"
+
+
+def test_unlisted_word_is_glossed_alone_but_not_in_a_sentence(open_data, client):
+    import_dictionary(open_data, {"english": "outlook", "thai": "ทัศนคติ"})
+
+    assert translate_text(client, "outlook")["text"] == "ทัศนคติ"
+    assert translate_text(client, "Where is the outlook?")["translationSource"] == "none"
 
 
 def test_rare_figurative_sense_is_not_glossed(open_data, client):

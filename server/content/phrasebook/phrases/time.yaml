@@ -82,12 +82,13 @@
   de: Etwa {number} Minuten
   is_reply: true
 - id: about-hours
-  en: About {number} hours
+  en: About {number} hr
   th: ประมาณ {number} ชั่วโมง
   romanised: prà-maan {number} chûa-moong
   zh: 大约{number}小时
   ru: Примерно {number} ч
-  de: Etwa {number} Stunden
+  de: Etwa {number} Std.
+  rewordings: ['About {number} hours', 'About {number} hour']
   is_reply: true
 - id: what-time-start
   en: What time does it start?
