@@ -17,6 +17,8 @@ module.exports = defineConfig({
     viewport: {width: 390, height: 844},
     // Far from Bangkok, so that a use of the phone's time zone shows.
     timezoneId: 'America/Los_Angeles',
+    // Each action would otherwise wait for the end of an animation.
+    contextOptions: {reducedMotion: 'reduce'},
     actionTimeout: 30000,
     screenshot: 'only-on-failure',
     launchOptions: {
@@ -30,11 +32,7 @@ module.exports = defineConfig({
   },
   projects: [
     {name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**'},
-    {
-      name: 'screenshots',
-      testDir: 'e2e/screenshots',
-      use: {deviceScaleFactor: 2},
-    },
+    {name: 'screenshots', testDir: 'e2e/screenshots'},
   ],
   webServer: {
     command: 'node dev/startStack.js e2e',

@@ -3,6 +3,7 @@ import {createRoot} from 'react-dom/client';
 import {TextInput} from 'react-native';
 import {createBrowserAdapters} from './preview/browserAdapters';
 import {createBrowserDevice} from './preview/browserDevice';
+import {applyFontScale} from './preview/fontScale';
 import {Phone} from './preview/Phone';
 import {Workbench} from './preview/Workbench';
 import './preview/fonts.css';
@@ -15,6 +16,7 @@ TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField;
 
 const device = createBrowserDevice();
 const adapters = createBrowserAdapters(device);
+applyFontScale(device);
 // Browser tests control the device and inspect its storage through these globals.
 Object.assign(window, {adapters, device});
 

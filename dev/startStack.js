@@ -14,11 +14,13 @@ const environment = buildEnvironment(stackName);
 const ports = getPorts(stackName);
 const reloadFlag = stackName === 'dev' ? '--reload' : '';
 const vite = 'npx vite --config dev/vite.config.mjs';
+// React's development mode logs warnings, at a cost of a quarter more CPU time.
+const previewMode = process.env.PREVIEW_MODE || 'production';
 // Each browser test loads the app afresh, which is several times faster from one bundle.
 const previewCommand =
   stackName === 'dev'
     ? vite
-    : `NODE_ENV=development ${vite} build --mode development && ${vite} preview`;
+    : `NODE_ENV=${previewMode} ${vite} build --mode ${previewMode} && ${vite} preview`;
 
 // The first import takes most of a minute, during which the curated guide is already usable.
 const importPrefix =

@@ -5,6 +5,7 @@ export const INITIAL_DEVICE_STATE = {
   isBackground: false,
   clockOffsetMs: 0,
   language: 'en',
+  fontScale: 1,
   position: KATA_POSITION,
   permissions: {location: 'granted', microphone: 'granted'},
   // See speech.js.

@@ -1,16 +1,12 @@
 const {test} = require('../support/fixtures');
-const {
-  captureFullLength,
-  captureMovingScreen,
-  captureScreen,
-} = require('../support/screenshots');
+const {captureScreen} = require('../support/screenshots');
 
 const TIME = '16:40';
 
 test('explore', async ({app}) => {
   await app.launchLoaded({time: TIME});
   await captureScreen(app, 'explore');
-  await captureFullLength(app, 'explore-full-length', 2400);
+  await captureScreen(app, 'explore-full-length', {height: 2400});
   await app.press('Phuket, change region');
   await captureScreen(app, 'region-picker');
   await app.press('Close');
@@ -25,7 +21,7 @@ test('explore while loading', async ({app, page}) => {
   await page.route('**/api/v1/regions/*/catalog*', () => {});
   await app.launch({time: TIME});
   await page.getByRole('progressbar').first().waitFor();
-  await captureMovingScreen(app, 'explore-loading');
+  await captureScreen(app, 'explore-loading', {isMoving: true});
 });
 
 test('explore offline', async ({app}) => {
@@ -74,7 +70,7 @@ test('place detail', async ({app}) => {
   await app.openPlace('Wat Chalong');
   await captureScreen(app, 'place-detail');
   await app.press(/^(Open daily|Today:)/);
-  await captureFullLength(app, 'place-detail-full-length', 1800);
+  await captureScreen(app, 'place-detail-full-length', {height: 1800});
   await app.press('Show to driver');
   await captureScreen(app, 'driver-card');
 });

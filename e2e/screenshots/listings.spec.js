@@ -1,7 +1,7 @@
 const {launchWithDatedEvents} = require('../support/datedEvents');
 const {test} = require('../support/fixtures');
 const {failCatalogRefresh, overrideCatalog} = require('../support/responses');
-const {captureFullLength, captureScreen} = require('../support/screenshots');
+const {captureScreen} = require('../support/screenshots');
 
 const TIME = '16:40';
 const TOOL_TITLES = {
@@ -67,7 +67,7 @@ test('event details', async ({app, page}) => {
   await captureScreen(app, 'event-calculated');
   await app.press('Back');
   await app.getCard('Sunday Walking Street').click();
-  await captureFullLength(app, 'event-detail', 1250);
+  await captureScreen(app, 'event-detail', {height: 1250});
   await app.updateDevice({isAirplaneMode: true});
   await captureScreen(app, 'event-detail-offline');
   await app.setTime('2027-02-22T10:00');
@@ -85,19 +85,19 @@ test('day pass details', async ({app, page}) => {
   await app.launchLoaded({time: TIME});
   await app.openFromMore('Day passes');
   await app.getCard('Renew').click();
-  await captureFullLength(app, 'day-pass-detail', 1500);
+  await captureScreen(app, 'day-pass-detail', {height: 1500});
   await app.press('Back');
   await page.getByRole('checkbox', {name: 'Beach club'}).click();
   await app.getCard('Yona').click();
   await app.updateDevice({isAirplaneMode: true});
-  await captureFullLength(app, 'day-pass-expired-offline', 1250);
+  await captureScreen(app, 'day-pass-expired-offline', {height: 1250});
 });
 
 test('bus line', async ({app}) => {
   await app.launchLoaded({time: TIME});
   await app.openFromMore('Buses');
   await app.getCard('To Rawai').click();
-  await captureFullLength(app, 'bus-line', 1500);
+  await captureScreen(app, 'bus-line', {height: 1500});
   await app.updateDevice({isAirplaneMode: true});
   await app.press('Baan Khian');
   await captureScreen(app, 'bus-line-unpublished-stop-offline');
@@ -108,7 +108,7 @@ test('guide and video', async ({app}) => {
   await app.openTab('Community');
   await app.openTab('Guides');
   await app.getCard('Visas and arrival').click();
-  await captureFullLength(app, 'guide', 1500);
+  await captureScreen(app, 'guide', {height: 1500});
   await app.press('Back');
   await app.openTab('Videos');
   await app.getCard('Thai Street Food').click();
@@ -122,7 +122,7 @@ test('guide and video', async ({app}) => {
 test('emergency', async ({app}) => {
   await app.launch({isAirplaneMode: true});
   await app.press('Emergency');
-  await captureFullLength(app, 'emergency-offline', 1500);
+  await captureScreen(app, 'emergency-offline', {height: 1500});
   await app.getCard('Please call an ambulance').click();
   await captureScreen(app, 'emergency-phrase');
 });

@@ -1,9 +1,5 @@
 const {expect, test} = require('../support/fixtures');
-const {
-  captureFullLength,
-  captureMovingScreen,
-  captureScreen,
-} = require('../support/screenshots');
+const {captureScreen} = require('../support/screenshots');
 const {
   chooseStopAction,
   getDayTabs,
@@ -33,13 +29,13 @@ test('form, progress and failure', async ({app, page}) => {
   await captureScreen(app, 'plan-form-date');
   await app.press('Done');
   await pickDate(app, 'End', '20/02/2027');
-  await captureFullLength(app, 'plan-form-full', 1400);
+  await captureScreen(app, 'plan-form-full', {height: 1400});
   await pickDate(app, 'End', '15/01/2027');
   await page.route('**/itineraries/*', route => route.abort());
   await app.press(/^Build my/);
   await app.completeSignIn();
   await app.getHeading('Lining up your days').waitFor();
-  await captureMovingScreen(app, 'plan-generating');
+  await captureScreen(app, 'plan-generating', {isMoving: true});
   await app.updateDevice({isAirplaneMode: true});
   await captureScreen(app, 'plan-failed');
   await app.updateDevice({isAirplaneMode: false});
@@ -51,7 +47,7 @@ test('day, map and offline', async ({app}) => {
   await planTrip(app);
   await captureScreen(app, 'plan-day');
   await saveForOffline(app);
-  await captureFullLength(app, 'plan-day-full', 1600);
+  await captureScreen(app, 'plan-day-full', {height: 1600});
   await app.press('Map of the day');
   await captureDayMap(app, 'plan-day-map');
   await app.press('Back');
@@ -112,7 +108,7 @@ test('monsoon trip with an omitted place, in dark', async ({app, page}) => {
   await page.getByRole('radio', {name: 'Kata'}).click();
   await captureScreen(app, 'plan-form-dark');
   await submitTripForm(app);
-  await captureFullLength(app, 'plan-day-dark', 1400);
+  await captureScreen(app, 'plan-day-dark', {height: 1400});
   await app.press('Map of the day');
   await captureDayMap(app, 'plan-day-map-dark');
 });

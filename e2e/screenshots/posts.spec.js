@@ -12,7 +12,7 @@ const {
   postReview,
   uploadPhoto,
 } = require('../support/posts');
-const {captureFullLength, captureScreen} = require('../support/screenshots');
+const {captureScreen} = require('../support/screenshots');
 
 const PHOTO_PATH = path.join(
   __dirname,
@@ -88,7 +88,7 @@ test('reviews', async ({app, page}) => {
   await app.search('Wat Chalong');
   await captureScreen(app, 'reviews-card');
   await app.getCard('Wat Chalong').click();
-  await captureFullLength(app, 'reviews-detail', 2300);
+  await captureScreen(app, 'reviews-detail', {height: 2300});
   await app.openTab('From the web');
   await captureScreen(app, 'reviews-web');
   await app.press('Write a review: Reviews');

@@ -1,9 +1,5 @@
 const {expect, test} = require('../support/fixtures');
-const {
-  captureFullLength,
-  captureMovingScreen,
-  captureScreen,
-} = require('../support/screenshots');
+const {captureScreen} = require('../support/screenshots');
 const {
   downloadTrailPack,
   fetchTrailPositions,
@@ -58,7 +54,7 @@ test('trail list and detail', async ({app, page}) => {
     );
   await captureScreen(app, 'trails-tip');
   await app.press('Share tip');
-  await captureFullLength(app, 'trails-detail-full', 1850);
+  await captureScreen(app, 'trails-detail-full', {height: 1850});
   await app.updateDevice({
     permissions: {location: 'blocked'},
     isBackground: true,
@@ -119,7 +115,7 @@ test('recorder and rides', async ({app, page}) => {
   await walkThrough(app, positions);
   await app.getText(/^(1\.9|2\.0)\d km$/).waitFor();
   await waitForTiles(app);
-  await captureMovingScreen(app, 'recorder');
+  await captureScreen(app, 'recorder', {isMoving: true});
   await app.restart();
   await captureScreen(app, 'recorder-recovered-notice');
   await app.press('Resume or save');

@@ -5,18 +5,14 @@ const {
   overrideCatalog,
   removeWeather,
 } = require('../support/responses');
-const {
-  captureFullLength,
-  captureMovingScreen,
-  captureScreen,
-} = require('../support/screenshots');
+const {captureScreen} = require('../support/screenshots');
 
 test('weather and radar', async ({app}) => {
   await launchWithWeather(app);
-  await captureFullLength(app, 'explore-with-weather', 2500);
+  await captureScreen(app, 'explore-with-weather', {height: 2500});
   await app.getCard('Weather and sea').click();
   await captureScreen(app, 'weather');
-  await captureFullLength(app, 'weather-full-length', 2200);
+  await captureScreen(app, 'weather-full-length', {height: 2200});
   await app.getCard('Rain radar').click();
   await app.press('Pause');
   await captureScreen(app, 'radar');
@@ -25,7 +21,7 @@ test('weather and radar', async ({app}) => {
   await app.press('Back');
   await captureScreen(app, 'weather-stale');
   await app.updateDevice({isAirplaneMode: true});
-  await captureFullLength(app, 'weather-offline', 2200);
+  await captureScreen(app, 'weather-offline', {height: 2200});
   await app.getCard('Rain radar').click();
   await captureScreen(app, 'radar-offline');
 });
@@ -52,7 +48,7 @@ test('cams', async ({app}) => {
   await captureScreen(app, 'cams');
   await app.getCard('Kata surf').click();
   await app.getText('Loading').waitFor();
-  await captureMovingScreen(app, 'cam-player-loading');
+  await captureScreen(app, 'cam-player-loading', {isMoving: true});
   await app.updateDevice({isAirplaneMode: true});
   await captureScreen(app, 'cam-player-offline');
   await app.press('Close');
@@ -62,7 +58,7 @@ test('cams', async ({app}) => {
 test('sea guidance on a beach', async ({app}) => {
   await app.launchLoaded({time: '2027-07-01T10:00'});
   await app.openPlace('Kata Beach');
-  await captureFullLength(app, 'beach-sea-guidance', 1700);
+  await captureScreen(app, 'beach-sea-guidance', {height: 1700});
 });
 
 test('weather in the dark theme', async ({app, page}) => {

@@ -13,6 +13,21 @@ function calculateClockOffsetMs(time) {
   return Date.parse(`${dateTime}:00+07:00`) - Date.now();
 }
 
+/** Runs in the page. Redux Toolkit hands its store to the Redux DevTools hook, which this imitates. */
+function exposeStore() {
+  window.__REDUX_DEVTOOLS_EXTENSION_COMPOSE__ =
+    () =>
+    (...enhancers) =>
+    createStore =>
+    (...storeArguments) => {
+      window.store = enhancers.reduceRight(
+        (create, enhance) => enhance(create),
+        createStore,
+      )(...storeArguments);
+      return window.store;
+    };
+}
+
 /** Operates the app as a user does. Its locators ignore the screens under the current one. */
 class AppDriver {
   constructor(page) {
@@ -34,6 +49,7 @@ class AppDriver {
       },
       [DEVICE_STORAGE_KEY, state],
     );
+    await this.page.addInitScript(exposeStore);
     await this.page.goto('/?frame');
     await this.page
       .getByRole('tablist')
@@ -53,6 +69,15 @@ class AppDriver {
 
   updateDevice(changes) {
     return this.page.evaluate(state => window.device.update(state), changes);
+  }
+
+  /** Switches the language without leaving the current screen. */
+  setLanguage(language) {
+    return this.page.evaluate(payload => {
+      if (window.store.getState().settings.language !== payload) {
+        window.store.dispatch({type: 'settings/setLanguage', payload});
+      }
+    }, language);
   }
 
   setTime(time) {
