@@ -13,6 +13,17 @@ LOCALES_DIRECTORY = Path(__file__).parent / "locales"
 class Language(StrEnum):
     ENGLISH = "en"
     THAI = "th"
+    CHINESE = "zh"
+    RUSSIAN = "ru"
+    GERMAN = "de"
+
+
+# Content is written in these. The other languages read the English.
+CONTENT_LANGUAGES = (Language.ENGLISH, Language.THAI)
+
+
+def get_content_language(language: Language) -> Language:
+    return language if language in CONTENT_LANGUAGES else Language.ENGLISH
 
 
 @cache
@@ -28,7 +39,13 @@ def translate_message(key: str, language: Language, **values: object) -> str:
 
 
 def get_request_language() -> Language:
-    return Language(request.accept_languages.best_match(list(Language), Language.ENGLISH))
+    """Return the most preferred supported language of Accept-Language, ignoring regions."""
+    # Werkzeug's best_match would prefer the exact `en` in "de-AT, en;q=0.5".
+    for tag, quality in request.accept_languages:
+        code = tag.partition("-")[0].lower()
+        if quality > 0 and code in list(Language):
+            return Language(code)
+    return Language.ENGLISH
 
 
 def localize_text(translations: dict[str, str], language: Language) -> str:

@@ -15,7 +15,7 @@ from longtail.events.service import serialize_events
 from longtail.extensions import db
 from longtail.guides.service import serialize_guides
 from longtail.listings.service import serialize_withdrawn
-from longtail.localization import Language
+from longtail.localization import CONTENT_LANGUAGES, Language
 from longtail.photos.service import serialize_photos_by_place_id
 from longtail.places.schemas import WithdrawnPlace
 from longtail.places.service import list_places, serialize_place
@@ -65,7 +65,7 @@ def publish_catalogs() -> None:
     db.session.execute(select(func.pg_advisory_xact_lock(PUBLISH_LOCK_ID)))
     db.session.execute(delete(CatalogSnapshot))
     for region in regions.list_live_regions():
-        for language in Language:
+        for language in CONTENT_LANGUAGES:
             body = build_catalog(region, language).model_dump_json(exclude_defaults=True).encode()
             snapshot = CatalogSnapshot(
                 region_id=region.id,

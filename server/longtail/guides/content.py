@@ -9,7 +9,7 @@ from longtail.guides.models import Guide, GuideTopic
 from longtail.listings.records import ListingRecord
 from longtail.listings.references import require_place
 from longtail.listings.service import import_listings
-from longtail.localization import Language
+from longtail.localization import CONTENT_LANGUAGES, Language
 from longtail.regions.models import Region, Scene
 
 # Matches the target of `[text](target)` and of the definition `[label]: target`.
@@ -41,7 +41,7 @@ def validate_links(region: Region, body: str, loaded: LoadedRecord[GuideRecord])
 
 def read_bodies(region: Region, loaded: LoadedRecord[GuideRecord]) -> dict[str, str]:
     bodies = {}
-    for language in Language:
+    for language in CONTENT_LANGUAGES:
         path = loaded.path.parent / "guides" / f"{loaded.record.id}.{language}.md"
         body = path.read_text(encoding="utf-8").strip() if path.exists() else ""
         if body:

@@ -124,6 +124,23 @@ def test_mail_follows_the_request_language(client, mailbox):
     assert "คือรหัส Longtail" in mailbox.messages[-1]["Subject"]
 
 
+@pytest.mark.parametrize(
+    ("language", "expected_subject", "expected_opening"),
+    [
+        ("zh-CN", "是你的 Longtail 验证码", "请在 Longtail 中输入"),
+        ("ru-RU", "ваш код для Longtail", "Введите этот код"),
+        ("de-DE", "ist dein Longtail-Code", "Gib diesen Code"),
+    ],
+)
+def test_mail_subject_and_body_are_translated(
+    client, mailbox, language, expected_subject, expected_opening
+):
+    request_code(client, headers={"Accept-Language": language})
+
+    assert mailbox.messages[-1]["Subject"].endswith(expected_subject)
+    assert mailbox.messages[-1].get_content().startswith(expected_opening)
+
+
 def test_smtp_failure_is_reported(client, settings):
     settings.smtp_port = find_free_port()
 

@@ -24,6 +24,14 @@ def test_untranslated_text_falls_back_to_english(content):
     assert content.get_catalog("th")["places"][0]["tip"] == "Come early."
 
 
+def test_language_without_content_shares_the_english_snapshot(client):
+    english_etag = client.get(CATALOG_URL).headers["ETag"]
+
+    response = client.get(f"{CATALOG_URL}?language=ru", headers={"If-None-Match": english_etag})
+
+    assert response.status_code == 304
+
+
 def test_unknown_facts_are_omitted(content):
     assert not {"hours", "priceLevel", "sources"} & content.get_catalog()["places"][0].keys()
 

@@ -1,0 +1,1 @@
+record_deleted: Das wurde auf einem anderen Gerät gelöscht.
