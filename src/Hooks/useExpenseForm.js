@@ -3,19 +3,25 @@ import {shallowEqual, useSelector} from 'react-redux';
 
 import {selectRatesByQuote} from '../Reducers/ratesSlice';
 import {selectLocalTime} from '../Reducers/regionSelectors';
+import {localizeDecimalPoint} from '../Services/formatting';
 import {MAX_AMOUNT, parseAmount} from '../Services/Money/amountInput';
 import {findExpenseRate} from '../Services/Money/budget';
 import {convertToThb} from '../Services/Money/conversion';
 import {BAHT} from '../Services/Money/currencies';
 import {toSingleLine} from '../Services/Plan/edits';
 import {toIsoDate} from '../Services/Plan/tripDates';
+import {useLocale} from './useLocale';
 
 /** Edits `savedExpense`, or a new expense. `expense` is null while the amount is invalid. */
 export function useExpenseForm(savedExpense) {
+  const {language} = useLocale();
   const today = useSelector(state => selectLocalTime(state).day);
   const ratesByQuote = useSelector(selectRatesByQuote);
   const [initialValues] = useState({
-    amountText: String(savedExpense?.amount ?? ''),
+    amountText: localizeDecimalPoint(
+      String(savedExpense?.amount ?? ''),
+      language,
+    ),
     currency: savedExpense?.currency ?? BAHT,
     category: savedExpense?.category ?? 'food',
     date: savedExpense?.date ?? toIsoDate(today),
@@ -23,7 +29,7 @@ export function useExpenseForm(savedExpense) {
   });
   const [values, setValues] = useState(initialValues);
   const {amountText, currency, category, date, note} = values;
-  const amount = parseAmount(amountText, currency);
+  const amount = parseAmount(amountText, currency, language);
   const rate = findExpenseRate(currency, savedExpense, ratesByQuote);
   const isValid = amount && rate && convertToThb(amount, rate) <= MAX_AMOUNT;
 

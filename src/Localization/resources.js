@@ -1,13 +1,31 @@
+import german from './de';
 import english from './en';
+import russian from './ru';
 import thai from './th';
+import chinese from './zh';
 
-export const RESOURCES = {en: english, th: thai};
+export const RESOURCES = {
+  en: english,
+  th: thai,
+  zh: chinese,
+  ru: russian,
+  de: german,
+};
 export const LANGUAGES = Object.keys(RESOURCES);
 /** Each language's name in that language. */
-export const LANGUAGE_NAMES = {en: 'English', th: 'ไทย'};
+export const LANGUAGE_NAMES = {
+  en: 'English',
+  th: 'ไทย',
+  zh: '中文',
+  ru: 'Русский',
+  de: 'Deutsch',
+};
 
-export function findSupportedLanguage(preferredLanguages) {
+/** `languageTags` are in order of preference, such as `['fr', 'de-AT']`. */
+export function findSupportedLanguage(languageTags) {
   return (
-    preferredLanguages.find(language => LANGUAGES.includes(language)) ?? 'en'
+    languageTags
+      .map(tag => tag.split('-')[0])
+      .find(language => LANGUAGES.includes(language)) ?? 'en'
   );
 }

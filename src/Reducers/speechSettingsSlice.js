@@ -1,4 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {setLanguage} from './settingsSlice';
 
 export const speechSettingsSlice = createSlice({
   name: 'speechSettings',
@@ -20,6 +21,14 @@ export const speechSettingsSlice = createSlice({
     toggleGuidanceMute(state) {
       state.isGuidanceMuted = !state.isGuidanceMuted;
     },
+  },
+  // The translator starts from the interface language, unless that is Thai itself.
+  extraReducers: builder => {
+    builder.addCase(setLanguage, (state, {payload: language}) => {
+      if (language !== 'th') {
+        state.foreignLanguage = language;
+      }
+    });
   },
   selectors: {selectSpeechSettings: state => state},
 });

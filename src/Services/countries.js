@@ -1,9 +1,18 @@
+import german from 'i18n-iso-countries/langs/de.json';
 import english from 'i18n-iso-countries/langs/en.json';
+import russian from 'i18n-iso-countries/langs/ru.json';
 import thai from 'i18n-iso-countries/langs/th.json';
+import chinese from 'i18n-iso-countries/langs/zh.json';
 import {normalizeText} from './Search/tokens';
 
 // Each entry is a name, or a list of names with the official one first.
-const NAMES_BY_LANGUAGE = {en: english.countries, th: thai.countries};
+const NAMES_BY_LANGUAGE = {
+  en: english.countries,
+  th: thai.countries,
+  zh: chinese.countries,
+  ru: russian.countries,
+  de: german.countries,
+};
 // Offered before anything is typed.
 const SUGGESTED_CODES = ['TH', 'AU', 'CN', 'DE', 'IN', 'RU', 'GB', 'US'];
 

@@ -3,6 +3,7 @@ import {
   formatBaht,
   formatClockTime,
   formatDay,
+  formatList,
   formatRelativeDay,
   joinDetails,
 } from './formatting';
@@ -54,7 +55,7 @@ export function formatRecurrence(weekdays, {t, language}) {
   const days = weekdays.map(weekday =>
     formatDay(FIRST_MONDAY + weekday, language, formatName),
   );
-  return t('events.everyWeek', {days: days.join(', ')});
+  return t('events.everyWeek', {days: formatList(days, language)});
 }
 
 export function formatEventPrice({priceThb}, {t, language}) {

@@ -6,7 +6,13 @@ import {
   toLocalTime,
 } from './localTime';
 
-const INTL_LOCALES = {en: 'en-GB', th: 'th-TH'};
+const INTL_LOCALES = {
+  en: 'en-GB',
+  th: 'th-TH',
+  zh: 'zh-CN',
+  ru: 'ru-RU',
+  de: 'de-DE',
+};
 const DAY_FORMATS = {
   weekday: {weekday: 'long'},
   shortWeekday: {weekday: 'short'},
@@ -79,6 +85,38 @@ export function formatNumber(value, language, maximumFractionDigits = 0) {
   return formatter.format(value);
 }
 
+/** Unlike formatNumber, keeps trailing zeros: "4.0", or "4,0" in German. */
+export function formatFixed(value, language, fractionDigits) {
+  const formatter = getFormatter(
+    `${language}:fixed:${fractionDigits}`,
+    () =>
+      new Intl.NumberFormat(INTL_LOCALES[language], {
+        minimumFractionDigits: fractionDigits,
+        maximumFractionDigits: fractionDigits,
+      }),
+  );
+  return formatter.format(value);
+}
+
+export function getDecimalSeparator(language) {
+  // Hermes on iOS lacks NumberFormat.formatToParts.
+  return formatFixed(0, language, 1)[1];
+}
+
+/** Replaces the decimal point of `digits`, such as `1200.5`, with that of `language`. */
+export function localizeDecimalPoint(digits, language) {
+  return digits.replace('.', getDecimalSeparator(language));
+}
+
+export function formatList(items, language) {
+  return items.join(language === 'zh' ? '、' : ', ');
+}
+
+/** Returns a capitalised `noun` as it is written inside a sentence. German keeps the capital. */
+export function formatInlineNoun(noun, language) {
+  return language === 'de' ? noun : noun.toLowerCase();
+}
+
 export function formatBaht(amountThb, language) {
   return `฿${formatNumber(amountThb, language)}`;
 }
@@ -117,15 +155,14 @@ export function formatMonthRanges(months, language) {
   const firstMonths = months.filter(
     month => !months.some(other => getNextMonth(other) === month),
   );
-  return firstMonths
-    .map(firstMonth => {
-      let lastMonth = firstMonth;
-      while (months.includes(getNextMonth(lastMonth))) {
-        lastMonth = getNextMonth(lastMonth);
-      }
-      return [...new Set([firstMonth, lastMonth])].map(formatMonth).join('–');
-    })
-    .join(', ');
+  const ranges = firstMonths.map(firstMonth => {
+    let lastMonth = firstMonth;
+    while (months.includes(getNextMonth(lastMonth))) {
+      lastMonth = getNextMonth(lastMonth);
+    }
+    return [...new Set([firstMonth, lastMonth])].map(formatMonth).join('–');
+  });
+  return formatList(ranges, language);
 }
 
 /** Joins the parts that are present with a middle dot. */

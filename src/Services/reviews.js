@@ -1,3 +1,4 @@
+import {formatFixed} from './formatting';
 import {MEMBER_DIRECTORY} from './imageStorage';
 
 export const STAR_VALUES = [1, 2, 3, 4, 5];
@@ -28,4 +29,5 @@ export function summarizeRatings(countsByRating) {
   return count === 0 ? null : {count, average: starCount / count};
 }
 
-export const formatRating = average => average.toFixed(1);
+export const formatRating = (average, language) =>
+  formatFixed(average, language, 1);

@@ -1,7 +1,20 @@
+import {containsThai} from '../Services/names';
+
 // File names on Android and PostScript names on iOS.
 const SERIF = 'Fraunces-SemiBold';
 const REGULAR = 'Anuphan-Regular';
 const SEMI_BOLD = 'Anuphan-SemiBold';
+
+const SYSTEM_WEIGHTS = {[SERIF]: '700', [SEMI_BOLD]: '600', [REGULAR]: '400'};
+// Cyrillic and Han letters, which neither Fraunces nor Anuphan has.
+const SYSTEM_LETTER = /[\u0400-\u04FF\u4E00-\u9FFF]/;
+const SCRIPTS_BY_LANGUAGE = {
+  en: 'latin',
+  th: 'thai',
+  zh: 'system',
+  ru: 'system',
+  de: 'latin',
+};
 
 function defineVariant(fontFamily, fontSize, lineHeight, thaiLineHeight) {
   const isSerif = fontFamily === SERIF;
@@ -18,6 +31,8 @@ function defineVariant(fontFamily, fontSize, lineHeight, thaiLineHeight) {
       fontSize,
       lineHeight: thaiLineHeight,
     },
+    // A fallback per glyph would lose the weight, and mix two faces in one line.
+    system: {fontWeight: SYSTEM_WEIGHTS[fontFamily], fontSize, lineHeight},
   };
 }
 
@@ -34,4 +49,15 @@ export const TEXT_VARIANTS = {
   metricLarge: defineVariant(SEMI_BOLD, 48, 54, 72),
 };
 
-export const INPUT_FONT = {fontFamily: REGULAR, fontSize: 16};
+/** Returns 'latin', 'thai' or 'system'. The letters of `text` override the interface `language`. */
+export function getScript(text, language) {
+  if (containsThai(text)) {
+    return 'thai';
+  }
+  return SYSTEM_LETTER.test(text) ? 'system' : SCRIPTS_BY_LANGUAGE[language];
+}
+
+export function getInputFont(language) {
+  const {fontFamily} = TEXT_VARIANTS.body[SCRIPTS_BY_LANGUAGE[language]];
+  return {fontFamily, fontSize: 16};
+}

@@ -14,7 +14,7 @@ export function RatingLabel({target, hasCount = true}) {
   if (!rating) {
     return null;
   }
-  const average = formatRating(rating.average);
+  const average = formatRating(rating.average, language);
 
   return (
     <View

@@ -9,13 +9,13 @@ import {saveDraft, selectDraft} from '../../Reducers/chatsSlice';
 import {sendMessage, sendPhoto} from '../../Reducers/outboxSlice';
 import {MAX_MESSAGE_LENGTH} from '../../Services/messages';
 import {MIN_TARGET_SIZE, SPACING} from '../../Theme/layout';
-import {INPUT_FONT} from '../../Theme/typography';
+import {getInputFont} from '../../Theme/typography';
 import {IconButton} from '../Common/IconButton';
 import {Text} from '../Common/Text';
 import {SharePlaceSheet} from './SharePlaceSheet';
 
 function MessageInput({chatId}) {
-  const {t} = useLocale();
+  const {t, language} = useLocale();
   const {colors} = useTheme();
   const dispatch = useDispatch();
   const text = useSelector(state => selectDraft(state, chatId));
@@ -45,6 +45,7 @@ function MessageInput({chatId}) {
         onChangeText={value => dispatch(saveDraft({chatId, text: value}))}
         style={[
           styles.input,
+          getInputFont(language),
           {color: colors.textPrimary, borderColor: colors.borderStrong},
         ]}
       />
@@ -108,7 +109,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   input: {
-    ...INPUT_FONT,
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TARGET_SIZE,

@@ -3,7 +3,7 @@ import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {MAX_QUERY_LENGTH} from '../../Services/Search/searchQuery';
 import {RADII, SPACING} from '../../Theme/layout';
-import {INPUT_FONT} from '../../Theme/typography';
+import {getInputFont} from '../../Theme/typography';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
@@ -34,7 +34,7 @@ export function SearchField({
   ...inputProps
 }) {
   const {colors} = useTheme();
-  const {t} = useLocale();
+  const {t, language} = useLocale();
 
   return (
     <SearchFrame style={style}>
@@ -50,7 +50,11 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[styles.input, {color: colors.textPrimary}]}
+        style={[
+          styles.input,
+          getInputFont(language),
+          {color: colors.textPrimary},
+        ]}
         {...inputProps}
       />
       {value !== '' && (
@@ -93,7 +97,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
     borderRadius: RADII.pill,
   },
-  input: {...INPUT_FONT, flex: 1, minWidth: 0, padding: SPACING.md},
+  input: {flex: 1, minWidth: 0, padding: SPACING.md},
   button: {
     flex: 1,
     alignSelf: 'stretch',

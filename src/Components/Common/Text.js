@@ -2,8 +2,7 @@ import {Children} from 'react';
 import {Text as NativeText} from 'react-native';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
-import {containsThai} from '../../Services/names';
-import {TEXT_VARIANTS} from '../../Theme/typography';
+import {TEXT_VARIANTS, getScript} from '../../Theme/typography';
 
 /** `variant` is a key of TEXT_VARIANTS and `color` a colour name of the theme. */
 export function Text({
@@ -16,9 +15,8 @@ export function Text({
 }) {
   const {colors} = useTheme();
   const {language} = useLocale();
-  const isThai =
-    language === 'th' || Children.toArray(children).some(containsThai);
-  const font = TEXT_VARIANTS[variant][isThai ? 'thai' : 'latin'];
+  const script = getScript(Children.toArray(children).join(''), language);
+  const font = TEXT_VARIANTS[variant][script];
 
   return (
     <NativeText

@@ -1,9 +1,10 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
+import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {RADII, SPACING} from '../../Theme/layout';
-import {INPUT_FONT} from '../../Theme/typography';
+import {getInputFont} from '../../Theme/typography';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
@@ -23,6 +24,7 @@ export function TextField({
   isInSheet = false,
   ...inputProps
 }) {
+  const {language} = useLocale();
   const {colors} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const Input = isInSheet ? BottomSheetTextInput : TextInput;
@@ -46,6 +48,7 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           style={[
             styles.input,
+            getInputFont(language),
             inputProps.multiline && styles.multiline,
             {color: colors.textPrimary},
           ]}
@@ -73,7 +76,6 @@ const styles = StyleSheet.create({
   emphasized: {borderWidth: 2, paddingHorizontal: SPACING.lg - 1},
   multiline: {minHeight: 132, maxHeight: 220, textAlignVertical: 'top'},
   input: {
-    ...INPUT_FONT,
     flex: 1,
     minWidth: 0,
     paddingHorizontal: 0,

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
-import {LANGUAGE_NAMES} from '../../Services/Language/phrases';
+import {LANGUAGE_NAMES} from '../../Localization/resources';
 import {
   MIN_TARGET_SIZE,
   RADII,

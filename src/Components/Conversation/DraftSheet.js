@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {Keyboard} from 'react-native';
 
 import {useSpeakerText} from '../../Hooks/useSpeakerText';
+import {LANGUAGE_NAMES} from '../../Localization/resources';
 import {
-  LANGUAGE_NAMES,
   MAX_NUMBER_LENGTH,
   isValidNumber,
   renderPhrase,

@@ -3,15 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {useLocale} from '../../Hooks/useLocale';
+import {LANGUAGE_NAMES} from '../../Localization/resources';
 import {
   selectSpeechSettings,
   setForeignLanguage,
   setSpeaker,
 } from '../../Reducers/speechSettingsSlice';
-import {
-  FOREIGN_LANGUAGES,
-  LANGUAGE_NAMES,
-} from '../../Services/Language/phrases';
+import {FOREIGN_LANGUAGES} from '../../Services/Language/phrases';
 import {Chip, ChipGroup} from '../Common/Chip';
 import {IconButton} from '../Common/IconButton';
 import {RadioRow} from '../Common/RadioRow';

@@ -4,13 +4,13 @@ import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {MAX_TRANSLATION_LENGTH} from '../../Services/Language/translation';
 import {SPACING} from '../../Theme/layout';
-import {INPUT_FONT} from '../../Theme/typography';
+import {getInputFont} from '../../Theme/typography';
 import {Button} from '../Common/Button';
 import {Card} from '../Common/Card';
 import {IconButton} from '../Common/IconButton';
 
 export function SourceBox({text, isBusy, onChangeText, onSubmit}) {
-  const {t} = useLocale();
+  const {t, language} = useLocale();
   const {colors} = useTheme();
 
   return (
@@ -26,7 +26,11 @@ export function SourceBox({text, isBusy, onChangeText, onSubmit}) {
         multiline
         submitBehavior="blurAndSubmit"
         enterKeyHint="go"
-        style={[styles.input, {color: colors.textPrimary}]}
+        style={[
+          styles.input,
+          getInputFont(language),
+          {color: colors.textPrimary},
+        ]}
       />
       <View style={styles.actions}>
         {text !== '' && (
@@ -53,7 +57,6 @@ export function SourceBox({text, isBusy, onChangeText, onSubmit}) {
 const styles = StyleSheet.create({
   card: {padding: SPACING.lg, gap: SPACING.sm},
   input: {
-    ...INPUT_FONT,
     fontSize: 20,
     minHeight: 64,
     maxHeight: 180,

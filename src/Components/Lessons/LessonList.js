@@ -32,7 +32,7 @@ function LessonRow({lesson, number, progress, isNext}) {
     }
     return progress?.cardIndex > 0
       ? t('lessons.cardPosition', {position: progress.cardIndex + 1, total})
-      : t('lessons.cardCount', {total});
+      : t('lessons.cardCount', {count: total});
   }
 
   return (

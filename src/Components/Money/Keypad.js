@@ -3,6 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
+import {localizeDecimalPoint} from '../../Services/formatting';
 import {DECIMAL_KEY, DELETE_KEY} from '../../Services/Money/amountInput';
 import {
   MIN_TARGET_SIZE,
@@ -23,7 +24,7 @@ const KEY_ROWS = [
 const KEYPAD_HEIGHT_SHARE = 0.36;
 
 export function Keypad({hasDecimals, onPressKey}) {
-  const {t} = useLocale();
+  const {t, language} = useLocale();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const keyHeight =
@@ -55,7 +56,7 @@ export function Keypad({hasDecimals, onPressKey}) {
         {key === DELETE_KEY ? (
           <Icon name="backspace-outline" size={28} />
         ) : (
-          <Text variant="metric">{key}</Text>
+          <Text variant="metric">{localizeDecimalPoint(key, language)}</Text>
         )}
       </Touchable>
     );

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
+import {formatInlineNoun} from '../../Services/formatting';
 import {ROUTES} from '../../Services/routeNames';
 import {RADII, SPACING} from '../../Theme/layout';
 import {Badge} from '../Common/Badge';
@@ -13,7 +14,7 @@ import {PostCard} from '../Members/PostCard';
 
 function TopAnswer({answer: {author, body}}) {
   const {colors} = useTheme();
-  const {t} = useLocale();
+  const {t, language} = useLocale();
 
   return (
     <View style={[styles.topAnswer, {backgroundColor: colors.background}]}>
@@ -22,7 +23,7 @@ function TopAnswer({answer: {author, body}}) {
         <Text variant="micro" color="success" style={styles.credit}>
           {t('questions.topAnswer', {
             name: author.displayName,
-            role: t(`roles.${author.role}`).toLowerCase(),
+            role: formatInlineNoun(t(`roles.${author.role}`), language),
           })}
         </Text>
       </View>

@@ -43,7 +43,7 @@ function RatingBar({value, count, totalCount}) {
 
 /** Renders nothing without reviews. */
 export function RatingSummary({countsByRating = []}) {
-  const {t} = useLocale();
+  const {t, language} = useLocale();
   const summary = summarizeRatings(countsByRating);
   if (!summary) {
     return null;
@@ -52,7 +52,7 @@ export function RatingSummary({countsByRating = []}) {
   return (
     <Card style={styles.card}>
       <View style={styles.average}>
-        <Text variant="display">{formatRating(summary.average)}</Text>
+        <Text variant="display">{formatRating(summary.average, language)}</Text>
         <Stars rating={summary.average} />
         <Text variant="caption" color="textSecondary">
           {t('reviews.count', {count: summary.count})}

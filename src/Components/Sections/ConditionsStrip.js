@@ -7,7 +7,11 @@ import {useInstantFormatter} from '../../Hooks/useInstantFormatter';
 import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectLocalTime, selectSunTimes} from '../../Reducers/regionSelectors';
-import {formatClockTime, joinDetails} from '../../Services/formatting';
+import {
+  formatClockTime,
+  formatFixed,
+  joinDetails,
+} from '../../Services/formatting';
 import {ROUTES} from '../../Services/routeNames';
 import {getSeaState} from '../../Services/sea';
 import {formatTemperature, isDaylight} from '../../Services/weather';
@@ -34,7 +38,7 @@ function Condition({icon, color = 'primary', value, label}) {
 
 /** Returns three conditions. The local time and the sun stand in for missing weather. */
 function useConditions({conditions, seaConditions, skyIcon, skyLabel}) {
-  const {t} = useLocale();
+  const {t, language} = useLocale();
   const {minute} = useSelector(selectLocalTime);
   const sunTimes = useSelector(selectSunTimes);
   const waveHeightM = seaConditions?.waveHeightM ?? null;
@@ -65,7 +69,7 @@ function useConditions({conditions, seaConditions, skyIcon, skyLabel}) {
   }
   const sea = {
     icon: 'mdi:waves',
-    value: t('units.metres', {value: waveHeightM.toFixed(1)}),
+    value: t('units.metres', {value: formatFixed(waveHeightM, language, 1)}),
     label: t(`sea.states.${getSeaState(waveHeightM)}`),
   };
   return [sky, sea, isDaylight(minute, sunTimes) ? sunset : sunrise];

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useCurrentWeather} from '../../Hooks/useCurrentWeather';
 import {useLocale} from '../../Hooks/useLocale';
+import {formatFixed} from '../../Services/formatting';
 import {getSeaState, listTidePoints} from '../../Services/sea';
 import {formatTemperature} from '../../Services/weather';
 import {SPACING} from '../../Theme/layout';
@@ -14,12 +15,12 @@ import {ReportOrigin} from './ReportOrigin';
 import {TideChart} from './TideChart';
 
 function SeaMetrics({conditions}) {
-  const {t} = useLocale();
+  const {t, language} = useLocale();
   const {waveHeightM, wavePeriodS, waterTemperatureC} = conditions;
   const metrics = [
     waveHeightM !== null && {
       label: t('sea.surf'),
-      value: t('units.metres', {value: waveHeightM.toFixed(1)}),
+      value: t('units.metres', {value: formatFixed(waveHeightM, language, 1)}),
     },
     wavePeriodS !== null && {
       label: t('sea.period'),

@@ -9,17 +9,17 @@ import {QuestionFeed} from '../../Components/Questions/QuestionFeed';
 import {VideoList} from '../../Components/Videos/VideoList';
 import {useLocale} from '../../Hooks/useLocale';
 
-const LISTS_BY_SECTION = {
-  questions: QuestionFeed,
-  guides: GuideList,
-  videos: VideoList,
+const SECTIONS = {
+  questions: {titleKey: 'questions.title', List: QuestionFeed},
+  guides: {titleKey: 'guides.title', List: GuideList},
+  videos: {titleKey: 'videos.title', List: VideoList},
 };
 
-/** Route params: `section`, a key of LISTS_BY_SECTION. */
+/** Route params: `section`, a key of SECTIONS. */
 export function CommunityScreen({navigation, route}) {
   const {t} = useLocale();
   const section = route.params?.section ?? 'questions';
-  const List = LISTS_BY_SECTION[section];
+  const {List} = SECTIONS[section];
 
   return (
     <Screen>
@@ -29,9 +29,9 @@ export function CommunityScreen({navigation, route}) {
         trailing={<MessagesButton />}>
         <SegmentedControl
           variant="header"
-          options={Object.keys(LISTS_BY_SECTION).map(value => ({
+          options={Object.keys(SECTIONS).map(value => ({
             value,
-            label: t(`${value}.title`),
+            label: t(SECTIONS[value].titleKey),
           }))}
           value={section}
           onChange={value => navigation.setParams({section: value})}

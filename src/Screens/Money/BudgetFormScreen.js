@@ -25,7 +25,7 @@ import {ROUTES} from '../../Services/routeNames';
 
 /** Route params: `tripId` to edit a budget instead of starting one. */
 export function BudgetFormScreen({navigation, route}) {
-  const {t} = useLocale();
+  const {t, language} = useLocale();
   const dispatch = useDispatch();
   const formatHomeMoney = useHomeMoney();
   const tripId = route.params?.tripId;
@@ -38,7 +38,7 @@ export function BudgetFormScreen({navigation, route}) {
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isLeaving, leave] = useLeaveAfterSave();
   const tripName = toSingleLine(name);
-  const totalThb = parseAmount(totalText, BAHT);
+  const totalThb = parseAmount(totalText, BAHT, language);
   const isTotalValid = Number.isInteger(totalThb);
   const totalAtHome = isTotalValid && formatHomeMoney(totalThb);
   const isChanged = name !== savedName || totalText !== savedTotalText;

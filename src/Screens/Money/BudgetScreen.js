@@ -31,7 +31,7 @@ export function BudgetScreen({
     params: {tripId},
   },
 }) {
-  const {t} = useLocale();
+  const {t, language} = useLocale();
   const {shareFile} = useHandoff();
   const trip = useSelector(state => selectBudgetTrip(state, tripId));
   const expenses = useSelector(state => selectTripExpenses(state, tripId));
@@ -57,7 +57,7 @@ export function BudgetScreen({
     shareFile({
       name: 'longtail-expenses.csv',
       mimeType: 'text/csv',
-      text: buildExpenseCsv([...expenses].reverse()),
+      text: buildExpenseCsv([...expenses].reverse(), language),
     });
 
   return (

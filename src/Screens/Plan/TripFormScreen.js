@@ -126,7 +126,7 @@ export function TripFormScreen({navigation, route: {params = {}}}) {
           icon: 'sparkles-outline',
           label: datesError
             ? t('plan.generation.build')
-            : t('plan.form.submit', {days: countDays(choices)}),
+            : t('plan.form.submit', {count: countDays(choices)}),
           isDisabled: !isOnline,
           isBusy: isLeaving,
           onPress: submitForm,

@@ -2,13 +2,6 @@ export const NUMBER_SLOT = '{number}';
 const PRONOUN_SLOT = '{I}';
 export const NUMBER_PATTERN = /\d+(?:[.,:]\d+)*/;
 export const MAX_NUMBER_LENGTH = 12;
-export const LANGUAGE_NAMES = {
-  en: 'English',
-  th: 'ไทย',
-  zh: '中文',
-  ru: 'Русский',
-  de: 'Deutsch',
-};
 export const FOREIGN_LANGUAGES = ['en', 'zh', 'ru', 'de'];
 
 const SPEAKER_WORDS = {

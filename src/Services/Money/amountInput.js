@@ -5,22 +5,37 @@ export const DECIMAL_KEY = '.';
 export const DELETE_KEY = 'delete';
 
 const THAI_DIGITS = '๐๑๒๓๔๕๖๗๘๙';
-/** Tried in order. Each captures the whole part and the fraction. */
-const AMOUNT_PATTERNS = [
-  // 1,200.50
-  /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/,
-  // 39.99 and 39,99
-  /^(\d*)(?:[.,](\d*))?$/,
-  // 1.200,50
-  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
-];
+// Each pattern captures the whole part and the fraction.
+// 39.99 and 39,99
+const UNGROUPED = /^(\d*)(?:[.,](\d*))?$/;
+// 1,200.50
+const COMMA_GROUPED = /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/;
+// 1.200,50
+const POINT_GROUPED = /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/;
+// Tried first. Russian groups with spaces, which are removed before matching.
+const PATTERNS_BY_LANGUAGE = {
+  en: COMMA_GROUPED,
+  th: COMMA_GROUPED,
+  zh: COMMA_GROUPED,
+  ru: UNGROUPED,
+  de: POINT_GROUPED,
+};
 
-/** Reads an amount typed on any keyboard. Null unless it is positive and exact in `currency`. */
-export function parseAmount(text, currency) {
+/**
+ * Reads an amount typed on any keyboard. Null unless it is positive and exact in `currency`.
+ * `language` decides where both readings are exact, as for "1,234" in a currency with three decimals.
+ */
+export function parseAmount(text, currency, language = 'en') {
   const normalizedText = text
     .replace(/\s/g, '')
     .replace(/[๐-๙]/g, digit => THAI_DIGITS.indexOf(digit));
-  for (const pattern of AMOUNT_PATTERNS) {
+  const patterns = [
+    PATTERNS_BY_LANGUAGE[language],
+    UNGROUPED,
+    COMMA_GROUPED,
+    POINT_GROUPED,
+  ];
+  for (const pattern of patterns) {
     const [isMatch, whole, fraction = ''] = normalizedText.match(pattern) ?? [];
     if (isMatch && fraction.length <= getFractionDigits(currency)) {
       const amount = Number(`0${whole.replace(/[.,]/g, '')}.${fraction}`);

@@ -1,3 +1,4 @@
+import {getDecimalSeparator, localizeDecimalPoint} from '../formatting';
 import {BAHT, getFractionDigits} from './currencies';
 
 // Without it, Excel reads Thai text in a legacy encoding.
@@ -18,18 +19,22 @@ function escapeText(text) {
   return `"${inertText.replace(/"/g, '""')}"`;
 }
 
-export function buildExpenseCsv(expenses) {
+/** Where the comma is the decimal separator, spreadsheets expect semicolons between fields. */
+export function buildExpenseCsv(expenses, language = 'en') {
+  const delimiter = getDecimalSeparator(language) === ',' ? ';' : ',';
+  const formatAmount = (amount, currency) =>
+    localizeDecimalPoint(amount.toFixed(getFractionDigits(currency)), language);
   const rows = expenses.map(expense => [
     expense.date,
     expense.category,
     escapeText(expense.note ?? ''),
-    expense.amount.toFixed(getFractionDigits(expense.currency)),
+    formatAmount(expense.amount, expense.currency),
     expense.currency,
-    expense.rate,
-    expense.amountThb.toFixed(getFractionDigits(BAHT)),
+    localizeDecimalPoint(String(expense.rate), language),
+    formatAmount(expense.amountThb, BAHT),
   ]);
   return (
     BYTE_ORDER_MARK +
-    [COLUMN_NAMES, ...rows].map(row => `${row.join(',')}\r\n`).join('')
+    [COLUMN_NAMES, ...rows].map(row => `${row.join(delimiter)}\r\n`).join('')
   );
 }

@@ -1,4 +1,4 @@
-import {formatNumber} from '../formatting';
+import {formatNumber, localizeDecimalPoint} from '../formatting';
 import {BAHT, getFractionDigits} from './currencies';
 
 // Any other currency shows its code, after a no-break space.
@@ -6,9 +6,11 @@ const SYMBOLS = {THB: '฿', USD: 'US$', AUD: 'A$', EUR: '€', GBP: '£'};
 
 const getPrefix = currency => SYMBOLS[currency] ?? `${currency}\u00A0`;
 
-/** Groups the whole part of `digits`, such as `1200.5`, and leaves its fraction as it is. */
+/** Groups the whole part of `digits`, such as `1200.5`, and keeps every digit of its fraction. */
 export function groupDigits(digits, language) {
-  return digits.replace(/^\d+/, whole => formatNumber(Number(whole), language));
+  return localizeDecimalPoint(digits, language).replace(/^\d+/, whole =>
+    formatNumber(Number(whole), language),
+  );
 }
 
 /** Formats the size of `amount` with the decimals of `currency`, and no symbol. */

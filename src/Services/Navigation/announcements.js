@@ -1,16 +1,13 @@
-import {formatNumber} from '../formatting';
 import {getUpcomingTurns} from './turns';
 
 const APPROACH_M = 150;
 const AT_TURN_M = 25;
 
-function formatSpokenDistance(distanceM, {t, language}) {
+function formatSpokenDistance(distanceM, {t}) {
   const roundedM = Math.round(distanceM / 10) * 10;
   return roundedM < 1000
     ? t('speech.metres', {value: roundedM})
-    : t('speech.kilometres', {
-        value: formatNumber(distanceM / 1000, language, 1),
-      });
+    : t('speech.kilometres', {count: Math.round(distanceM / 100) / 10});
 }
 
 function buildTurnAnnouncement(turns, progressM, locale) {

@@ -1,5 +1,5 @@
 /** Why a stop is in the plan. Derived from its current time and date, so edits keep it true. */
-import {formatClockTime, formatDay} from '../formatting';
+import {formatClockTime, formatDay, formatInlineNoun} from '../formatting';
 import {getWeekday} from '../localTime';
 import {getDisplayName} from '../names';
 import {getTimeOfDay} from '../sun';
@@ -70,7 +70,7 @@ export function describeReason(entry, {timeline, itinerary, area, locale}) {
   }
   if (interest) {
     return t('plan.reasons.interest', {
-      interest: t(`plan.interests.${interest}`).toLowerCase(),
+      interest: formatInlineNoun(t(`plan.interests.${interest}`), language),
     });
   }
   if (isBestTime) {

@@ -3,6 +3,7 @@ import {
   formatClockTime,
   formatDay,
   formatDistance,
+  formatFixed,
   formatNumber,
   joinDetails,
 } from '../formatting';
@@ -45,9 +46,14 @@ export function getCompassPoint(bearingDeg) {
   return COMPASS_POINTS[Math.round(bearingDeg / 45) % COMPASS_POINTS.length];
 }
 
-export function buildDistanceMetric(distanceM, label, {t}, fractionDigits = 1) {
+export function buildDistanceMetric(
+  distanceM,
+  label,
+  {t, language},
+  fractionDigits = 1,
+) {
   return {
-    value: (distanceM / 1000).toFixed(fractionDigits),
+    value: formatFixed(distanceM / 1000, language, fractionDigits),
     unit: t('trails.units.kilometres'),
     label,
   };
@@ -61,9 +67,9 @@ export function buildHeightMetric(heightM, label, {t, language}) {
   };
 }
 
-export function buildSpeedMetric(speedMps, label, {t}) {
+export function buildSpeedMetric(speedMps, label, {t, language}) {
   return {
-    value: (speedMps * 3.6).toFixed(1),
+    value: formatFixed(speedMps * 3.6, language, 1),
     unit: t('trails.units.speed'),
     label,
   };
