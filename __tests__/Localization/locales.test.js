@@ -10,6 +10,7 @@ import {parseAmount} from '../../src/Services/Money/amountInput';
 import {searchCurrencies} from '../../src/Services/Money/currencies';
 import {buildExpenseCsv} from '../../src/Services/Money/expenseCsv';
 import {formatMoney, groupDigits} from '../../src/Services/Money/moneyText';
+import {formatTripDates} from '../../src/Services/Plan/planText';
 import {formatRating} from '../../src/Services/reviews';
 import {getScript} from '../../src/Theme/typography';
 import {buildLocale} from '../support/builders';
@@ -40,6 +41,15 @@ test.each([
   ['de', '฿1.234,50'],
 ])('money in %s reads %s', (language, expectedText) => {
   expect(formatMoney(1234.5, 'THB', language)).toBe(expectedText);
+});
+
+test.each([
+  ['zh', '2027年3月8日–3月10日'],
+  ['de', '8.–10. März 2027'],
+])('trip dates in %s read %s', (language, expectedText) => {
+  const dates = {startDate: '2027-03-08', endDate: '2027-03-10'};
+
+  expect(formatTripDates(dates, language)).toBe(expectedText);
 });
 
 test('a Russian distance has a decimal comma', () => {

@@ -29,13 +29,19 @@ export function getTripTitle(itinerary, region, {t, language}) {
 /** "12–14 Jan 2027", or "30 Jan – 2 Feb 2027". */
 export function formatTripDates({startDate, endDate}, language) {
   const firstDay = parseIsoDate(startDate);
-  const end = formatDay(parseIsoDate(endDate), language, 'date');
+  const lastDay = parseIsoDate(endDate);
+  const end = formatDay(lastDay, language, 'date');
   if (startDate === endDate) {
     return end;
   }
+  // Chinese dates start with the year, so the end is the part to shorten.
+  if (language === 'zh') {
+    return `${formatDay(firstDay, language, 'date')}–${formatDay(lastDay, language, 'dayMonth')}`;
+  }
   const isSameMonth = startDate.slice(0, -3) === endDate.slice(0, -3);
+  const ordinalMark = language === 'de' ? '.' : '';
   return isSameMonth
-    ? `${formatDay(firstDay, language, 'dayOfMonth')}–${end}`
+    ? `${formatDay(firstDay, language, 'dayOfMonth')}${ordinalMark}–${end}`
     : `${formatDay(firstDay, language, 'dayShortMonth')} – ${end}`;
 }
 
