@@ -37,6 +37,7 @@ def smtp_server():
 def migrated_app(database_url, smtp_server, tmp_path_factory):
     settings = Settings(
         database_url=database_url,
+        redis_url=None,
         secret_key="test-secret-key-of-sufficient-length",
         media_directory=tmp_path_factory.mktemp("media"),
         open_data_directory=None,
