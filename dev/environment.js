@@ -34,6 +34,7 @@ function buildEnvironment(stackName) {
   const ports = getPorts(stackName);
   return {
     SECRET_KEY: 'development-only-secret-key-0123456789',
+    LOG_FORMAT: 'text',
     OPEN_DATA_DIRECTORY: existsSync(SHARED_OPEN_DATA) ? SHARED_OPEN_DATA : '',
     ...process.env,
     PATH: [path.join(SERVER_DIRECTORY, '.venv/bin'), process.env.PATH].join(
@@ -44,6 +45,8 @@ function buildEnvironment(stackName) {
     STACK_NAME: stackName,
     STATE_DIRECTORY: stateDirectory,
     DATABASE_URL: databaseUrl.href,
+    // The other stacks start empty, and Redis would keep their last run's rate limits.
+    REDIS_URL: stackName === 'dev' ? process.env.REDIS_URL ?? '' : '',
     MEDIA_DIRECTORY: path.join(stateDirectory, 'media'),
     MAIL_SENDER: 'Longtail <hello@longtail.example>',
     SMTP_HOST: '127.0.0.1',

@@ -29,12 +29,17 @@ const importPrefix =
 const PROCESSES = [
   {
     name: 'api',
-    command: `gunicorn wsgi:app --worker-class gevent --bind 127.0.0.1:${ports.api} --graceful-timeout 1 --log-level warning ${reloadFlag}`,
+    command: `gunicorn wsgi:app --bind 127.0.0.1:${ports.api} --graceful-timeout 1 --log-level warning ${reloadFlag}`,
   },
   {
     name: 'worker',
     command:
-      'celery --quiet --app wsgi:celery_app worker --concurrency 2 --beat --schedule "$STATE_DIRECTORY/beat-schedule"',
+      'celery --quiet --app wsgi:celery_app worker --queues celery --concurrency 2 --beat --schedule "$STATE_DIRECTORY/beat-schedule"',
+  },
+  {
+    name: 'feed-worker',
+    command:
+      'celery --quiet --app wsgi:celery_app worker --queues feeds --concurrency 1 --hostname feeds@%h',
   },
   {
     name: 'maps',

@@ -21,6 +21,7 @@ from longtail.gpx.routes import blueprint as gpx_blueprint
 from longtail.health.routes import blueprint as health_blueprint
 from longtail.itineraries.routes import blueprint as itineraries_blueprint
 from longtail.jobs import create_celery_app
+from longtail.logs import get_route_template
 from longtail.member_photos.routes import blueprint as member_photos_blueprint
 from longtail.moderation.commands import moderation_commands
 from longtail.moderation.routes import blueprint as moderation_blueprint
@@ -33,12 +34,14 @@ from longtail.photos.routes import blueprint as photos_blueprint
 from longtail.phrasebook.routes import blueprint as phrasebook_blueprint
 from longtail.privacy.routes import blueprint as privacy_blueprint
 from longtail.questions.routes import blueprint as questions_blueprint
+from longtail.rate_limits import build_limiter_config
 from longtail.rates.routes import blueprint as rates_blueprint
 from longtail.reviews.commands import review_commands
 from longtail.reviews.routes import blueprint as reviews_blueprint
 from longtail.rides.routes import blueprint as rides_blueprint
 from longtail.routing.routes import blueprint as routing_blueprint
 from longtail.schemas import SlugConverter, StrictJsonProvider
+from longtail.socket_server import build_socket_options
 from longtail.tiles.routes import blueprint as tiles_blueprint
 from longtail.trail_tips.routes import blueprint as trail_tips_blueprint
 from longtail.translator.routes import blueprint as translator_blueprint
@@ -48,16 +51,6 @@ from longtail.weather.routes import blueprint as weather_blueprint
 # Upload routes raise this limit for their own request.
 MAX_REQUEST_BYTE_COUNT = 1024 * 1024
 DATABASE_CONNECT_TIMEOUT_S = 5
-SOCKET_OPTIONS: dict[str, Any] = {
-    "path": f"{API_PREFIX}/socket",
-    "async_mode": "gevent",
-    "transports": ["websocket"],
-    # A socket authenticates with a token and not a cookie, so its origin grants nothing.
-    "cors_allowed_origins": "*",
-    "manage_session": False,
-    # Devices send nothing but their token.
-    "max_http_buffer_size": 4096,
-}
 
 BLUEPRINTS = [
     accounts_blueprint,
@@ -97,10 +90,16 @@ COMMAND_GROUPS = [
 ]
 
 
+class Application(APIFlask):
+    def log_exception(self, exc_info: Any) -> None:
+        """Flask's own message holds the request's path."""
+        self.logger.error("Exception on %s", get_route_template(), exc_info=exc_info)
+
+
 def create_app(settings: Settings | None = None) -> APIFlask:
     settings = settings or load_settings()
     # The interactive docs page is disabled because it loads scripts from a CDN.
-    app = APIFlask("longtail", title="Longtail API", version="1", docs_path=None)
+    app = Application("longtail", title="Longtail API", version="1", docs_path=None)
     app.config.update(
         SETTINGS=settings,
         OPENAPI_VERSION="3.1.0",
@@ -115,6 +114,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
                 "options": "-c timezone=UTC",
             },
         },
+        **build_limiter_config(settings),
     )
     if settings.trusted_proxy_count:
         app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count)  # type: ignore[method-assign]
@@ -122,7 +122,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     db.init_app(app)
     migrate.init_app(app, db, directory=str(SERVER_DIRECTORY / "migrations"))
     limiter.init_app(app)
-    socketio.init_app(app, **SOCKET_OPTIONS)
+    socketio.init_app(app, **build_socket_options(settings))
     socketio.on_event("connect", register_device)
     app.extensions["celery"] = create_celery_app(app, settings)
     app.url_map.converters["slug"] = SlugConverter

@@ -16,11 +16,13 @@ class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
     database_url: str = Field(pattern=r"^postgres(ql)?(\+\w+)?://")
+    redis_url: str | None = Field(default=None, pattern=r"^rediss?://")
     secret_key: SecretStr = Field(min_length=32)
     media_directory: Path
     content_directory: Path = SERVER_DIRECTORY / "content"
     open_data_directory: Path | None = None
     trusted_proxy_count: int = Field(default=0, ge=0)
+    log_format: Literal["json", "text"] = "json"
     translation_url: HttpUrl | None = None
     translation_api_key: SecretStr = SecretStr("")
 
@@ -34,6 +36,11 @@ class Settings(BaseSettings):
     @property
     def sqlalchemy_url(self) -> URL:
         return make_url(self.database_url).set(drivername="postgresql+psycopg")
+
+    @property
+    def redis_key_prefix(self) -> str:
+        """Installations with different databases share no job, event or rate limit."""
+        return f"longtail:{self.sqlalchemy_url.database}"
 
 
 def load_settings() -> Settings:

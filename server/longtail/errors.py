@@ -2,9 +2,11 @@
 
 from apiflask import APIFlask, HTTPError
 from apiflask.types import ResponseReturnValueType
+from flask import current_app
 from flask.typing import ResponseReturnValue
 from pydantic import Field
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from longtail.localization import get_request_language, load_messages, translate_message
 from longtail.schemas import ApiSchema
@@ -60,12 +62,15 @@ def handle_http_error(error: HTTPError) -> ResponseReturnValueType:
     return body.model_dump(), error.status_code, error.headers
 
 
-def register_error_handlers(app: APIFlask) -> None:
-    @app.errorhandler(OperationalError)
-    def handle_database_error(error: OperationalError) -> ResponseReturnValue:
-        app.logger.error("Database unavailable: %s", error.orig)
-        return handle_api_error(ApiError(503, "service_unavailable"))
+def handle_database_error(error: OperationalError | PoolTimeoutError) -> ResponseReturnValue:
+    """The connection failed or none was free. The app retries a 503."""
+    current_app.logger.error("Database unavailable", exc_info=error)
+    return handle_api_error(ApiError(503, "service_unavailable"))
 
+
+def register_error_handlers(app: APIFlask) -> None:
+    app.register_error_handler(OperationalError, handle_database_error)
+    app.register_error_handler(PoolTimeoutError, handle_database_error)
     app.register_error_handler(ApiError, handle_api_error)
     app.error_processor(handle_http_error)
     app.config["HTTP_ERROR_SCHEMA"] = ErrorResponse.model_json_schema()

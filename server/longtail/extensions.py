@@ -10,5 +10,5 @@ from longtail.database import Model
 
 db = SQLAlchemy(metadata=Model.metadata)
 migrate = Migrate()
-limiter = Limiter(get_remote_address, storage_uri="memory://", strategy="moving-window")
+limiter = Limiter(get_remote_address, strategy="moving-window")
 socketio = SocketIO()

@@ -1,19 +1,27 @@
-"""The Celery application. PostgreSQL is its broker, so one machine needs no other service."""
+"""The Celery application. Its broker is Redis with REDIS_URL, and otherwise PostgreSQL."""
 
 from datetime import timedelta
 from typing import Any
 
 from celery import Celery, Task, shared_task
 from flask import Flask
+from kombu import Queue
 from kombu.transport.sqlalchemy import Transport
 from sqlalchemy import text
 
-from longtail.config import Settings
+from longtail.config import Settings, get_settings
 from longtail.extensions import db
+from longtail.redis_connection import REDIS_TIMEOUT_OPTIONS
 
 POLLING_INTERVAL_S = 0.1
-# Tile and pack builds have their own worker, so that they never delay another job.
-TASK_ROUTES = {"longtail.packs.*": {"queue": "maps"}, "longtail.tiles.*": {"queue": "maps"}}
+DEFAULT_QUEUE = "celery"
+FEED_QUEUE = "feeds"
+# Slow jobs have workers of their own, so that they never delay a trip plan.
+TASK_ROUTES = {
+    "longtail.feeds.*": {"queue": FEED_QUEUE},
+    "longtail.packs.*": {"queue": "maps"},
+    "longtail.tiles.*": {"queue": "maps"},
+}
 
 TASK_INTERVALS = {
     "longtail.jobs.delete_consumed_messages": timedelta(minutes=10),
@@ -30,19 +38,36 @@ TASK_INTERVALS = {
 }
 
 
+def build_broker_config(settings: Settings) -> dict[str, Any]:
+    if settings.redis_url:
+        options = {"global_keyprefix": f"{settings.redis_key_prefix}:jobs:"}
+        return {
+            "broker_url": settings.redis_url,
+            "broker_transport_options": options | REDIS_TIMEOUT_OPTIONS,
+            # Otherwise a busy worker reserves a plan that an idle one could start.
+            "worker_disable_prefetch": True,
+        }
+    # This transport passes broker_transport_options to SQLAlchemy, which rejects the option.
+    Transport.polling_interval = POLLING_INTERVAL_S
+    return {
+        "broker_url": f"sqla+{settings.sqlalchemy_url.render_as_string(hide_password=False)}",
+        "broker_transport_options": {"pool_pre_ping": True},
+    }
+
+
 def create_celery_app(app: Flask, settings: Settings) -> Celery:
     class AppContextTask(Task):  # type: ignore[type-arg]
         def __call__(self, *args: Any, **kwargs: Any) -> Any:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
-    # This transport passes broker_transport_options to SQLAlchemy, which rejects the option.
-    Transport.polling_interval = POLLING_INTERVAL_S
     celery_app: Celery = Celery(app.name, task_cls=AppContextTask)
     celery_app.conf.update(
-        broker_url=f"sqla+{settings.sqlalchemy_url.render_as_string(hide_password=False)}",
+        **build_broker_config(settings),
         broker_connection_retry_on_startup=True,
         task_ignore_result=True,
+        # What a worker without `--queues` consumes.
+        task_queues=[Queue(name, routing_key=name) for name in (DEFAULT_QUEUE, FEED_QUEUE)],
         task_routes=TASK_ROUTES,
         imports=sorted({name.rpartition(".")[0] for name in TASK_INTERVALS}),
         beat_schedule={
@@ -55,6 +80,8 @@ def create_celery_app(app: Flask, settings: Settings) -> Celery:
 
 @shared_task
 def delete_consumed_messages() -> None:
-    """The broker marks a consumed message invisible and never deletes its row."""
+    """The PostgreSQL broker marks a consumed message invisible and never deletes its row."""
+    if get_settings().redis_url:
+        return
     db.session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
     db.session.commit()

@@ -31,13 +31,8 @@ def emit_after_commit(name: str, payload: dict[str, object], member_ids: Iterabl
 
 
 def disconnect_after_commit(member_or_session_id: UUID) -> None:
-    def disconnect_sockets() -> None:
-        room = get_room_name(member_or_session_id)
-        server = socketio.server  # type: ignore[attr-defined]
-        for socket_id, _ in list(server.manager.get_participants(NAMESPACE, room)):
-            server.disconnect(socket_id)
-
-    run_after_commit(disconnect_sockets)
+    """Disconnect the room's sockets on every web process; see `DisconnectingManager`."""
+    run_after_commit(partial(socketio.close_room, get_room_name(member_or_session_id), NAMESPACE))
 
 
 @event.listens_for(Session, "after_commit")

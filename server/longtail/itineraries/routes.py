@@ -7,7 +7,7 @@ from longtail.extensions import db, limiter
 from longtail.itineraries import models, service
 from longtail.itineraries.generation import fail_overdue_generations
 from longtail.itineraries.schemas import Itinerary, ItineraryInput, ItineraryList
-from longtail.itineraries.tasks import generate_itinerary
+from longtail.itineraries.tasks import queue_generation
 from longtail.member_records import delete_record
 from longtail.schemas import NO_CONTENT
 
@@ -50,7 +50,7 @@ def put_itinerary(itinerary_id: UUID, json_data: ItineraryInput) -> str:
     is_generating = itinerary.status is models.ItineraryStatus.GENERATING
     db.session.commit()
     if is_generating:
-        generate_itinerary.delay(str(itinerary_id))
+        queue_generation(itinerary_id)
     return NO_CONTENT
 
 

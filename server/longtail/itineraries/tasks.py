@@ -2,6 +2,8 @@ from uuid import UUID
 
 from celery import shared_task
 from flask import current_app
+from kombu.exceptions import OperationalError as BrokerError
+from sqlalchemy.exc import SQLAlchemyError
 
 from longtail.extensions import db
 from longtail.itineraries import generation
@@ -29,10 +31,18 @@ def generate_itinerary(itinerary_id: str) -> None:
     db.session.commit()
 
 
+def queue_generation(itinerary_id: UUID) -> None:
+    """Call this after the commit. If the broker is down, `recover_generations` queues it later."""
+    try:
+        generate_itinerary.apply_async((str(itinerary_id),))
+    except (BrokerError, SQLAlchemyError):
+        current_app.logger.exception("Queueing of itinerary %s failed", itinerary_id)
+
+
 @shared_task
 def recover_generations() -> None:
     """Requeue the generations whose worker was killed or whose message was lost."""
     generation.fail_overdue_generations()
     db.session.commit()
     for itinerary_id in generation.list_unleased_ids():
-        generate_itinerary.delay(str(itinerary_id))
+        queue_generation(itinerary_id)
