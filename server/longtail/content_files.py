@@ -14,6 +14,7 @@ from pydantic import (
     Field,
     HttpUrl,
     ValidationError,
+    model_validator,
 )
 from ruamel.yaml import YAML
 from ruamel.yaml.error import YAMLError
@@ -51,6 +52,20 @@ Longitude = Annotated[float, Field(ge=-180, le=180)]
 
 class ContentSchema(BaseModel):
     model_config = ConfigDict(extra="forbid", str_strip_whitespace=True, str_min_length=1)
+
+    @model_validator(mode="before")
+    @classmethod
+    def normalize_field_names(cls, data: Any) -> Any:
+        """Accept `Name TH` for `name_th`."""
+        if not isinstance(data, dict):
+            return data
+        values_by_name = {}
+        for key, value in data.items():
+            name = normalize_choice(key)
+            if name in values_by_name:
+                raise ValueError(f"field {name} appears twice, once as {key!r}")
+            values_by_name[name] = value
+        return values_by_name
 
 
 class ContentRecord(ContentSchema):

@@ -1,6 +1,7 @@
 from pathlib import Path
 
 from longtail.buses.content import import_bus_lines
+from longtail.content_paths import find_path
 from longtail.day_passes.content import import_day_passes
 from longtail.events.content import import_events
 from longtail.guides.content import import_guides
@@ -21,8 +22,8 @@ def import_region_content(region: Region, region_directory: Path) -> dict[str, i
     return {
         "areas": import_areas(region, region_directory),
         "places": import_places(region, region_directory),
-        "own photos": import_photo_files(region, region_directory / "photos"),
-        "map labels": import_overview(region, region_directory / "map"),
+        "own photos": import_photo_files(region, find_path(region_directory, "photos")),
+        "map labels": import_overview(region, find_path(region_directory, "map")),
         "packs": import_packs(region, region_directory),
         "trails": import_trails(region, region_directory),
         "events": import_events(region, region_directory),

@@ -7,6 +7,7 @@ from typing import Literal
 from pydantic import BaseModel, ValidationError
 
 from longtail.content_files import ContentError, Latitude, Longitude
+from longtail.content_paths import read_text_file
 
 
 class Centre(BaseModel):
@@ -46,7 +47,7 @@ class OverpassResponse(BaseModel):
 
 def read_overpass_file(path: Path) -> OverpassResponse:
     try:
-        response = OverpassResponse.model_validate_json(path.read_bytes())
+        response = OverpassResponse.model_validate_json(read_text_file(path))
     except ValidationError as error:
         problem = error.errors()[0]
         field = ".".join(map(str, problem["loc"])) or "(document)"

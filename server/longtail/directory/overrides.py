@@ -3,17 +3,18 @@
 from pathlib import Path
 from typing import Literal, Self
 
-from pydantic import Field, model_validator
+from pydantic import model_validator
 
 from longtail.content_files import Choice, ContentRecord, Latitude, Longitude, load_records
+from longtail.content_paths import find_optional_paths
 from longtail.places.enums import Category
-from longtail.places.records import OSM_ID_PATTERN, HoursFact
+from longtail.places.records import HoursFact, OsmId
 
 DropReason = Literal["closed", "junk", "duplicate", "adult", "animal_show", "restricted"]
 
 
 class OverrideRecord(ContentRecord):
-    id: str = Field(pattern=OSM_ID_PATTERN)
+    id: OsmId
     drop: Choice[DropReason] | None = None
     name: str | None = None
     name_th: str | None = None
@@ -32,6 +33,6 @@ class OverrideRecord(ContentRecord):
 def load_overrides(region_directory: Path) -> dict[str, OverrideRecord]:
     """Return the overrides by OpenStreetMap id."""
     loaded_overrides = load_records(
-        region_directory.glob("directory-overrides.yaml"), OverrideRecord
+        find_optional_paths(region_directory, "directory-overrides.yaml"), OverrideRecord
     )
     return {loaded.record.id: loaded.record for loaded in loaded_overrides}

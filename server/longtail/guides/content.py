@@ -5,6 +5,7 @@ from pathlib import Path
 from typing import Any
 
 from longtail.content_files import Choice, LoadedRecord, LocalizedText, SourcedFact
+from longtail.content_paths import find_path, read_text_file
 from longtail.guides.models import Guide, GuideTopic
 from longtail.listings.records import ListingRecord
 from longtail.listings.references import require_place
@@ -40,10 +41,11 @@ def validate_links(region: Region, body: str, loaded: LoadedRecord[GuideRecord])
 
 
 def read_bodies(region: Region, loaded: LoadedRecord[GuideRecord]) -> dict[str, str]:
+    directory = find_path(loaded.path.parent, "guides")
     bodies = {}
     for language in Language:
-        path = loaded.path.parent / "guides" / f"{loaded.record.id}.{language}.md"
-        body = path.read_text(encoding="utf-8").strip() if path.exists() else ""
+        path = find_path(directory, f"{loaded.record.id}.{language}.md")
+        body = read_text_file(path).strip() if path.exists() else ""
         if body:
             validate_links(region, body, LoadedRecord(path, loaded.record))
             bodies[language.value] = body

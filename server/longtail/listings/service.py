@@ -5,6 +5,7 @@ from typing import Any, TypeVar
 from sqlalchemy import select, update
 
 from longtail.content_files import LoadedRecord, load_records
+from longtail.content_paths import find_optional_paths
 from longtail.extensions import db
 from longtail.listings.models import Listing, VenueListing
 from longtail.listings.records import ListingRecord
@@ -27,7 +28,7 @@ def import_listings(
 
     Returns the number listed.
     """
-    loaded_records = load_records([path] if path.exists() else [], schema)
+    loaded_records = load_records(find_optional_paths(path.parent, path.name), schema)
     for sort_index, loaded in enumerate(loaded_records):
         stored = db.session.get(model, loaded.record.id)
         if stored and stored.region_id != region.id:

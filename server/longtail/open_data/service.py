@@ -3,6 +3,7 @@ from pathlib import Path
 import shapely
 
 from longtail.content_files import ContentError
+from longtail.content_paths import find_path
 from longtail.directory.service import import_directory
 from longtail.geodata.basemap import Basemap
 from longtail.geodata.mercator import project_bbox
@@ -44,21 +45,25 @@ def import_region_data(
 
     `region_directory` is the region's curated content, which holds the editors' overrides.
     """
-    basemap = read_basemap(region, data_directory / "basemap.pmtiles")
+    basemap = read_basemap(region, find_path(data_directory, "basemap.pmtiles"))
     map_files = None
     if basemap:
         # The map takes about as long as the directory and the photos, so it runs beside them.
-        paths = (data_directory / "elevation.tif", get_feature_directory(), get_graph_directory())
+        paths = (
+            find_path(data_directory, "elevation.tif"),
+            get_feature_directory(),
+            get_graph_directory(),
+        )
         excluded_area = load_excluded_area(region_directory)
         map_files = import_pool.get_executor().submit(
             store_map_files, basemap, excluded_area, *paths
         )
 
-    places_path = data_directory / "places.json"
+    places_path = find_path(data_directory, "places.json")
     basemap_date = basemap.read_source_date() if basemap else None
     counts = {
         "directory entries": import_directory(region, places_path, region_directory, basemap_date),
-        "photos": import_photo_files(region, data_directory / "photos"),
+        "photos": import_photo_files(region, find_path(data_directory, "photos")),
         "basemap tiles": len(basemap.data_by_tile) if basemap else 0,
     }
     feature_digest, graph_digest = map_files.result() if map_files else (None, None)

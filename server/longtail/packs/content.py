@@ -7,6 +7,7 @@ from pydantic import field_validator
 from sqlalchemy import update
 
 from longtail.content_files import ContentRecord, LoadedRecord, LocalizedText, load_records
+from longtail.content_paths import find_optional_paths
 from longtail.extensions import db
 from longtail.geodata.mercator import Bounds, get_tile_ranges
 from longtail.packs.manifest import MAX_ZOOMS
@@ -70,7 +71,7 @@ def import_packs(region: Region, region_directory: Path) -> int:
         is_withdrawn=False,
     )
     db.session.merge(base_pack)
-    loaded_packs = load_records(region_directory.glob("packs.yaml"), PackRecord)
+    loaded_packs = load_records(find_optional_paths(region_directory, "packs.yaml"), PackRecord)
     for sort_index, loaded in enumerate(loaded_packs, start=1):
         upsert_area_pack(region, loaded, sort_index)
     return 1 + len(loaded_packs)

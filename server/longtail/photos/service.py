@@ -41,16 +41,22 @@ def replace_photo_credits(
 
 def import_photo_files(region: Region, photo_directory: Path) -> int:
     """Store each credited photo that has a file in `photo_directory`. Returns their number."""
-    photos = [
-        photo for photo in list_photos(region) if (photo_directory / photo.file_name).is_file()
-    ]
-    for photo in photos:
-        path = photo_directory / photo.file_name
+    paths = sorted(filter(Path.is_file, photo_directory.glob("*")))
+    # Letter case is ignored, unless a file has the exact name.
+    paths_by_name = {path.name.lower(): path for path in paths} | {
+        path.name: path for path in paths
+    }
+    stored_count = 0
+    for photo in list_photos(region):
+        path = paths_by_name.get(photo.file_name) or paths_by_name.get(photo.file_name.lower())
+        if path is None:
+            continue
         try:
             photo.digest = store_variants(path.read_bytes())
         except ImageError as error:
             raise ContentError(f"{path}: record {photo.place_id}: field photos: {error}") from error
-    return len(photos)
+        stored_count += 1
+    return stored_count
 
 
 def serialize_photos_by_place_id(region: Region) -> dict[str, list[schemas.Photo]]:

@@ -8,6 +8,7 @@ from ruamel.yaml import YAML
 from ruamel.yaml.error import YAMLError
 
 from longtail.content_files import ContentError, LoadedRecord, load_records
+from longtail.content_paths import find_optional_paths, find_path, list_yaml_paths
 from longtail.phrasebook.records import LessonRecord, PhraseRecord, TermRecord, TermsDocument
 from longtail.phrasebook.schemas import Lesson, LessonPhrase, LessonText, Phrase, Phrasebook
 from longtail.phrasebook.service import publish_phrasebook
@@ -50,16 +51,16 @@ def list_place_terms() -> list[TermRecord]:
 
 def load_phrases(directory: Path) -> dict[str, Phrase]:
     """Return the phrases by id, with templates expanded."""
-    terms = load_terms(directory / "terms.yaml")
+    terms = load_terms(find_path(directory, "terms.yaml"))
     terms_by_slot = {
         "{dish}": terms.dish,
         "{allergen}": terms.allergen,
         "{place}": list_place_terms(),
     }
-    loaded_records = load_records(directory.glob("phrases/*.yaml"), PhraseRecord)
+    loaded_records = load_records(list_yaml_paths(find_path(directory, "phrases")), PhraseRecord)
     phrases_by_id: dict[str, Phrase] = {}
     for loaded in loaded_records:
-        for phrase in build_phrases(loaded.record, loaded.path.stem, terms_by_slot):
+        for phrase in build_phrases(loaded.record, loaded.path.stem.lower(), terms_by_slot):
             if phrases_by_id.setdefault(phrase.id, phrase) is not phrase:
                 raise loaded.build_error("id", f"{phrase.id} is used twice after expansion")
     for loaded in loaded_records:
@@ -94,7 +95,7 @@ def build_lesson(loaded: LoadedRecord[LessonRecord], known_phrase_ids: Collectio
 def import_phrasebook(directory: Path) -> dict[str, int]:
     """Publish the phrasebook of `directory`, whose files are optional. Returns counts per kind."""
     phrases_by_id = load_phrases(directory)
-    lesson_records = load_records(directory.glob("lessons.yaml"), LessonRecord)
+    lesson_records = load_records(find_optional_paths(directory, "lessons.yaml"), LessonRecord)
     lessons = [build_lesson(loaded, phrases_by_id) for loaded in lesson_records]
     publish_phrasebook(Phrasebook(phrases=list(phrases_by_id.values()), lessons=lessons))
     return {"phrases": len(phrases_by_id), "lessons": len(lessons)}

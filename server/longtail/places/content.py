@@ -5,6 +5,7 @@ from pathlib import Path
 from sqlalchemy import select
 
 from longtail.content_files import SourcedFact, load_records
+from longtail.content_paths import find_path, list_yaml_paths
 from longtail.extensions import db
 from longtail.photos.service import replace_photo_credits
 from longtail.places.duplicates import withdraw_curated_duplicates
@@ -54,7 +55,8 @@ def apply_record(place: Place, record: PlaceRecord) -> None:
 
 def import_places(region: Region, region_directory: Path) -> int:
     """Upsert the listed places and withdraw the other curated ones. Returns the number listed."""
-    loaded_places = load_records((region_directory / "places").glob("*.y*ml"), PlaceRecord)
+    paths = list_yaml_paths(find_path(region_directory, "places"))
+    loaded_places = load_records(paths, PlaceRecord)
     area_index = AreaIndex(list_areas(region))
     stored_places = db.session.scalars(select(Place).where(Place.is_curated))
     unlisted_by_id = {place.id: place for place in stored_places}

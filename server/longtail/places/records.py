@@ -19,7 +19,7 @@ from longtail.photos.records import PhotoRecord
 from longtail.places.enums import Category, Cuisine, DressCode, MonsoonExposure, TimeOfDay
 from longtail.regions.models import Scene
 
-OSM_ID_PATTERN = r"^(node|way|relation)/[0-9]+$"
+OsmId = Choice[Annotated[str, Field(pattern=r"^(node|way|relation)/[0-9]+$")]]
 PHONE_PATTERN = r"^\+?[0-9 ()-]{4,20}$"
 
 
@@ -64,7 +64,7 @@ class PlaceRecord(ContentRecord):
     lng: Longitude
     phone: str | None = Field(default=None, pattern=PHONE_PATTERN)
     website: WebUrl | None = None
-    osm_id: str | None = Field(default=None, pattern=OSM_ID_PATTERN)
+    osm_id: OsmId | None = None
 
     hours: HoursFact | None = None
     price_level: PriceLevelFact | None = None

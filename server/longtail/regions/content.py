@@ -17,6 +17,7 @@ from longtail.content_files import (
     Longitude,
     load_records,
 )
+from longtail.content_paths import find_path
 from longtail.extensions import db
 from longtail.geodata.mercator import Bounds
 from longtail.regions.models import Area, Region, RegionStatus, Scene
@@ -72,7 +73,7 @@ def build_geometry(rings: list[Ring]) -> MultiPolygon:
 def import_regions(content_directory: Path) -> list[Region]:
     """Upsert the listed regions. One that is no longer listed stops being live."""
     regions = []
-    loaded_regions = load_records([content_directory / "regions.yaml"], RegionRecord)
+    loaded_regions = load_records([find_path(content_directory, "regions.yaml")], RegionRecord)
     for sort_index, loaded in enumerate(loaded_regions):
         values: dict[str, Any] = loaded.record.model_dump(exclude_none=True)
         values["time_zone"] = loaded.record.time_zone.key
@@ -85,7 +86,7 @@ def import_regions(content_directory: Path) -> list[Region]:
 
 def import_areas(region: Region, region_directory: Path) -> int:
     """Upsert the listed areas and withdraw the others. Returns the number listed."""
-    loaded_areas = load_records([region_directory / "areas.yaml"], AreaRecord)
+    loaded_areas = load_records([find_path(region_directory, "areas.yaml")], AreaRecord)
     for sort_index, loaded in enumerate(loaded_areas):
         stored_area = db.session.get(Area, loaded.record.id)
         if stored_area and stored_area.region_id != region.id:

@@ -7,6 +7,7 @@ from pydantic import Field
 from sqlalchemy import delete, select
 
 from longtail.content_files import ContentRecord, LoadedRecord, WebUrl, load_records
+from longtail.content_paths import find_path
 from longtail.database import get_utc_now
 from longtail.extensions import db
 from longtail.images import ImageError
@@ -35,7 +36,7 @@ class ExternalReviewRecord(ContentRecord):
 def store_photos(loaded: LoadedRecord[ExternalReviewRecord]) -> list[str]:
     try:
         paths = [loaded.path.parent / name for name in loaded.record.photos]
-        return [store_variants(path.read_bytes()) for path in paths]
+        return [store_variants(find_path(path.parent, path.name).read_bytes()) for path in paths]
     except (OSError, ImageError) as error:
         raise loaded.build_error("photos", str(error)) from error
 

@@ -6,6 +6,7 @@ import shapely
 from pydantic import Field
 
 from longtail.content_files import ContentRecord, Latitude, Longitude, load_records
+from longtail.content_paths import find_optional_paths
 from longtail.geodata.mercator import get_ground_scale, project_coordinates
 
 NO_EXCLUSIONS: shapely.Geometry = shapely.Polygon()
@@ -23,5 +24,7 @@ class ExclusionRecord(ContentRecord):
 
 def load_excluded_area(region_directory: Path) -> shapely.Geometry:
     """Return the union of the region's exclusions, in Mercator coordinates."""
-    records = load_records(region_directory.glob("routing-exclusions.yaml"), ExclusionRecord)
+    records = load_records(
+        find_optional_paths(region_directory, "routing-exclusions.yaml"), ExclusionRecord
+    )
     return shapely.union_all([loaded.record.to_circle() for loaded in records])

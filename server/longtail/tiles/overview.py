@@ -14,6 +14,7 @@ from shapely.geometry import shape
 from shapely.geometry.base import BaseGeometry
 
 from longtail.content_files import ContentError, RecordT, load_records
+from longtail.content_paths import find_optional_paths, find_path
 from longtail.geodata.mercator import Geometries, project_coordinates, project_geometry
 from longtail.places.enums import Category, Kind
 from longtail.places.models import Place
@@ -40,7 +41,8 @@ COASTAL_SLOPE_M = 700
 
 
 def load_map_records(directory: Path, file_name: str, schema: type[RecordT]) -> list[RecordT]:
-    return [loaded.record for loaded in load_records(directory.glob(file_name), schema)]
+    paths = find_optional_paths(directory, file_name)
+    return [loaded.record for loaded in load_records(paths, schema)]
 
 
 def smooth_line(line: BaseGeometry) -> shapely.LineString:
@@ -56,7 +58,7 @@ def smooth_line(line: BaseGeometry) -> shapely.LineString:
 
 def read_outlines(directory: Path, areas: Sequence[Area]) -> list[BaseGeometry]:
     """Return the land in degrees. The areas' boundaries stand in for a missing coastline."""
-    path = directory / "coastline.geojson"
+    path = find_path(directory, "coastline.geojson")
     if not path.is_file():
         return [shape(area.boundary) for area in areas]
     try:

@@ -8,6 +8,7 @@ import shapely
 from pydantic import Field, model_validator
 
 from longtail.content_files import Choice, Latitude, LoadedRecord, LocalizedText, Longitude
+from longtail.content_paths import find_path
 from longtail.extensions import db
 from longtail.geodata.mercator import project_coordinates
 from longtail.gpx.parser import GpxError, parse_gpx
@@ -38,7 +39,7 @@ class TrailRecord(ListingRecord):
     hazards: LocalizedText
     is_planned_from_map: bool
     waypoints: list[Waypoint] = []
-    gpx_file: Annotated[str, Field(pattern=r"^[\w-]+\.gpx$")] | None = None
+    gpx_file: Annotated[str, Field(pattern=r"^[\w -]+\.(?i:gpx)$")] | None = None
 
     @model_validator(mode="after")
     def validate_line_source(self) -> Self:
@@ -76,7 +77,8 @@ def build_geometry(loaded: LoadedRecord[TrailRecord]) -> list[list[float]]:
     record = loaded.record
     waypoints = record.waypoints
     if record.gpx_file:
-        waypoints = read_gpx_waypoints(loaded.path.parent / "trails" / record.gpx_file, loaded)
+        directory = find_path(loaded.path.parent, "trails")
+        waypoints = read_gpx_waypoints(find_path(directory, record.gpx_file), loaded)
     if len({waypoint[:2] for waypoint in waypoints}) < 2 or len(waypoints) > MAX_WAYPOINT_COUNT:
         message = f"expected 2 to {MAX_WAYPOINT_COUNT} distinct points, got {len(waypoints)}"
         raise loaded.build_error("waypoints", message)

@@ -19,6 +19,9 @@ def publish_dive_report(
 ) -> None:
     """Replace the region's dive report, dated now."""
     validate_scope(region_id, None)
+    summary, summary_th, credit = summary.strip(), (summary_th or "").strip(), credit.strip()
+    if not summary or not credit:
+        raise click.UsageError("--summary and --credit must not be blank")
     translations = {"en": summary} | ({"th": summary_th} if summary_th else {})
     service.publish_dive_report(
         region_id, summary=translations, visibility_m=visibility_m, credit=credit
