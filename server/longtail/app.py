@@ -111,7 +111,9 @@ def create_app(settings: Settings | None = None) -> APIFlask:
             "hide_parameters": True,
             "connect_args": {
                 "connect_timeout": DATABASE_CONNECT_TIMEOUT_S,
-                "options": "-c timezone=UTC",
+                "options": "-c timezone=UTC -c jit=off",
+                # A prepared statement can settle on one plan for a tiny chat and a huge one alike.
+                "prepare_threshold": None,
             },
         },
         **build_limiter_config(settings),

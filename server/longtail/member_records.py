@@ -60,11 +60,15 @@ def find_record(
     return record
 
 
-def delete_record(model: type[RecordT], record_id: UUID, owner: Profile) -> None:
-    """Idempotent. An unused id gets a tombstone too, because its PUT may still be on its way."""
+def delete_record(model: type[RecordT], record_id: UUID, owner: Profile) -> RecordT | None:
+    """Idempotent; returns the record if it existed.
+
+    An unused id gets a tombstone too, because its PUT may still be on its way.
+    """
     lock_member_records(owner)
     if is_deleted(record_id, owner):
-        return
+        return None
     if record := find_record(model, record_id, owner, for_update=True):
         db.session.delete(record)
     db.session.add(Tombstone(user_id=owner.id, record_id=record_id))
+    return record

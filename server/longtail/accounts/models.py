@@ -2,11 +2,12 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from longtail.database import Model, get_utc_now
 from longtail.localization import Language
+from longtail.text_search import build_search_indexes
 
 MAX_DISPLAY_NAME_LENGTH = 50
 
@@ -32,6 +33,9 @@ class Profile(Model):
             f"char_length(display_name) BETWEEN 1 AND {MAX_DISPLAY_NAME_LENGTH}",
             name="display_name_length",
         ),
+        *build_search_indexes("profiles_display_name", "display_name"),
+        # The order of search results, in which a frequent substring is found sooner.
+        Index("ix_profiles_display_name_length", text("length(display_name)"), "id"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)

@@ -8,22 +8,37 @@ from sqlalchemy.orm import aliased
 
 from longtail.accounts.models import Profile
 from longtail.chats import schemas
-from longtail.chats.messages import select_readable_messages, serialize_message
+from longtail.chats.messages import build_unblocked_condition, serialize_message
 from longtail.chats.models import Chat, ChatMember, ChatType, Message
 from longtail.events.models import Event
 from longtail.extensions import db
 from longtail.friends.service import select_friend_ids
 from longtail.localization import Language, localize_text
-from longtail.members.service import select_visible_posts, serialize_member
+from longtail.members.service import (
+    build_visibility_condition,
+    select_visible_posts,
+    serialize_member,
+)
 from longtail.pagination import EPOCH
 
 
 def select_chat_rows(reader: Profile) -> Select[Any, Any, Any, Any, Any]:
     """Select each chat with its event's title, member count, unread count and last message id."""
-    messages = select_readable_messages(reader).where(Message.chat_id == Chat.id)
-    last_message_id = messages.with_only_columns(Message.id).order_by(Message.created_at.desc())
-    unread_count = messages.with_only_columns(func.count(Message.id)).where(
+    newest_messages = (
+        select(Message.id)
+        .where(
+            Message.chat_id == Chat.id,
+            build_visibility_condition(Message),
+            build_unblocked_condition(reader),
+        )
+        .order_by(Message.created_at.desc())
+        .correlate(Chat, ChatMember)
+    )
+    unread_messages = newest_messages.where(
         Message.created_at > ChatMember.read_until, Message.user_id != reader.id
+    )
+    unread_count = select(func.count()).select_from(
+        unread_messages.limit(schemas.MAX_UNREAD_COUNT).subquery()
     )
     any_member = aliased(ChatMember)
     member_count = select(func.count()).where(any_member.chat_id == Chat.id)
@@ -33,7 +48,7 @@ def select_chat_rows(reader: Profile) -> Select[Any, Any, Any, Any, Any]:
             Event.title,
             member_count.scalar_subquery(),
             unread_count.scalar_subquery(),
-            last_message_id.limit(1).scalar_subquery(),
+            newest_messages.limit(1).scalar_subquery(),
         )
         .join(ChatMember, ChatMember.chat_id == Chat.id)
         .outerjoin(Event, Event.id == Chat.event_id)

@@ -1,7 +1,6 @@
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, select
 
 from longtail.accounts.models import Profile
 from longtail.chats import schemas
@@ -22,11 +21,9 @@ from longtail.places.models import Place
 from longtail.realtime import emit_after_commit
 
 
-def select_readable_messages(reader: Profile) -> Select[Any]:
+def build_unblocked_condition(reader: Profile) -> ColumnElement[bool]:
     """Leaves out the messages of members whom `reader` has blocked."""
-    return select_visible_posts(Message).where(
-        Message.user_id.not_in(select_blocked_ids(reader.id))
-    )
+    return Message.user_id.not_in(select_blocked_ids(reader.id))
 
 
 def serialize_message(message: Message) -> schemas.Message:
@@ -43,7 +40,9 @@ def serialize_message(message: Message) -> schemas.Message:
 
 def get_message_page(chat_id: UUID, cursor: str | None, reader: Profile) -> schemas.MessagePage:
     get_membership(chat_id, reader)
-    statement = select_readable_messages(reader).where(Message.chat_id == chat_id)
+    statement = select_visible_posts(Message).where(
+        Message.chat_id == chat_id, build_unblocked_condition(reader)
+    )
     page = fetch_page(statement, Message, cursor)
     return schemas.MessagePage(
         items=[serialize_message(message) for message in page.records], next_cursor=page.next_cursor

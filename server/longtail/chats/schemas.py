@@ -8,6 +8,9 @@ from longtail.member_photos.schemas import MemberPhoto
 from longtail.members.schemas import Member
 from longtail.schemas import ApiSchema, OptionalMultilineText, Slug
 
+# The app shows 99+ for this many.
+MAX_UNREAD_COUNT = 100
+
 
 class MessageInput(ApiSchema):
     """Needs at least one of `body`, `photoId` and `placeId`."""
@@ -41,7 +44,7 @@ class Chat(ApiSchema):
     event_id: str | None
     member_count: int
     can_send: bool = Field(description="False in a direct chat whose members are not friends.")
-    unread_count: int
+    unread_count: int = Field(description=f"Counts no further than {MAX_UNREAD_COUNT}.")
     last_message: Message | None
 
 

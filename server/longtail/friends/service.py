@@ -12,6 +12,7 @@ from longtail.members.service import get_member, serialize_member
 from longtail.notifications.models import Notification, NotificationType
 from longtail.notifications.service import delete_notifications, notify_members
 from longtail.realtime import emit_after_commit
+from longtail.text_search import build_substring_condition
 
 # The limit bounds the list of friendships, which is therefore not paginated.
 MAX_FRIENDSHIP_COUNT = 1000
@@ -54,7 +55,7 @@ def search_members(query: str, searcher: Profile) -> list[Member]:
     statement = (
         select(Profile)
         .where(
-            Profile.display_name.icontains(" ".join(query.split()), autoescape=True),
+            build_substring_condition(Profile.display_name, " ".join(query.split())),
             Profile.id != searcher.id,
             Profile.id.not_in(select_blocker_ids(searcher.id)),
             Profile.status != ModerationStatus.HIDDEN,

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from longtail.database import get_utc_now
@@ -12,6 +12,11 @@ class MemberPhoto(MemberRecord):
     """Uploaded before the review or message that it belongs to; until then nobody can fetch it."""
 
     __tablename__ = "member_photos"
+    __table_args__ = (
+        Index(
+            None, "created_at", postgresql_where=text("review_id IS NULL AND message_id IS NULL")
+        ),
+    )
 
     review_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("reviews.id", ondelete="SET NULL"), index=True

@@ -16,8 +16,10 @@ PostT = TypeVar("PostT", bound=Post)
 
 
 def build_visibility_condition(model: type[Post]) -> ColumnElement[bool]:
-    """The statement must join the author's Profile."""
-    return and_(model.status != ModerationStatus.HIDDEN, Profile.deletion_requested_at.is_(None))
+    """Excludes the few members who await erasure by id, so that a count needs no join."""
+    profile = Profile.__table__.alias().c
+    deleted_ids = select(profile.id).where(profile.deletion_requested_at.is_not(None))
+    return and_(model.status != ModerationStatus.HIDDEN, model.user_id.not_in(deleted_ids))
 
 
 def select_visible_posts(model: type[Post]) -> Select[Any]:

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from longtail.database import Model, get_utc_now
@@ -27,9 +27,10 @@ class ReportReason(StrEnum):
 
 class Report(Model):
     __tablename__ = "reports"
+    __table_args__ = (Index(None, "created_at", postgresql_where=text("NOT is_dismissed")),)
 
     target_type: Mapped[ReportTargetType] = mapped_column(primary_key=True)
-    target_id: Mapped[UUID] = mapped_column(primary_key=True)
+    target_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
     reporter_id: Mapped[UUID] = mapped_column(
         ForeignKey("profiles.id", ondelete="CASCADE"), primary_key=True, index=True
     )

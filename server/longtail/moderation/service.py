@@ -19,6 +19,7 @@ from longtail.notifications.models import Notification
 from longtail.notifications.service import delete_notifications
 from longtail.questions.models import Answer, Question
 from longtail.reviews.models import Review
+from longtail.reviews.ratings import refresh_ratings
 from longtail.trail_tips.models import TrailTip
 
 HIDING_REPORT_COUNT = 3
@@ -42,6 +43,11 @@ def find_target(target_type: ReportTargetType, target_id: UUID) -> Target | None
     )
 
 
+def refresh_target_rating(target: Target) -> None:
+    if isinstance(target, Review):
+        refresh_ratings([target])
+
+
 def save_report(
     target_type: ReportTargetType, target_id: UUID, reason: ReportReason, reporter: Profile
 ) -> None:
@@ -61,6 +67,7 @@ def save_report(
     report_count = db.session.execute(count_query).scalar_one()
     if report_count >= HIDING_REPORT_COUNT:
         target.status = ModerationStatus.HIDDEN
+        refresh_target_rating(target)
         # A notification quotes its message or answer.
         delete_notifications(
             (Notification.message_id == target_id) | (Notification.answer_id == target_id)
@@ -81,6 +88,7 @@ def list_pending_reports() -> dict[tuple[ReportTargetType, UUID], list[Report]]:
 def restore_target(target: Target) -> None:
     target.status = ModerationStatus.VISIBLE
     db.session.execute(update(Report).filter_by(target_id=target.id).values(is_dismissed=True))
+    refresh_target_rating(target)
 
 
 def remove_target(target: Target) -> None:
@@ -92,4 +100,5 @@ def remove_target(target: Target) -> None:
         commit_avatar(target, None)
     else:
         delete_record(type(target), target.id, owner=target.author)
+        refresh_target_rating(target)
         db.session.commit()

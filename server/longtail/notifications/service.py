@@ -1,8 +1,8 @@
 from collections.abc import Collection
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy import ARRAY, ColumnElement, Uuid, delete, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from longtail.accounts.models import Profile
@@ -43,11 +43,16 @@ def notify_members(
         "is_read": False,
         "created_at": created_at or get_utc_now(),
     }
-    rows = [
-        {"id": uuid4(), "user_id": member_id, "type": notification_type, "ref_id": ref_id, **values}
-        for member_id in sorted(member_ids)
-    ]
-    statement = insert(Notification).values(rows)
+    # One array, because compiling a row of values for each member of a meetup takes far longer.
+    user_ids = func.unnest(literal(sorted(member_ids), ARRAY(Uuid)))
+    constants = {"type": notification_type, "ref_id": ref_id, **values}
+    columns = Notification.__table__.c
+    rows = select(
+        func.gen_random_uuid(),
+        user_ids,
+        *(literal(value, columns[name].type) for name, value in constants.items()),
+    )
+    statement = insert(Notification).from_select(["id", "user_id", *constants], rows)
     db.session.execute(
         statement.on_conflict_do_update(index_elements=["user_id", "type", "ref_id"], set_=values)
     )
@@ -79,7 +84,9 @@ def get_notification_page(owner: Profile, cursor: str | None) -> schemas.Notific
 
 
 def mark_notifications_read(owner: Profile, *conditions: ColumnElement[bool]) -> None:
-    statement = update(Notification).where(Notification.user_id == owner.id, *conditions)
+    statement = update(Notification).where(
+        Notification.user_id == owner.id, ~Notification.is_read, *conditions
+    )
     db.session.execute(statement.values(is_read=True))
 
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, SmallInteger
+from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, SmallInteger, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from longtail.database import Model, get_utc_now
@@ -17,6 +17,14 @@ class Place(Model):
         CheckConstraint("price_level BETWEEN 1 AND 4", name="price_level_range"),
         CheckConstraint("priority BETWEEN 0 AND 5", name="priority_range"),
         CheckConstraint("lat BETWEEN -90 AND 90 AND lng BETWEEN -180 AND 180", name="position"),
+        # The planner's candidates, which are a small part of the directory.
+        Index(
+            "ix_places_plannable",
+            "region_id",
+            postgresql_where=text(
+                "is_curated OR (category = 'restaurant' AND opening_hours IS NOT NULL)"
+            ),
+        ),
     )
 
     id: Mapped[str] = mapped_column(primary_key=True)

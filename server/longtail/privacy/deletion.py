@@ -14,6 +14,8 @@ from longtail.member_photos.service import get_member_directory
 from longtail.notifications.models import Notification
 from longtail.questions.models import AnswerVote
 from longtail.realtime import disconnect_after_commit
+from longtail.reviews.models import Review
+from longtail.reviews.ratings import refresh_ratings
 
 
 def request_deletion(member: Profile) -> None:
@@ -39,6 +41,7 @@ def request_deletion(member: Profile) -> None:
     member.deletion_requested_at = get_utc_now()
     # Frees the address, so that signing in with it again starts an empty account.
     member.email = f"{member.id}@deleted.invalid"
+    refresh_ratings(db.session.scalars(select(Review).filter_by(user_id=member.id)).all())
     disconnect_after_commit(member.id)
     commit_avatar(member, None)
 

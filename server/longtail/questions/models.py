@@ -6,6 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from longtail.database import Model
 from longtail.members.models import Post
+from longtail.text_search import build_search_indexes
 
 
 class QuestionTag(StrEnum):
@@ -23,7 +24,11 @@ class QuestionTag(StrEnum):
 
 class Question(Post):
     __tablename__ = "questions"
-    __table_args__ = (Index(None, "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index(None, "tags", postgresql_using="gin"),
+        *build_search_indexes("questions_text", "title || ' ' || body"),
+    )
 
     title: Mapped[str]
     tags: Mapped[list[str]]

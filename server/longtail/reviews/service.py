@@ -1,40 +1,37 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from longtail.accounts.models import Profile
 from longtail.errors import ApiError
 from longtail.extensions import db
 from longtail.member_photos.models import MemberPhoto
 from longtail.member_photos.service import get_attachable_photo, serialize_photo
-from longtail.member_records import find_record
+from longtail.member_records import delete_record, find_record
 from longtail.members.service import (
-    build_visibility_condition,
     get_visible_post,
     select_visible_posts,
     serialize_member,
 )
 from longtail.pagination import fetch_page
-from longtail.places.models import Place
-from longtail.regions.models import Region
 from longtail.reviews import schemas
 from longtail.reviews.models import Review, ReviewTargetType
-from longtail.trails.models import Trail
+from longtail.reviews.ratings import (
+    TARGET_COLUMNS,
+    TARGET_MODELS,
+    get_counts_by_rating,
+    refresh_ratings,
+)
 
 # The limit bounds the list of a member's own reviews, which is therefore not paginated.
 MAX_REVIEW_COUNT = 500
-TARGET_COLUMNS = {ReviewTargetType.PLACE: Review.place_id, ReviewTargetType.TRAIL: Review.trail_id}
-TARGET_MODELS: dict[ReviewTargetType, type[Place] | type[Trail]] = {
-    ReviewTargetType.PLACE: Place,
-    ReviewTargetType.TRAIL: Trail,
-}
 
 
 def serialize_review(review: Review) -> schemas.Review:
     return schemas.Review(
         id=review.id,
-        target_type=ReviewTargetType.PLACE if review.place_id else ReviewTargetType.TRAIL,
-        target_id=review.place_id or review.trail_id,
+        target_type=review.target_type,
+        target_id=review.target_id,
         author=serialize_member(review.author),
         rating=review.rating,
         body=review.body,
@@ -49,37 +46,11 @@ def get_review_page(
 ) -> schemas.ReviewPage:
     is_of_target = TARGET_COLUMNS[target_type] == target_id
     page = fetch_page(select_visible_posts(Review).where(is_of_target), Review, cursor)
-    count_query = (
-        select(Review.rating, func.count())
-        .join(Review.author)
-        .where(is_of_target, build_visibility_condition(Review))
-        .group_by(Review.rating)
-    )
-    counts = dict(db.session.execute(count_query).all())
     return schemas.ReviewPage(
         items=[serialize_review(review) for review in page.records],
         next_cursor=page.next_cursor,
-        counts_by_rating=[counts.get(rating, 0) for rating in range(1, 6)],
+        counts_by_rating=get_counts_by_rating(target_type, target_id),
     )
-
-
-def list_ratings(region: Region) -> list[schemas.Rating]:
-    ratings = []
-    for target_type, model in TARGET_MODELS.items():
-        statement = (
-            select(model.id, func.avg(Review.rating), func.count())
-            .join(Review, TARGET_COLUMNS[target_type] == model.id)
-            .join(Review.author)
-            .where(model.region_id == region.id, build_visibility_condition(Review))
-            .group_by(model.id)
-        )
-        ratings += [
-            schemas.Rating(
-                target_type=target_type, target_id=target_id, average=round(mean, 2), count=count
-            )
-            for target_id, mean, count in db.session.execute(statement)
-        ]
-    return ratings
 
 
 def list_own_reviews(owner: Profile) -> list[schemas.Review]:
@@ -111,7 +82,13 @@ def save_review(review_id: UUID, review_input: schemas.ReviewInput, owner: Profi
         photo.sort_index = sort_index
     review.rating, review.body, review.photos = review_input.rating, review_input.body, photos
     db.session.add(review)
+    refresh_ratings([review])
     return review
+
+
+def delete_review(review_id: UUID, owner: Profile) -> None:
+    if review := delete_record(Review, review_id, owner):
+        refresh_ratings([review])
 
 
 def get_review_photo(photo_id: UUID) -> MemberPhoto:

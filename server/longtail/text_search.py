@@ -1,0 +1,35 @@
+"""Indexed search for a substring. Full-text search would not split Thai or Chinese into words."""
+
+import re
+
+from sqlalchemy import ColumnElement, Index, SQLColumnExpression, and_, func, text
+from sqlalchemy.dialects.postgresql import array
+
+TRIGRAM = re.compile(r"[^\W_]{3}")
+MAX_SHORT_SUBSTRING_LENGTH = 2
+
+
+def build_search_indexes(name: str, expression: str) -> tuple[Index, Index]:
+    """Return the indexes of the SQL `expression` that `build_substring_condition` needs.
+
+    The database function `list_short_substrings` lists a text's characters and their pairs.
+    """
+    return (
+        Index(f"ix_{name}_trigrams", text(f"({expression}) gin_trgm_ops"), postgresql_using="gin"),
+        Index(
+            f"ix_{name}_short_substrings",
+            text(f"list_short_substrings({expression})"),
+            postgresql_using="gin",
+        ),
+    )
+
+
+def build_substring_condition(
+    expression: SQLColumnExpression[str], substring: str
+) -> ColumnElement[bool]:
+    """Ignores case. The trigram index serves only a substring with three letters in a row."""
+    condition = expression.icontains(substring, autoescape=True)
+    if TRIGRAM.search(substring):
+        return condition
+    prefix = func.lower(substring[:MAX_SHORT_SUBSTRING_LENGTH])
+    return and_(condition, func.list_short_substrings(expression).bool_op("@>")(array([prefix])))
