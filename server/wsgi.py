@@ -1,5 +1,7 @@
 """Entry point of gunicorn (`wsgi:app`), Celery (`wsgi:celery_app`) and the `flask` command."""
 
+import gc
+
 from longtail.app import create_app
 from longtail.config import load_settings
 from longtail.database import verify_connection
@@ -17,3 +19,6 @@ with app.app_context():
     verify_connection(db.engine)
     # Forked worker processes must not inherit the pooled connection.
     db.engine.dispose()
+
+# Otherwise each full garbage collection walks every imported module, and stalls all sockets.
+gc.freeze()

@@ -3,6 +3,7 @@
 from typing import Any
 
 from apiflask import APIFlask
+from pydantic_core import to_json
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from longtail.accounts.routes import blueprint as accounts_blueprint
@@ -27,7 +28,7 @@ from longtail.moderation.commands import moderation_commands
 from longtail.moderation.routes import blueprint as moderation_blueprint
 from longtail.notifications.routes import blueprint as notifications_blueprint
 from longtail.open_data.commands import open_data_commands
-from longtail.openapi import flatten_schema_names
+from longtail.openapi import complete_spec
 from longtail.packs.commands import pack_commands
 from longtail.packs.routes import blueprint as packs_blueprint
 from longtail.photos.routes import blueprint as photos_blueprint
@@ -109,6 +110,8 @@ def create_app(settings: Settings | None = None) -> APIFlask:
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_pre_ping": True,
             "hide_parameters": True,
+            # Several times faster than the standard library on a ride's points.
+            "json_serializer": to_json,
             "connect_args": {
                 "connect_timeout": DATABASE_CONNECT_TIMEOUT_S,
                 "options": "-c timezone=UTC -c jit=off",
@@ -129,7 +132,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     app.extensions["celery"] = create_celery_app(app, settings)
     app.url_map.converters["slug"] = SlugConverter
     app.json = StrictJsonProvider(app)
-    app.spec_processor(flatten_schema_names)  # type: ignore[arg-type]
+    app.spec_processor(complete_spec)  # type: ignore[arg-type]
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint, url_prefix=API_PREFIX)

@@ -1,8 +1,7 @@
-"""Decoding, resizing and storing images under MEDIA_DIRECTORY."""
+"""Decoding and resizing images."""
 
 from io import BytesIO
-from pathlib import Path
-from uuid import uuid4
+from typing import NamedTuple
 
 from PIL import Image, ImageOps
 
@@ -20,28 +19,62 @@ class ImageError(ValueError):
 
 
 class ImageTooLargeError(ImageError):
-    def __init__(self) -> None:
-        super().__init__(f"image exceeds {MAX_MEGABYTES} MB or {MAX_MEGAPIXELS} megapixels")
+    def __str__(self) -> str:
+        return f"image exceeds {MAX_MEGABYTES} MB or {MAX_MEGAPIXELS} megapixels"
 
 
-def decode_image(data: bytes) -> Image.Image:
-    """Return the upright RGB image. The size limits are checked before any pixel is decoded."""
+class EncodedImage(NamedTuple):
+    """WebP data for each requested size, with the upright size of the original."""
+
+    variants: list[bytes]
+    width_px: int
+    height_px: int
+
+
+def decode_image(data: bytes, min_size_px: int) -> tuple[Image.Image, tuple[int, int]]:
+    """Return the upright RGB image and its original size. A JPEG is decoded at a reduced scale
+    that keeps both sides at `min_size_px`. The limits are checked before any pixel is decoded.
+    """
     if len(data) > MAX_BYTE_COUNT:
         raise ImageTooLargeError
     try:
         image = Image.open(BytesIO(data), formats=ACCEPTED_FORMATS)
-        if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
+        width_px, height_px = image.size
+        if width_px * height_px > MAX_MEGAPIXELS * 1_000_000:
             raise ImageTooLargeError
-        return ImageOps.exif_transpose(image).convert("RGB")
+        image.draft("RGB", (min_size_px, min_size_px))
+        stored_size = image.size
+        ImageOps.exif_transpose(image, in_place=True)
+        original_size = (
+            (width_px, height_px) if image.size == stored_size else (height_px, width_px)
+        )
+        return image if image.mode == "RGB" else image.convert("RGB"), original_size
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError from error
-    except OSError as error:
+    except ImageError:
+        raise
+    # Pillow reports some damaged PNG chunks with the last two.
+    except (OSError, SyntaxError, ValueError) as error:
         raise ImageError(f"data is not a readable {', '.join(ACCEPTED_FORMATS)} image") from error
 
 
-def save_webp(image: Image.Image, path: Path) -> None:
-    """Write `image` atomically and without metadata, which can hold a GPS position."""
-    path.parent.mkdir(parents=True, exist_ok=True)
-    temporary_path = path.with_name(f"{uuid4()}.tmp")
-    image.save(temporary_path, "WEBP", quality=WEBP_QUALITY, method=2, exif=b"", xmp=b"")
-    temporary_path.replace(path)
+def encode_webp(image: Image.Image) -> bytes:
+    """Leaves out metadata, which can hold a GPS position."""
+    buffer = BytesIO()
+    image.save(buffer, "WEBP", quality=WEBP_QUALITY, method=2, exif=b"", xmp=b"")
+    return buffer.getvalue()
+
+
+def encode_variants(data: bytes, max_sizes_px: list[int]) -> EncodedImage:
+    """`max_sizes_px` descends, because each variant is resized from the previous one."""
+    image, (width_px, height_px) = decode_image(data, max_sizes_px[0])
+    variants = []
+    for max_size_px in max_sizes_px:
+        image.thumbnail((max_size_px, max_size_px))
+        variants.append(encode_webp(image))
+    return EncodedImage(variants, width_px, height_px)
+
+
+def encode_square(data: bytes, size_px: int) -> bytes:
+    image, _ = decode_image(data, size_px)
+    return encode_webp(ImageOps.fit(image, (size_px, size_px)))

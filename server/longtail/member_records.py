@@ -4,6 +4,7 @@ from datetime import datetime
 from typing import TypeVar
 from uuid import UUID
 
+from apiflask.types import ResponsesType
 from sqlalchemy import ForeignKey, select
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -11,6 +12,10 @@ from longtail.accounts.models import Profile
 from longtail.database import Model, get_utc_now
 from longtail.errors import ApiError
 from longtail.extensions import db
+
+# For `blueprint.doc`: the refusals of `find_record` and of `delete_record`.
+FIND_RESPONSES: ResponsesType = {403: "Another member's record.", 410: "The record was deleted."}
+DELETE_RESPONSES: ResponsesType = {403: "Another member's record."}
 
 
 class MemberRecord(Model):

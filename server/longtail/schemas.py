@@ -6,10 +6,13 @@ from flask.json.provider import DefaultJSONProvider
 from pydantic import BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
 from pydantic_core import from_json
+from werkzeug.exceptions import RequestEntityTooLarge
 from werkzeug.routing import BaseConverter
 
 # The return value of a route that answers 204.
 NO_CONTENT = ""
+# Commas and opening brackets bound the memory of a parsed body. The largest ride has 1,200,000.
+MAX_JSON_TOKEN_COUNT = 1_300_000
 SLUG_PATTERN = r"[a-z0-9][a-z0-9-]{0,79}"
 
 Slug = Annotated[str, StringConstraints(pattern=f"^{SLUG_PATTERN}$")]
@@ -48,4 +51,7 @@ class StrictJsonProvider(DefaultJSONProvider):
     """Refuses NaN, unpaired surrogates and nesting beyond 200 levels as malformed JSON."""
 
     def loads(self, s: str | bytes, **kwargs: Any) -> Any:
-        return from_json(s, allow_inf_nan=False)
+        data = s.encode() if isinstance(s, str) else s
+        if sum(data.count(token) for token in (b",", b"[", b"{")) > MAX_JSON_TOKEN_COUNT:
+            raise RequestEntityTooLarge
+        return from_json(data, allow_inf_nan=False)

@@ -1,12 +1,21 @@
 """Images that members upload."""
 
+from collections.abc import Callable
+from typing import ParamSpec, TypeVar
+
 from flask import request
-from PIL import Image
 
 from longtail import images
 from longtail.errors import ApiError
+from longtail.extensions import db
+from longtail.geodata.process_pool import ProcessPool
 
 MULTIPART_OVERHEAD_BYTE_COUNT = 64 * 1024
+
+ParametersT = ParamSpec("ParametersT")
+ResultT = TypeVar("ResultT")
+
+image_pool = ProcessPool(1)
 
 
 def allow_image_upload() -> None:
@@ -14,9 +23,14 @@ def allow_image_upload() -> None:
     request.max_content_length = images.MAX_BYTE_COUNT + MULTIPART_OVERHEAD_BYTE_COUNT
 
 
-def decode_upload(data: bytes) -> Image.Image:
+def encode_upload(
+    encode: Callable[ParametersT, ResultT], *args: ParametersT.args, **kwargs: ParametersT.kwargs
+) -> ResultT:
+    """Run an `images` function in a pool process. Call it before the request's first write."""
+    # Requests that wait for the encoder must not hold the pool's database connections.
+    db.session.rollback()
     try:
-        return images.decode_image(data)
+        return image_pool.run_function(encode, *args, **kwargs)
     except images.ImageTooLargeError as error:
         raise ApiError(
             413,

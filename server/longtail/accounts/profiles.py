@@ -4,7 +4,6 @@ from pathlib import Path
 from uuid import UUID, uuid4
 
 from flask import url_for
-from PIL import ImageOps
 from sqlalchemy import select
 
 from longtail import images
@@ -12,10 +11,11 @@ from longtail.accounts import schemas
 from longtail.accounts.models import Profile
 from longtail.config import get_settings
 from longtail.extensions import db
+from longtail.geodata.storage import write_atomically
 from longtail.localization import Language, translate_message
-from longtail.uploads import decode_upload
+from longtail.uploads import encode_upload
 
-AVATAR_SIZE_PX = (384, 384)
+AVATAR_SIZE_PX = 384
 
 
 def get_or_create_profile(email: str, language: Language) -> Profile:
@@ -40,9 +40,9 @@ def get_avatar_path(avatar_id: UUID) -> Path:
 
 
 def store_avatar(data: bytes) -> UUID:
-    image = decode_upload(data)
+    webp_data = encode_upload(images.encode_square, data, AVATAR_SIZE_PX)
     avatar_id = uuid4()
-    images.save_webp(ImageOps.fit(image, AVATAR_SIZE_PX), get_avatar_path(avatar_id))
+    write_atomically(get_avatar_path(avatar_id), webp_data)
     return avatar_id
 
 

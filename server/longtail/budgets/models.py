@@ -4,7 +4,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Numeric
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from longtail.member_records import MemberRecord
 
@@ -43,7 +43,3 @@ class BudgetTrip(MemberRecord):
     name: Mapped[str]
     total_thb: Mapped[int]
     created_at: Mapped[datetime.datetime]
-
-    expenses: Mapped[list[Expense]] = relationship(
-        order_by=Expense.created_at, passive_deletes="all"
-    )

@@ -1,7 +1,7 @@
+from collections import defaultdict
 from uuid import UUID
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import selectinload
 
 from longtail.accounts.models import Profile
 from longtail.budgets import schemas
@@ -20,13 +20,16 @@ def count_records(model: type[MemberRecord], owner: Profile) -> int:
 
 
 def list_trips(owner: Profile) -> list[schemas.BudgetTrip]:
-    statement = (
-        select(BudgetTrip)
-        .filter_by(user_id=owner.id)
-        .options(selectinload(BudgetTrip.expenses))
-        .order_by(BudgetTrip.created_at.desc())
-    )
-    return [schemas.BudgetTrip.model_validate(trip) for trip in db.session.scalars(statement)]
+    """Reads rows and not ORM objects, which take several times longer for thousands of expenses."""
+    expense_query = select(Expense.__table__).where(Expense.user_id == owner.id)
+    expenses_by_trip_id = defaultdict(list)
+    for expense in db.session.execute(expense_query.order_by(Expense.created_at)):
+        expenses_by_trip_id[expense.trip_id].append(expense._asdict())
+    trip_query = select(BudgetTrip.__table__).where(BudgetTrip.user_id == owner.id)
+    return [
+        schemas.BudgetTrip(**trip._asdict(), expenses=expenses_by_trip_id[trip.id])
+        for trip in db.session.execute(trip_query.order_by(BudgetTrip.created_at.desc()))
+    ]
 
 
 def save_trip(trip_id: UUID, trip_input: schemas.BudgetTripInput, owner: Profile) -> None:

@@ -25,4 +25,4 @@ class GpxUpload(ApiSchema):
 
 class GpxRoute(ApiSchema):
     name: str | None
-    points: list[TrackPoint]
+    points: list[TrackPoint] = Field(fail_fast=True)

@@ -56,6 +56,7 @@ class ItineraryFields(ApiSchema):
     omission_causes: dict[Slug, OmissionCause] = Field(
         default={},
         max_length=MAX_REQUIRED_PLACE_COUNT,
+        fail_fast=True,
         description="Why each required place that the plan lacks did not fit.",
     )
     offline: bool = False

@@ -10,12 +10,13 @@ from longtail.config import API_PREFIX, get_settings
 from longtail.database import get_utc_now
 from longtail.errors import ApiError
 from longtail.extensions import db
-from longtail.images import save_webp
+from longtail.geodata.storage import write_atomically
+from longtail.images import encode_variants
 from longtail.member_photos import schemas
 from longtail.member_photos.models import MemberPhoto
 from longtail.member_records import find_record
 from longtail.photos.variants import MAX_SIZES_PX
-from longtail.uploads import decode_upload
+from longtail.uploads import encode_upload
 
 VARIANT_RULE = f"<uuid:photo_id>-<any({', '.join(MAX_SIZES_PX)}):variant>.webp"
 UNATTACHED_LIFETIME = timedelta(days=1)
@@ -33,13 +34,17 @@ def get_photo_path(photo: MemberPhoto, variant: str) -> Path:
 
 def store_photo(photo_id: UUID, data: bytes, owner: Profile) -> None:
     """A repeated upload keeps the first image, so that a reported photo cannot be swapped."""
+    if find_record(MemberPhoto, photo_id, owner):
+        return
+    image = encode_upload(encode_variants, data, list(MAX_SIZES_PX.values()))
+    # A repeated request may have stored it in the meantime.
     if find_record(MemberPhoto, photo_id, owner, for_update=True):
         return
-    image = decode_upload(data)
-    photo = MemberPhoto(id=photo_id, user_id=owner.id, width_px=image.width, height_px=image.height)
-    for variant, max_size_px in MAX_SIZES_PX.items():
-        image.thumbnail((max_size_px, max_size_px))
-        save_webp(image, get_photo_path(photo, variant))
+    photo = MemberPhoto(
+        id=photo_id, user_id=owner.id, width_px=image.width_px, height_px=image.height_px
+    )
+    for variant, webp_data in zip(MAX_SIZES_PX, image.variants, strict=True):
+        write_atomically(get_photo_path(photo, variant), webp_data)
     db.session.add(photo)
 
 

@@ -23,6 +23,9 @@ def list_packs(region_id: str) -> MapPackList:
 
 @blueprint.get("/packs/<slug:sha256>.zip")
 @blueprint.output(FileSchema(), content_type="application/zip")
+@blueprint.doc(
+    responses={206: "The bytes that Range names.", 416: "Range lies outside the archive."}
+)
 def get_pack_archive(sha256: str) -> Response:
     """Return the archive that a pack links to. Range requests are supported."""
     return send_from_directory(

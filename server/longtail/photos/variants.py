@@ -4,7 +4,8 @@ import hashlib
 from pathlib import Path
 
 from longtail.config import get_settings
-from longtail.images import decode_image, save_webp
+from longtail.geodata.storage import write_atomically
+from longtail.images import encode_variants
 
 DIGEST_LENGTH = 20
 # Ordered from large to small: each variant is resized from the previous one.
@@ -31,8 +32,7 @@ def store_variants(data: bytes) -> str:
     """Write the variants of the original image `data` unless they exist. Returns its digest."""
     digest = hashlib.sha256(data).hexdigest()[:DIGEST_LENGTH]
     if not has_variants(digest):
-        image = decode_image(data)
-        for variant, max_size_px in MAX_SIZES_PX.items():
-            image.thumbnail((max_size_px, max_size_px))
-            save_webp(image, get_variant_path(digest, variant))
+        image = encode_variants(data, list(MAX_SIZES_PX.values()))
+        for variant, webp_data in zip(MAX_SIZES_PX, image.variants, strict=True):
+            write_atomically(get_variant_path(digest, variant), webp_data)
     return digest

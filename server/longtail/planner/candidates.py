@@ -21,6 +21,8 @@ from longtail.routing.schemas import Position
 
 # The directory does not say which entries need a boat; one this near a mainland place does not.
 MAX_DIRECTORY_DISTANCE_M = 1000
+# The travel table grows with the square of the number of places.
+MAX_DIRECTORY_COUNT = 1000
 MAX_DIRECTORY_COUNT_PER_AREA = 2
 MAX_WEEKLY_OPEN_DAY_COUNT = 4
 
@@ -46,9 +48,11 @@ def list_plannable_places(region: Region) -> list[Place]:
     mainland = [place for place in curated if not place.is_boat_only]
     if not entries or not mainland:
         return curated
-    distances_m = measure_straight_distances([Position(p.lat, p.lng) for p in mainland + entries])
-    nearest_m = distances_m[len(mainland) :, : len(mainland)].min(axis=1)
-    indexes = nearest_m.argsort(kind="stable")
+    nearest_m = measure_straight_distances(
+        [Position(place.lat, place.lng) for place in entries],
+        [Position(place.lat, place.lng) for place in mainland],
+    ).min(axis=1)
+    indexes = nearest_m.argsort(kind="stable")[:MAX_DIRECTORY_COUNT]
     return curated + [entries[i] for i in indexes if nearest_m[i] <= MAX_DIRECTORY_DISTANCE_M]
 
 

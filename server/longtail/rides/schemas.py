@@ -26,9 +26,10 @@ class RideFields(ApiSchema):
 
 
 class RideInput(RideFields):
-    points: Annotated[list[TrackPoint], Field(min_length=2, max_length=MAX_POINT_COUNT)] | None = (
-        Field(default=None, description="Required for a new ride; omit it to keep the stored ones.")
-    )
+    points: (
+        Annotated[list[TrackPoint], Field(min_length=2, max_length=MAX_POINT_COUNT, fail_fast=True)]
+        | None
+    ) = Field(default=None, description="Required for a new ride; omit it to keep the stored ones.")
 
 
 class Ride(RideFields):

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Text, func, select
 
 from longtail.accounts.models import Profile
 from longtail.errors import ApiError
@@ -20,11 +20,14 @@ def list_rides(owner: Profile) -> Sequence[Ride]:
     return db.session.scalars(statement).all()
 
 
-def get_ride(ride_id: UUID, owner: Profile) -> Ride:
-    ride = find_record(Ride, ride_id, owner)
-    if ride is None:
+def get_track_json(ride_id: UUID, owner: Profile) -> str:
+    """PostgreSQL writes the JSON of a RideTrack, so that a long track blocks no other request."""
+    if find_record(Ride, ride_id, owner) is None:
         raise ApiError(404, "not_found")
-    return ride
+    points_json = db.session.scalar(select(Ride.points.cast(Text)).where(Ride.id == ride_id))
+    if points_json is None:
+        raise ApiError(410, "record_deleted")
+    return f'{{"points":{points_json}}}'
 
 
 def create_ride(ride_id: UUID, ride_input: RideInput, owner: Profile) -> Ride:

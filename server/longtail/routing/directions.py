@@ -18,11 +18,16 @@ LINE_TOLERANCE_M = 2
 COORDINATE_DECIMAL_COUNT = 6
 
 
-def measure_straight_distances(positions: Sequence[Position]) -> NDArray[np.float64]:
-    """Return the great-circle metres between all `positions`."""
-    lat, lng = np.radians(np.reshape(positions, (-1, 2))).T
-    lat_terms = np.sin(np.subtract.outer(lat, lat) / 2) ** 2
-    lng_terms = np.outer(np.cos(lat), np.cos(lat)) * np.sin(np.subtract.outer(lng, lng) / 2) ** 2
+def measure_straight_distances(
+    origins: Sequence[Position], destinations: Sequence[Position] | None = None
+) -> NDArray[np.float64]:
+    """Return the great-circle metres from each origin to each destination, or to each origin."""
+    lat, lng = np.radians(np.reshape(origins, (-1, 2))).T
+    end_lat, end_lng = np.radians(np.reshape(destinations or origins, (-1, 2))).T
+    lat_terms = np.sin(np.subtract.outer(lat, end_lat) / 2) ** 2
+    lng_terms = (
+        np.outer(np.cos(lat), np.cos(end_lat)) * np.sin(np.subtract.outer(lng, end_lng) / 2) ** 2
+    )
     return np.asarray(
         2 * MEAN_EARTH_RADIUS_M * np.arcsin(np.sqrt(lat_terms + lng_terms).clip(max=1))
     )

@@ -8,3 +8,4 @@ gpx_too_many_points: Die Datei hat zu viele Punkte. Die Grenze liegt bei {max_co
 gpx_unreadable: Das ist keine GPX-Datei, die wir lesen können. Exportiere sie erneut als GPX.
 gpx_without_route: Die Datei enthält weder Track noch Route, nur einzelne Punkte oder gar nichts.
 gpx_invalid_position: Die Datei enthält eine unmögliche Position oder Zeit.
+invalid_points: Eine Tour braucht 2 bis 200.000 gültige Punkte.

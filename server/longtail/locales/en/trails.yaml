@@ -8,3 +8,4 @@ gpx_too_many_points: That file has too many points. The limit is {max_count}.
 gpx_unreadable: That isn’t a GPX file that we can read. Export it again as GPX.
 gpx_without_route: That file has no track or route to follow, only single points or nothing at all.
 gpx_invalid_position: That file has a position or time that can’t exist.
+invalid_points: A ride needs between 2 and 200,000 valid points.

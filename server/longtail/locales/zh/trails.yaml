@@ -8,3 +8,4 @@ gpx_too_many_points: 文件中的点太多，上限为 {max_count} 个。
 gpx_unreadable: 无法读取该 GPX 文件，请重新导出为 GPX。
 gpx_without_route: 文件中没有可跟随的轨迹或路线，只有零散的点或没有内容。
 gpx_invalid_position: 文件中含有无效的位置或时间。
+invalid_points: 一条记录需要 2 至 200,000 个有效轨迹点。
