@@ -114,7 +114,8 @@ def create_app(settings: Settings | None = None) -> APIFlask:
             "json_serializer": to_json,
             "connect_args": {
                 "connect_timeout": DATABASE_CONNECT_TIMEOUT_S,
-                "options": "-c timezone=UTC -c jit=off",
+                # Compiling a query or starting parallel workers takes longer than any of ours runs.
+                "options": "-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0",
                 # A prepared statement can settle on one plan for a tiny chat and a huge one alike.
                 "prepare_threshold": None,
             },

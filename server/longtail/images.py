@@ -7,6 +7,8 @@ from PIL import Image, ImageOps
 
 MAX_MEGABYTES = 15
 MAX_MEGAPIXELS = 50
+# As in JPEG. Pillow spends memory on each row, so a PNG one pixel wide would take gigabytes.
+MAX_SIDE_PX = 65_535
 MAX_BYTE_COUNT = MAX_MEGABYTES * 1024 * 1024
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 WEBP_QUALITY = 80
@@ -40,7 +42,7 @@ def decode_image(data: bytes, min_size_px: int) -> tuple[Image.Image, tuple[int,
     try:
         image = Image.open(BytesIO(data), formats=ACCEPTED_FORMATS)
         width_px, height_px = image.size
-        if width_px * height_px > MAX_MEGAPIXELS * 1_000_000:
+        if width_px * height_px > MAX_MEGAPIXELS * 1_000_000 or max(image.size) > MAX_SIDE_PX:
             raise ImageTooLargeError
         image.draft("RGB", (min_size_px, min_size_px))
         stored_size = image.size

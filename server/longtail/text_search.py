@@ -28,8 +28,11 @@ def build_substring_condition(
     expression: SQLColumnExpression[str], substring: str
 ) -> ColumnElement[bool]:
     """Ignores case. The trigram index serves only a substring with three letters in a row."""
-    condition = expression.icontains(substring, autoescape=True)
     if TRIGRAM.search(substring):
-        return condition
+        return expression.icontains(substring, autoescape=True)
     prefix = func.lower(substring[:MAX_SHORT_SUBSTRING_LENGTH])
-    return and_(condition, func.list_short_substrings(expression).bool_op("@>")(array([prefix])))
+    # Not ILIKE, for which PostgreSQL would add the trigram index and then recheck every match.
+    return and_(
+        func.strpos(func.lower(expression), func.lower(substring)) > 0,
+        func.list_short_substrings(expression).bool_op("@>")(array([prefix])),
+    )

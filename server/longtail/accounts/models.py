@@ -34,8 +34,7 @@ class Profile(Model):
             name="display_name_length",
         ),
         *build_search_indexes("profiles_display_name", "display_name"),
-        # The order of search results, in which a frequent substring is found sooner.
-        Index("ix_profiles_display_name_length", text("length(display_name)"), "id"),
+        Index("ix_profiles_lower_display_name", text("lower(display_name)"), "id"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)

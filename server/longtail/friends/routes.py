@@ -4,7 +4,7 @@ from apiflask import APIBlueprint
 
 from longtail.accounts.sessions import get_current_member, limit_member, token_auth
 from longtail.extensions import db
-from longtail.friends import service
+from longtail.friends import search, service
 from longtail.friends.schemas import FriendshipList
 from longtail.members.schemas import MemberList, MemberQuery
 from longtail.schemas import NO_CONTENT
@@ -23,7 +23,7 @@ blueprint = APIBlueprint("friends", __name__)
 @blueprint.output(MemberList)
 def search_members(query_data: MemberQuery) -> MemberList:
     """Find up to 20 members whose display name contains `query`."""
-    return MemberList(items=service.search_members(query_data.query, get_current_member()))
+    return MemberList(items=search.search_members(query_data.query, get_current_member()))
 
 
 @blueprint.get("/friendships")

@@ -2,21 +2,18 @@ from uuid import UUID
 
 from sqlalchemy import Select, delete, func, select, tuple_
 
-from longtail.accounts.models import ModerationStatus, Profile
+from longtail.accounts.models import Profile
 from longtail.errors import ApiError
 from longtail.extensions import db
 from longtail.friends import schemas
 from longtail.friends.models import Friendship, FriendshipStatus
-from longtail.members.schemas import Member
 from longtail.members.service import get_member, serialize_member
 from longtail.notifications.models import Notification, NotificationType
 from longtail.notifications.service import delete_notifications, notify_members
 from longtail.realtime import emit_after_commit
-from longtail.text_search import build_substring_condition
 
 # The limit bounds the list of friendships, which is therefore not paginated.
 MAX_FRIENDSHIP_COUNT = 1000
-MAX_SEARCH_RESULT_COUNT = 20
 PAIR_LOCK_CLASS_ID = 3
 OWN_STATES = {
     FriendshipStatus.ACCEPTED: "accepted",
@@ -49,22 +46,6 @@ def find_status(user_id: UUID, friend_id: UUID) -> FriendshipStatus | None:
     return db.session.scalar(
         select(Friendship.status).filter_by(user_id=user_id, friend_id=friend_id)
     )
-
-
-def search_members(query: str, searcher: Profile) -> list[Member]:
-    statement = (
-        select(Profile)
-        .where(
-            build_substring_condition(Profile.display_name, " ".join(query.split())),
-            Profile.id != searcher.id,
-            Profile.id.not_in(select_blocker_ids(searcher.id)),
-            Profile.status != ModerationStatus.HIDDEN,
-            Profile.deletion_requested_at.is_(None),
-        )
-        .order_by(func.length(Profile.display_name), Profile.id)
-        .limit(MAX_SEARCH_RESULT_COUNT)
-    )
-    return [serialize_member(profile) for profile in db.session.scalars(statement)]
 
 
 def list_friendships(owner: Profile) -> list[schemas.Friendship]:

@@ -62,7 +62,7 @@ def create_indexes() -> None:
                 f"ix_{name}_{suffix}", table, [sa.text(element)], postgresql_using="gin"
             )
     op.create_index(
-        "ix_profiles_display_name_length", "profiles", [sa.text("length(display_name)"), "id"]
+        "ix_profiles_lower_display_name", "profiles", [sa.text("lower(display_name)"), "id"]
     )
     op.create_index("ix_questions_tags", "questions", ["tags"], postgresql_using="gin")
     op.create_index("ix_reports_target_id", "reports", ["target_id"])
@@ -125,7 +125,7 @@ def downgrade() -> None:
         op.drop_index(f"ix_{table}_{column}")
     op.drop_index("ix_reports_target_id")
     op.drop_index("ix_questions_tags")
-    op.drop_index("ix_profiles_display_name_length")
+    op.drop_index("ix_profiles_lower_display_name")
     for _, name, _ in SEARCHED_TEXTS:
         op.drop_index(f"ix_{name}_trigrams")
         op.drop_index(f"ix_{name}_short_substrings")

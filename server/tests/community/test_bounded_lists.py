@@ -4,6 +4,7 @@ from uuid import uuid4
 
 from longtail.chats import membership
 from longtail.chats import schemas as chat_schemas
+from longtail.friends import search
 from longtail.friends import service as friends
 from longtail.questions import service as questions
 from longtail.reviews import service as reviews
@@ -20,6 +21,16 @@ def test_search_finds_substrings_too_short_for_a_trigram(member_client, other_me
     ]
 
     assert result_counts == [1, 1, 1, 1, 0]
+
+
+def test_search_finds_the_exact_name_among_too_many_matches(
+    member_client, create_member, monkeypatch
+):
+    monkeypatch.setattr(search, "MAX_CANDIDATE_COUNT", 1)
+    for name in ["Tommy", "Tomas", "Tom"]:
+        community.set_display_name(create_member(), name)
+
+    assert community.list_items(member_client, "/members?query=tom")[0]["displayName"] == "Tom"
 
 
 def test_unread_count_stops_at_its_limit(member_client, other_member_client, monkeypatch):
