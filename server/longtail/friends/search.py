@@ -1,6 +1,8 @@
 """Search for members by display name."""
 
-from sqlalchemy import func, select, union
+from uuid import UUID
+
+from sqlalchemy import CompoundSelect, func, select, union
 
 from longtail.accounts.models import ModerationStatus, Profile
 from longtail.extensions import db
@@ -30,7 +32,7 @@ def search_members(query: str, searcher: Profile) -> list[Member]:
         .cte()
         .prefix_with("MATERIALIZED")
     )
-    candidate_ids = union(
+    candidate_ids: CompoundSelect[UUID] = union(
         exact_matches.order_by(Profile.id).limit(MAX_RESULT_COUNT),
         select(partial_matches).limit(MAX_CANDIDATE_COUNT),
     )
