@@ -60,6 +60,7 @@ async function waitUntilStable(page) {
 async function captureScreen(app, name, {height, isMoving = false} = {}) {
   const {page} = app;
   test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);
+  const faults = [];
   for (const variant of VARIANTS) {
     const viewport = {...variant.viewport, ...(height && {height})};
     await applyVariant(app, {...variant, viewport});
@@ -69,12 +70,13 @@ async function captureScreen(app, name, {height, isMoving = false} = {}) {
     await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`),
     });
-    const faults = [
+    const variantFaults = [
       ...(await page.evaluate(findLayoutFaults)),
       ...(variant.hasAxeCheck ? await findAccessibilityFaults(page) : []),
     ];
-    expect.soft(faults, `${name} in ${variant.name}`).toEqual([]);
+    faults.push(...variantFaults.map(fault => `${variant.name}: ${fault}`));
   }
+  expect.soft(faults, name).toEqual([]);
   await page.setViewportSize(DEFAULT_VARIANT.viewport);
 }
 

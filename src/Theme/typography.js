@@ -49,6 +49,15 @@ export const TEXT_VARIANTS = {
   metricLarge: defineVariant(SEMI_BOLD, 48, 54, 72),
 };
 
+/** As in the system's own text styles, large text grows less than body text does. */
+export const MAX_FONT_SCALES = {
+  display: 1.2,
+  title: 1.3,
+  heading: 1.5,
+  metric: 1.4,
+  metricLarge: 1.2,
+};
+
 /** Returns 'latin', 'thai' or 'system'. The letters of `text` override the interface `language`. */
 export function getScript(text, language) {
   if (containsThai(text)) {

@@ -34,6 +34,7 @@ export function ActionBar({primaryAction, secondaryAction}) {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: SPACING.md,

@@ -55,6 +55,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: MIN_TARGET_SIZE,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

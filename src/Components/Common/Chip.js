@@ -1,6 +1,11 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from '../../Hooks/useTheme';
-import {RADII, SCREEN_MARGIN, SPACING} from '../../Theme/layout';
+import {
+  MIN_TARGET_SIZE,
+  RADII,
+  SCREEN_MARGIN,
+  SPACING,
+} from '../../Theme/layout';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -26,7 +31,6 @@ export function Chip({
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-label={label}
       aria-checked={isSelected}
-      hitSlop={SPACING.xs}
       style={[styles.chip, surface, style]}
       {...props}>
       {icon && (
@@ -65,7 +69,8 @@ export function ChipGroup({children}) {
 
 const styles = StyleSheet.create({
   chip: {
-    minHeight: 40,
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

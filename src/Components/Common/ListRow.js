@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {SPACING} from '../../Theme/layout';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -16,6 +17,12 @@ export function ListRow({
   style,
   ...props
 }) {
+  const isNarrow = useIsNarrowScreen();
+  const valueText = Boolean(value) && (
+    <Text variant="caption" color="textSecondary">
+      {value}
+    </Text>
+  );
   const Container = props.onPress ? Touchable : View;
   const chevron = props.onPress && (
     <Icon name="chevron-forward" size={18} color="textSecondary" />
@@ -38,12 +45,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isNarrow && valueText}
       </View>
-      {Boolean(value) && (
-        <Text variant="caption" color="textSecondary">
-          {value}
-        </Text>
-      )}
+      {!isNarrow && valueText}
       {trailing === undefined ? chevron : trailing}
     </Container>
   );

@@ -29,6 +29,6 @@ export function MetricRow({metrics, align}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: SPACING.md},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
   metric: {flexGrow: 1, flexShrink: 1},
 });

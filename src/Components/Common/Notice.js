@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useTheme} from '../../Hooks/useTheme';
 import {TONES} from '../../Theme/colors';
 import {RADII, SPACING} from '../../Theme/layout';
@@ -17,6 +18,15 @@ export function Notice({
 }) {
   const {colors} = useTheme();
   const {color, backgroundColor} = TONES[tone];
+  const isNarrow = useIsNarrowScreen();
+  const button = action && (
+    <Button
+      variant="link"
+      isSmall
+      style={isNarrow ? styles.actionBelow : styles.action}
+      {...action}
+    />
+  );
 
   return (
     <View
@@ -33,10 +43,9 @@ export function Notice({
             {message}
           </Text>
         )}
+        {isNarrow && button}
       </View>
-      {action && (
-        <Button variant="link" isSmall style={styles.action} {...action} />
-      )}
+      {!isNarrow && button}
     </View>
   );
 }
@@ -51,5 +60,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
   },
   texts: {flex: 1},
+  actionBelow: {alignSelf: 'flex-start', paddingHorizontal: 0},
   action: {maxWidth: '40%', paddingHorizontal: 0},
 });

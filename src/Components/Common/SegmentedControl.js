@@ -1,9 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../Hooks/useTheme';
-import {RADII, SPACING} from '../../Theme/layout';
+import {MIN_TARGET_SIZE, RADII, SPACING} from '../../Theme/layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
+const TRACK_PADDING = 2;
 const VARIANTS = {
   header: {
     track: 'headerControl',
@@ -40,7 +41,6 @@ export function SegmentedControl({
             key={option.value}
             role="tab"
             aria-selected={isSelected}
-            hitSlop={SPACING.xs}
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
@@ -60,12 +60,18 @@ export function SegmentedControl({
 }
 
 const styles = StyleSheet.create({
-  track: {flexDirection: 'row', padding: SPACING.xs, borderRadius: RADII.sheet},
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: TRACK_PADDING,
+    borderRadius: RADII.sheet,
+  },
   segment: {
-    flex: 1,
-    minHeight: 40,
+    flexGrow: 1,
+    minWidth: '25%',
+    minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
-    borderRadius: RADII.sheet - SPACING.xs,
+    borderRadius: RADII.sheet - TRACK_PADDING,
   },
 });

@@ -2,7 +2,11 @@ import {Children} from 'react';
 import {Text as NativeText} from 'react-native';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
-import {TEXT_VARIANTS, getScript} from '../../Theme/typography';
+import {
+  MAX_FONT_SCALES,
+  TEXT_VARIANTS,
+  getScript,
+} from '../../Theme/typography';
 
 /** `variant` is a key of TEXT_VARIANTS and `color` a colour name of the theme. */
 export function Text({
@@ -20,6 +24,7 @@ export function Text({
 
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[font, {color: colors[color], textAlign: align}, style]}
       {...props}>
       {children}
