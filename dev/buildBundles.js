@@ -7,6 +7,9 @@ const {dependencies} = require('../package.json');
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, '.local/bundles');
 const PLATFORMS = ['android', 'ios'];
+const MAX_BYTECODE_BYTE_COUNT = 7000000;
+// Gradle's default `hermesFlags`. Xcode passes the same, because the project sets SOURCEMAP_FILE.
+const RELEASE_HERMESC_FLAGS = ['-O', '-output-source-map'];
 const HERMESC_DIRECTORIES = {linux: 'linux64-bin', darwin: 'osx-bin'};
 const HERMESC_PATH = path.join(
   path.dirname(require.resolve('hermes-compiler/package.json')),
@@ -21,6 +24,45 @@ function runCommand(command, commandArguments) {
     encoding: 'utf8',
     maxBuffer: Infinity,
   });
+}
+
+function checkSources(platform, sourceMapPath) {
+  const {sources} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const sourcePaths = sources.map(source =>
+    path.relative(ROOT_DIRECTORY, source),
+  );
+  // If the map's paths had another form, the search for dev/ would pass without testing anything.
+  if (!sourcePaths.includes('App.js')) {
+    throw new Error(`${sourceMapPath} does not list App.js`);
+  }
+  const devPaths = sourcePaths.filter(sourcePath =>
+    sourcePath.startsWith('dev/'),
+  );
+  if (devPaths.length > 0) {
+    throw new Error(`The ${platform} bundle contains ${devPaths.join(', ')}`);
+  }
+  console.log(`${platform}: ${sources.length} sources, none from dev/`);
+}
+
+function checkBytecodeSize(platform, bundlePath) {
+  const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
+  runCommand(HERMESC_PATH, [
+    '-emit-binary',
+    '-w',
+    ...RELEASE_HERMESC_FLAGS,
+    '-out',
+    bytecodePath,
+    bundlePath,
+  ]);
+  const byteCount = statSync(bytecodePath).size;
+  if (byteCount > MAX_BYTECODE_BYTE_COUNT) {
+    throw new Error(
+      `The ${platform} bytecode has ${byteCount} bytes; the limit is ${MAX_BYTECODE_BYTE_COUNT}`,
+    );
+  }
+  console.log(
+    `${platform}: ${(byteCount / 1e6).toFixed(2)} MB of Hermes bytecode`,
+  );
 }
 
 function buildBundle(platform) {
@@ -40,26 +82,8 @@ function buildBundle(platform) {
     ...Object.entries(options).map(([name, value]) => `--${name}=${value}`),
   ]);
 
-  const {sources} = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  const devSources = sources.filter(source =>
-    source.startsWith(path.join(ROOT_DIRECTORY, 'dev/')),
-  );
-  if (devSources.length > 0) {
-    throw new Error(`The ${platform} bundle contains ${devSources.join(', ')}`);
-  }
-
-  const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
-  runCommand(HERMESC_PATH, [
-    '-emit-binary',
-    '-O',
-    '-w',
-    '-out',
-    bytecodePath,
-    bundlePath,
-  ]);
-  console.log(
-    `${platform}: ${(statSync(bytecodePath).size / 1e6).toFixed(2)} MB of Hermes bytecode`,
-  );
+  checkSources(platform, `${bundlePath}.map`);
+  checkBytecodeSize(platform, bundlePath);
 }
 
 /** A library with native code must be linked on both platforms. */
