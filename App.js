@@ -6,6 +6,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider, useSelector} from 'react-redux';
 import {SignInProvider} from './src/Components/Account/SignInProvider';
 import {ErrorBoundary} from './src/Components/Common/ErrorBoundary';
+import {ThemeProvider} from './src/Components/Common/ThemeProvider';
 import {Toast} from './src/Components/Common/Toast';
 import {AdaptersContext} from './src/Context/AdaptersContext';
 import {createI18n} from './src/Localization/i18n';
@@ -29,14 +30,16 @@ function Interface() {
   }
   return (
     <I18nextProvider i18n={i18n}>
-      <ErrorBoundary>
-        <BottomSheetModalProvider>
-          <SignInProvider>
-            <RootNavigator />
-          </SignInProvider>
-        </BottomSheetModalProvider>
-      </ErrorBoundary>
-      <Toast />
+      <ThemeProvider>
+        <ErrorBoundary>
+          <BottomSheetModalProvider>
+            <SignInProvider>
+              <RootNavigator />
+            </SignInProvider>
+          </BottomSheetModalProvider>
+        </ErrorBoundary>
+        <Toast />
+      </ThemeProvider>
     </I18nextProvider>
   );
 }

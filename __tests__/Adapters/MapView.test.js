@@ -1,4 +1,5 @@
 import {act, render, screen} from '@testing-library/react-native';
+import {createRef} from 'react';
 import {Platform} from 'react-native';
 import {MapView} from '../../src/Adapters/MapView';
 import {buildTileSource} from '../../src/Services/Map/tileSource';
@@ -27,7 +28,10 @@ const MARKER = {
   content: null,
 };
 
-function renderMap({pack = null, isDark = false, ...props} = {}) {
+function renderMap(
+  {pack = null, isDark = false, ...props} = {},
+  renderOptions,
+) {
   const tiles = buildTileSource({apiUrl: API_URL, isDark, pack});
   render(
     <MapView
@@ -37,6 +41,7 @@ function renderMap({pack = null, isDark = false, ...props} = {}) {
       lines={[]}
       {...props}
     />,
+    renderOptions,
   );
 }
 
@@ -101,6 +106,22 @@ test('drop pin’s tip is at its coordinate on both platforms', () => {
     centerOffset: {x: 0, y: -29},
   });
 });
+
+test.each([
+  [true, 350],
+  [false, 0],
+])(
+  'with isAnimated %s, the camera moves for %i ms',
+  (isAnimated, expectedDurationMs) => {
+    const ref = createRef();
+    const animateToRegion = jest.fn();
+    renderMap({ref, isAnimated}, {createNodeMock: () => ({animateToRegion})});
+
+    ref.current.fitBounds([98, 7, 99, 9]);
+
+    expect(animateToRegion.mock.lastCall[1]).toBe(expectedDurationMs);
+  },
+);
 
 test('region change is reported as bounds', () => {
   const onBoundsChange = jest.fn();

@@ -5,6 +5,11 @@ export const INITIAL_DEVICE_STATE = {
   isBackground: false,
   clockOffsetMs: 0,
   language: 'en',
+  // The scheme that the app asked the system's own views to use.
+  colorScheme: 'system',
+  // See linking.js.
+  incomingUrl: null,
+  isSplashVisible: true,
   position: KATA_POSITION,
   permissions: {location: 'granted', microphone: 'granted'},
   // See speech.js.

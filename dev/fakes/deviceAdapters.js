@@ -1,3 +1,4 @@
+import {createFakeLinking} from './linking';
 import {createLocationAdapters} from './location';
 import {createFakePush} from './push';
 import {createFakeSound, createFakeSpeech} from './speech';
@@ -9,10 +10,17 @@ const CLOCK_TICK_INTERVAL_MS = 15000;
 export function createDeviceAdapters(device) {
   const recordHandoff = async (type, value) =>
     device.update({lastHandoff: {type, value}});
+  let keepAwakeHolderCount = 0;
+
+  function changeHolderCount(change) {
+    keepAwakeHolderCount += change;
+    device.update({isKeptAwake: keepAwakeHolderCount > 0});
+  }
 
   return {
     deviceLanguages: [device.getState().language],
-    splashScreen: {hide: async () => {}},
+    splashScreen: {hide: async () => device.update({isSplashVisible: false})},
+    appearance: {setColorScheme: colorScheme => device.update({colorScheme})},
     clock: {
       getNowMs: () => Date.now() + device.getState().clockOffsetMs,
       subscribe(listener) {
@@ -57,8 +65,8 @@ export function createDeviceAdapters(device) {
     speech: createFakeSpeech(device),
     keepAwake: {
       acquire() {
-        device.update({isKeptAwake: true});
-        return () => device.update({isKeptAwake: false});
+        changeHolderCount(1);
+        return () => changeHolderCount(-1);
       },
     },
 
@@ -66,7 +74,7 @@ export function createDeviceAdapters(device) {
       vibrate: () =>
         device.update({vibrationCount: device.getState().vibrationCount + 1}),
     },
-    linking: {openUrl: url => recordHandoff('link', url)},
+    linking: createFakeLinking(device),
     share: {
       shareText: text => recordHandoff('share', text),
       shareFile: ({name, text}) => recordHandoff('file', `${name}\n${text}`),

@@ -98,6 +98,7 @@ export function createLeafletMapView({device, fileSystem}) {
     markers,
     lines,
     isInteractive,
+    isAnimated,
     onBoundsChange,
     onPress,
   }) {
@@ -105,7 +106,11 @@ export function createLeafletMapView({device, fileSystem}) {
     const [map, setMap] = useState(null);
     const {isAirplaneMode} = useDeviceState(device);
     useImperativeHandle(ref, () => ({
-      fitBounds: bounds => map?.fitBounds(toLeafletBounds(bounds)),
+      fitBounds: bounds =>
+        map?.fitBounds(
+          toLeafletBounds(bounds),
+          isAnimated ? {} : {animate: false},
+        ),
     }));
 
     const handlePress = useEffectEvent(() => onPress?.());

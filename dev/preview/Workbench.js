@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {DeviceControls} from './DeviceControls';
 import {FriendControls} from './FriendControls';
+import {LinkControls} from './LinkControls';
 import {SpeechControls} from './SpeechControls';
 import {TrailReplay} from './TrailReplay';
 import {useDeviceState} from './useDeviceState';
@@ -39,6 +40,10 @@ export function Workbench({device}) {
           <button onClick={() => setLaunchCount(launchCount + 1)}>
             Restart the app
           </button>
+        </section>
+        <section>
+          <h2>Links</h2>
+          <LinkControls device={device} />
         </section>
         <section>
           <h2>Speech</h2>

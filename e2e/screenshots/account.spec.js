@@ -15,6 +15,30 @@ test('guest', async ({app}) => {
   await captureScreen(app, 'language');
 });
 
+test('theme', async ({app, page}) => {
+  await app.launchLoaded();
+  await app.openFromMore('Theme');
+  await captureScreen(app, 'theme');
+  await page.getByRole('radio', {name: 'Dark'}).click();
+  await captureScreen(app, 'theme-dark');
+});
+
+test('links', async ({app}) => {
+  await app.launch({isAirplaneMode: true});
+  await app.updateDevice({incomingUrl: 'longtail://places/atlantis'});
+  await captureScreen(app, 'link-offline');
+  await app.updateDevice({isAirplaneMode: false});
+  await app.getHeading('No longer listed').waitFor();
+  await captureScreen(app, 'link-unknown');
+  await app.press('Go back');
+  await app.updateDevice({incomingUrl: 'longtail://places'});
+  await captureScreen(app, 'link-malformed');
+  await app.updateDevice({incomingUrl: 'longtail://chats/unknown'});
+  await captureScreen(app, 'link-chat-guest');
+  await app.completeSignIn();
+  await captureScreen(app, 'link-chat-unknown');
+});
+
 test('sign-in and favourites', async ({app, page}) => {
   await app.launchLoaded({time: '16:40'});
   await app.openPlace('Promthep Cape');

@@ -1,7 +1,13 @@
 import NativeDatePicker from 'react-native-date-picker';
 import {MS_PER_DAY} from '../Services/localTime';
 
-const LOCALES = {en: 'en-GB', th: 'th-TH'};
+const LOCALES = {
+  en: 'en-GB',
+  th: 'th-TH',
+  zh: 'zh-CN',
+  ru: 'ru-RU',
+  de: 'de-DE',
+};
 const MINUTE_INTERVAL = 5;
 
 /** The wheels show the phone's own time zone, so a calendar day becomes an hour of it there. */

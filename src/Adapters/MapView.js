@@ -72,13 +72,18 @@ export function MapView({
   markers,
   lines,
   isInteractive,
+  isAnimated,
+  isDark,
   onBoundsChange,
   onPress,
 }) {
   const mapRef = useRef(null);
   useImperativeHandle(ref, () => ({
     fitBounds: bounds =>
-      mapRef.current.animateToRegion(toRegion(bounds), ANIMATION_DURATION_MS),
+      mapRef.current.animateToRegion(
+        toRegion(bounds),
+        isAnimated ? ANIMATION_DURATION_MS : 0,
+      ),
   }));
 
   // iOS caches any response body in `tileCachePath`, so only an offline layer gets a pack's directory.
@@ -92,6 +97,7 @@ export function MapView({
       ref={mapRef}
       style={StyleSheet.absoluteFill}
       mapType={Platform.OS === 'android' ? 'none' : 'standard'}
+      userInterfaceStyle={isDark ? 'dark' : 'light'}
       initialRegion={toRegion(initialBounds)}
       minZoomLevel={MIN_ZOOM}
       maxZoomLevel={MAX_ZOOM}

@@ -1,5 +1,6 @@
 import Config from 'react-native-config';
 import {getLocales} from 'react-native-localize';
+import {appearance} from './appearance';
 import {appState} from './appState';
 import {clock} from './clock';
 import {DatePicker} from './DatePicker';
@@ -31,6 +32,7 @@ export function createNativeAdapters() {
     apiUrl: Config.API_URL,
     httpAdapter: 'xhr',
     deviceLanguages: getLocales().map(locale => locale.languageCode),
+    appearance,
     appState,
     clock,
     DatePicker,

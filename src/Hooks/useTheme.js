@@ -1,6 +1,6 @@
-import {useColorScheme} from 'react-native';
-import {DARK_THEME, LIGHT_THEME} from '../Theme/themes';
+import {useContext} from 'react';
+import {ThemeContext} from '../Context/ThemeContext';
 
 export function useTheme() {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return useContext(ThemeContext);
 }

@@ -4,6 +4,7 @@ import {TabBar} from '../Components/Navigation/TabBar';
 import {useLocale} from '../Hooks/useLocale';
 import {getTabRouteName} from '../Services/routeNames';
 import {IN_TAB_SCREENS, TABS} from './screens';
+import {useMotionOptions} from './useMotionOptions';
 
 const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
@@ -11,8 +12,10 @@ const Stack = createNativeStackNavigator();
 const renderTabBar = props => <TabBar {...props} />;
 
 function TabStack({firstScreen}) {
+  const motionOptions = useMotionOptions();
+
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={{headerShown: false, ...motionOptions}}>
       <Stack.Screen {...firstScreen} />
       {IN_TAB_SCREENS.map(screen => (
         <Stack.Screen key={screen.name} {...screen} />

@@ -16,6 +16,8 @@ export const deviceSlice = createSlice({
     nowMs: 0,
     locationPermission: 'undetermined',
     position: null,
+    // An incoming link waits here until the navigator is ready.
+    pendingLinkUrl: null,
   },
   reducers: {
     finishStartUp(state) {
@@ -40,6 +42,9 @@ export const deviceSlice = createSlice({
     setPosition(state, {payload}) {
       state.position = payload;
     },
+    setPendingLinkUrl(state, {payload}) {
+      state.pendingLinkUrl = payload;
+    },
   },
   selectors: {
     selectIsStarted: state => state.isStarted,
@@ -47,6 +52,7 @@ export const deviceSlice = createSlice({
     selectIsForeground: state => state.isForeground,
     selectNowMs: state => state.nowMs,
     selectLocationPermission: state => state.locationPermission,
+    selectPendingLinkUrl: state => state.pendingLinkUrl,
     selectPosition: state => state.position,
   },
 });
@@ -57,6 +63,7 @@ export const {
   setLocationPermission,
   setNow,
   setOnline,
+  setPendingLinkUrl,
   setPosition,
 } = deviceSlice.actions;
 export const {
@@ -65,5 +72,6 @@ export const {
   selectIsStarted,
   selectLocationPermission,
   selectNowMs,
+  selectPendingLinkUrl,
   selectPosition,
 } = deviceSlice.selectors;

@@ -1,4 +1,5 @@
 import {combineSlices} from '@reduxjs/toolkit';
+import {appearanceSlice} from './appearanceSlice';
 import {budgetsSlice} from './budgetsSlice';
 import {catalogSlice} from './catalogSlice';
 import {chatsSlice} from './chatsSlice';
@@ -69,6 +70,7 @@ const MEMBER_SLICES = [
 ];
 /** Persisted, and kept at sign-out. */
 const PHONE_SLICES = [
+  appearanceSlice,
   lessonProgressSlice,
   packListSlice,
   ratesSlice,

@@ -6,6 +6,7 @@ import {
   setForeground,
   setNow,
   setOnline,
+  setPendingLinkUrl,
 } from '../Reducers/deviceSlice';
 import {getAdapters, watchAdapter} from './effects';
 
@@ -33,11 +34,16 @@ function* updateAppState(isForeground) {
   }
 }
 
+function* storeLink(url) {
+  yield put(setPendingLinkUrl(url));
+}
+
 export function* watchDevice() {
-  const {appState, clock, network} = yield getAdapters();
+  const {appState, clock, linking, network} = yield getAdapters();
   yield all([
     call(watchAdapter, clock, updateClock),
     call(watchAdapter, network, updateNetworkState),
     call(watchAdapter, appState, updateAppState),
+    call(watchAdapter, linking, storeLink),
   ]);
 }

@@ -1,6 +1,5 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
-import {Keyboard} from 'react-native';
 import {useLocale} from '../../Hooks/useLocale';
 import {ConfirmSheet} from './ConfirmSheet';
 
@@ -10,10 +9,9 @@ export function DiscardGuard({hasUnsavedChanges}) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(hasUnsavedChanges, ({data}) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasUnsavedChanges, ({data}) =>
+    setBlockedAction(data.action),
+  );
 
   return (
     <ConfirmSheet

@@ -1,4 +1,7 @@
-import {Component} from 'react';
+import {Component, useEffect} from 'react';
+import {StatusBar} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useAdapters} from '../../Hooks/useAdapters';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {ScreenScroll} from './Screen';
@@ -7,11 +10,21 @@ import {ErrorView} from './StateView';
 const RENDER_FAILURE = {code: 'unexpected', message: null};
 
 function Fallback({onRetry}) {
-  const {colors} = useTheme();
+  const {colors, isDark} = useTheme();
   const {t} = useLocale();
+  const insets = useSafeAreaInsets();
+  const {splashScreen} = useAdapters();
+
+  // After an error in the first render, the launch screen would cover this view.
+  useEffect(() => {
+    splashScreen.hide();
+  }, [splashScreen]);
 
   return (
-    <ScreenScroll style={{backgroundColor: colors.background}}>
+    <ScreenScroll
+      style={{backgroundColor: colors.background}}
+      contentContainerStyle={{paddingTop: insets.top}}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <ErrorView
         title={t('errors.renderTitle')}
         failure={RENDER_FAILURE}

@@ -1,12 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StatusBar,
-  StyleSheet,
-} from 'react-native';
+import {KeyboardAvoidingView, StatusBar, StyleSheet} from 'react-native';
 import {useTheme} from '../../Hooks/useTheme';
 import {BOTTOM_SCROLL_INSET, SCREEN_MARGIN, SPACING} from '../../Theme/layout';
+import {FieldScrollView} from './FieldScrollView';
 
 /** The root of every screen. Android is edge-to-edge, so both platforms avoid the keyboard by padding. */
 export function Screen({
@@ -34,8 +30,7 @@ export function ScreenScroll({
   ...props
 }) {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FieldScrollView
       contentContainerStyle={[
         styles.content,
         !isFullBleed && styles.inset,

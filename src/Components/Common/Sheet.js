@@ -4,14 +4,22 @@ import {
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
 import {useEffect, useRef} from 'react';
-import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {
+  Keyboard,
+  StatusBar,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import {Easing} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackHandler} from '../../Hooks/useBackHandler';
+import {useBlurHandler} from '../../Hooks/useBlurHandler';
 import {useKeyboardHeight} from '../../Hooks/useKeyboardHeight';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {RADII, SCREEN_MARGIN, SPACING} from '../../Theme/layout';
+import {FieldScrollView} from './FieldScrollView';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
@@ -44,9 +52,13 @@ export function Sheet({isVisible, onClose, title, header, footer, children}) {
   const modalRef = useRef(null);
   const isPresentedRef = useRef(false);
   useBackHandler(isVisible, onClose);
+  // A link or a notification can open another screen, which the sheet would cover.
+  useBlurHandler(isVisible, onClose);
 
   useEffect(() => {
     if (isVisible) {
+      // A sheet rises only for its own fields, so the screen's keyboard would cover it.
+      Keyboard.dismiss();
       modalRef.current.present();
     } else if (isPresentedRef.current) {
       modalRef.current.dismiss();
@@ -81,6 +93,8 @@ export function Sheet({isVisible, onClose, title, header, footer, children}) {
       ]}
       onDismiss={handleDismiss}>
       <BottomSheetView>
+        {/* The backdrop is dark in both themes. */}
+        <StatusBar barStyle="light-content" />
         <View
           role="dialog"
           aria-modal
@@ -103,12 +117,11 @@ export function Sheet({isVisible, onClose, title, header, footer, children}) {
               onPress={onClose}
             />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FieldScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FieldScrollView>
           {footer && <View style={styles.content}>{footer}</View>}
         </View>
       </BottomSheetView>

@@ -41,6 +41,7 @@ export function DetailLayout({
       <ScrollView
         onScroll={handleScroll}
         scrollEventThrottle={32}
+        contentContainerStyle={!actionBar && {paddingBottom: insets.bottom}}
         keyboardShouldPersistTaps="handled">
         <View style={{height: insets.top + COVER_HEIGHT}}>
           {cover}

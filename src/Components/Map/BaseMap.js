@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSelector} from 'react-redux';
 import {useAdapters} from '../../Hooks/useAdapters';
 import {useTheme} from '../../Hooks/useTheme';
@@ -60,6 +61,7 @@ export function BaseMap({
 }) {
   const {MapView, apiUrl} = useAdapters();
   const {colors, isDark} = useTheme();
+  const isMotionReduced = useReducedMotion();
   const {width} = useWindowDimensions();
   const isServerReachable = useSelector(selectIsServerReachable);
   const installedPacks = useSelector(selectInstalledPacks);
@@ -97,6 +99,8 @@ export function BaseMap({
         ].map(marker => ({...marker, id: `${marker.id}:${isDark}`}))}
         lines={lines.flatMap(line => addCasing(line, mapColors))}
         isInteractive={isInteractive}
+        isAnimated={!isMotionReduced}
+        isDark={isDark && !pack}
         onBoundsChange={handleBoundsChange}
         onPress={onPress}
       />

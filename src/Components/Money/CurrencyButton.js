@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {Keyboard} from 'react-native';
 
 import {useLocale} from '../../Hooks/useLocale';
 import {Chip} from '../Common/Chip';
@@ -16,15 +15,10 @@ export function CurrencyButton({
   const {t} = useLocale();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
-
   const buttonProps = {
     label: currency,
     'aria-label': t('money.changeCurrency', {currency}),
-    onPress: openSheet,
+    onPress: () => setIsSheetVisible(true),
   };
 
   return (

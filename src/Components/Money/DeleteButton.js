@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {Keyboard} from 'react-native';
 
 import {useLocale} from '../../Hooks/useLocale';
 import {Button} from '../Common/Button';
@@ -10,11 +9,6 @@ export function DeleteButton({label, title, message, onDelete}) {
   const {t} = useLocale();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function openConfirmation() {
-    Keyboard.dismiss();
-    setIsConfirming(true);
-  }
-
   return (
     <>
       <Button
@@ -22,7 +16,7 @@ export function DeleteButton({label, title, message, onDelete}) {
         variant="danger"
         icon="trash-outline"
         label={label}
-        onPress={openConfirmation}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
         isVisible={isConfirming}

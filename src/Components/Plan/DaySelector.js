@@ -1,5 +1,6 @@
 import {useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useLocale} from '../../Hooks/useLocale';
 import {formatDay} from '../../Services/formatting';
 import {getTripDay} from '../../Services/Plan/tripDates';
@@ -11,6 +12,7 @@ const SCROLLING_DAY_WIDTH = 80;
 
 export function DaySelector({itinerary, dayIndex, onChange, variant}) {
   const {language} = useLocale();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
   const options = itinerary.days.map((_, index) => {
     const day = getTripDay(itinerary, index);
@@ -29,8 +31,11 @@ export function DaySelector({itinerary, dayIndex, onChange, variant}) {
   );
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({x: (dayIndex - 1.5) * SCROLLING_DAY_WIDTH});
-  }, [dayIndex]);
+    scrollRef.current?.scrollTo({
+      x: (dayIndex - 1.5) * SCROLLING_DAY_WIDTH,
+      animated: !isMotionReduced,
+    });
+  }, [dayIndex, isMotionReduced]);
 
   if (options.length <= MAX_FIXED_DAY_COUNT) {
     return control;

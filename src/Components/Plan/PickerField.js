@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useAdapters} from '../../Hooks/useAdapters';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
@@ -28,7 +28,6 @@ export function PickerField({
   const [draftValue, setDraftValue] = useState(value);
 
   function openPicker() {
-    Keyboard.dismiss();
     setDraftValue(value);
     setIsOpen(true);
   }

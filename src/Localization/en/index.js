@@ -10,6 +10,7 @@ import listings from './listings.json';
 import map from './map.json';
 import messages from './messages.json';
 import money from './money.json';
+import phone from './phone.json';
 import places from './places.json';
 import plan from './plan.json';
 import posts from './posts.json';
@@ -32,6 +33,7 @@ export default {
   ...map,
   ...messages,
   ...money,
+  ...phone,
   ...places,
   ...plan,
   ...posts,

@@ -5,6 +5,7 @@ import {LanguageSheet} from '../../Components/Account/LanguageSheet';
 import {PrivacyRows} from '../../Components/Account/PrivacyRows';
 import {SignOutSheet} from '../../Components/Account/SignOutSheet';
 import {SyncNotice} from '../../Components/Account/SyncNotice';
+import {ThemeRow} from '../../Components/Account/ThemeRow';
 import {ToolGrid} from '../../Components/Account/ToolGrid';
 import {RowGroup} from '../../Components/Common/Card';
 import {ListRow} from '../../Components/Common/ListRow';
@@ -60,6 +61,7 @@ export function MoreScreen({navigation}) {
             value={LANGUAGE_NAMES[language]}
             onPress={() => setVisibleSheet('language')}
           />
+          <ThemeRow />
           <ListRow
             icon="ribbon-outline"
             title={t('attributions.title')}

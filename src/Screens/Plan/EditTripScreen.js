@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {Keyboard} from 'react-native';
 import {useSelector} from 'react-redux';
 import {ActionBar} from '../../Components/Common/ActionBar';
 import {ConfirmSheet} from '../../Components/Common/ConfirmSheet';
@@ -49,7 +48,6 @@ function TripForm({itinerary, onDone}) {
   function submitForm() {
     const stopCount = countStopsBeyond(itinerary, dates);
     if (stopCount > 0) {
-      Keyboard.dismiss();
       setConfirmation({isVisible: true, stopCount});
     } else {
       saveTrip();

@@ -68,7 +68,7 @@ export function TripFormScreen({navigation, route: {params = {}}}) {
   function submitForm() {
     setIsSubmitted(true);
     if (interestsError || datesError) {
-      scrollRef.current.scrollTo({y: 0});
+      scrollRef.current.scrollTo({y: 0, animated: false});
       return;
     }
     requireSignIn(requestPlan, {
