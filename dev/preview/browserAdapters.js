@@ -12,6 +12,7 @@ import {
 import {connectSocket} from '../../src/Services/Api/socket';
 import {createDeviceAdapters} from '../fakes/deviceAdapters';
 import {createFakeFileSystem} from '../fakes/fileSystem';
+import {createFakePickers} from '../fakes/pickers';
 import {createFakePush} from '../fakes/push';
 import {createFakeStorage} from '../fakes/storage';
 import {BrowserDatePicker} from './BrowserDatePicker';
@@ -42,15 +43,7 @@ function chooseFile(accept) {
   });
 }
 
-async function pickImage() {
-  const file = await chooseFile('image/*');
-  return file && {uri: URL.createObjectURL(file)};
-}
-
-async function pickFile() {
-  const file = await chooseFile('');
-  return file && {name: file.name, byteCount: file.size, uploadPart: file};
-}
+const createUri = blob => URL.createObjectURL(blob);
 
 export function createBrowserAdapters(device) {
   function requireSignal() {
@@ -61,7 +54,7 @@ export function createBrowserAdapters(device) {
 
   const fileSystem = createFakeFileSystem({
     store: createIndexedDbStore('files'),
-    createUri: blob => URL.createObjectURL(blob),
+    createUri,
     async fetchUrl(url, options) {
       requireSignal();
       const response = await fetch(url, options);
@@ -90,8 +83,7 @@ export function createBrowserAdapters(device) {
     fileSystem,
     DatePicker: BrowserDatePicker,
     MapView: createLeafletMapView({device, fileSystem}),
-    documentPicker: {pickFile},
-    imagePicker: {pickImage},
+    ...createFakePickers({chooseFile, createUri}),
     push: createFakePush(device, (token, listener) =>
       connectSocket({apiUrl: window.location.origin, token}, listener),
     ),
