@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {StatusBar} from 'react-native';
+import {KeyboardAvoidingView, StatusBar} from 'react-native';
 import {parseAppLink} from '../../src/Navigators/appLinks';
 import {
   selectThemeSetting,
@@ -155,6 +155,21 @@ test('status bar turns dark over the light map', async () => {
   expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(
     'dark-content',
   );
+});
+
+test('error in the first render is not left under the launch screen', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest
+    .spyOn(KeyboardAvoidingView.prototype, 'render')
+    .mockImplementation(() => {
+      throw new Error('Screen failed to render');
+    });
+  const phone = createPhone();
+
+  await renderApp(phone);
+
+  expect(await findHeading('We hit a snag')).toBeVisible();
+  expect(phone.device.getState().isSplashVisible).toBe(false);
 });
 
 test('after a link’s screen fails to render, trying again returns to the tabs', async () => {

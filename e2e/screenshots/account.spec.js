@@ -31,12 +31,12 @@ test('links', async ({app}) => {
   await app.getHeading('No longer listed').waitFor();
   await captureScreen(app, 'link-unknown');
   await app.press('Go back');
-  await app.updateDevice({incomingUrl: 'longtail://places'});
-  await captureScreen(app, 'link-malformed');
   await app.updateDevice({incomingUrl: 'longtail://chats/unknown'});
   await captureScreen(app, 'link-chat-guest');
   await app.completeSignIn();
   await captureScreen(app, 'link-chat-unknown');
+  await app.updateDevice({incomingUrl: 'longtail://places'});
+  await captureScreen(app, 'link-malformed');
 });
 
 test('sign-in and favourites', async ({app, page}) => {

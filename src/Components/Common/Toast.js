@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
+import {useKeyboardHeight} from '../../Hooks/useKeyboardHeight';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {hideToast, selectToast} from '../../Reducers/toastSlice';
@@ -23,6 +24,7 @@ export function Toast() {
   const {colors, shadows} = useTheme();
   const locale = useLocale();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const dispatch = useDispatch();
   const toast = useSelector(selectToast);
   const message = toast?.failure
@@ -57,7 +59,7 @@ export function Toast() {
         shadows.floating,
         {
           backgroundColor: colors.primaryStrong,
-          bottom: insets.bottom + BOTTOM_OFFSET,
+          bottom: insets.bottom + keyboardHeight + BOTTOM_OFFSET,
         },
       ]}>
       <Text color="onPrimary" style={styles.message}>
