@@ -2,7 +2,7 @@ import {StyleSheet, TextInput, View} from 'react-native';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {MAX_QUERY_LENGTH} from '../../Services/Search/searchQuery';
-import {RADII, SPACING} from '../../Theme/layout';
+import {MIN_TARGET_SIZE, RADII, SPACING} from '../../Theme/layout';
 import {getInputFont} from '../../Theme/typography';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
@@ -97,7 +97,12 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
     borderRadius: RADII.pill,
   },
-  input: {flex: 1, minWidth: 0, padding: SPACING.md},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TARGET_SIZE,
+    padding: SPACING.md,
+  },
   button: {
     flex: 1,
     alignSelf: 'stretch',

@@ -1,5 +1,6 @@
 import {
   BottomSheetBackdrop,
+  BottomSheetHandle,
   BottomSheetModal,
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
@@ -24,6 +25,20 @@ import {IconButton} from './IconButton';
 import {Text} from './Text';
 
 const ANIMATION = {duration: 280, easing: Easing.out(Easing.cubic)};
+// The library's parts would announce themselves in English. The dialog and its Close button do that job.
+const DECORATIVE = {
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+};
+
+function Background({style}) {
+  return <View style={style} />;
+}
+
+function Handle(props) {
+  return <BottomSheetHandle {...props} {...DECORATIVE} />;
+}
 
 function Backdrop(props) {
   return (
@@ -31,8 +46,8 @@ function Backdrop(props) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.6}
-      accessible={false}
       {...props}
+      {...DECORATIVE}
     />
   );
 }
@@ -76,8 +91,7 @@ export function Sheet({isVisible, onClose, title, header, footer, children}) {
   return (
     <BottomSheetModal
       ref={modalRef}
-      // An accessible container would hide its children from VoiceOver.
-      accessible={false}
+      {...DECORATIVE}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       topInset={insets.top}
@@ -85,6 +99,8 @@ export function Sheet({isVisible, onClose, title, header, footer, children}) {
       enableContentPanningGesture={false}
       animationConfigs={ANIMATION}
       backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       backgroundStyle={[styles.background, {backgroundColor: colors.surface}]}
       handleStyle={styles.handle}
       handleIndicatorStyle={[
@@ -130,7 +146,7 @@ export function Sheet({isVisible, onClose, title, header, footer, children}) {
 }
 
 const styles = StyleSheet.create({
-  background: {borderRadius: RADII.sheet},
+  background: {borderRadius: RADII.sheet, pointerEvents: 'none'},
   handle: {paddingTop: SPACING.sm, paddingBottom: SPACING.md},
   indicator: {width: 36},
   content: {gap: SPACING.lg, paddingHorizontal: SCREEN_MARGIN},

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
-import {RADII, SPACING} from '../../Theme/layout';
+import {MIN_TARGET_SIZE, RADII, SPACING} from '../../Theme/layout';
 import {getInputFont} from '../../Theme/typography';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
+    minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: 0,
     paddingVertical: SPACING.md,
   },
