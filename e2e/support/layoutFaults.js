@@ -6,6 +6,9 @@ function findLayoutFaults() {
     '[role=button], [role=tab], [role=checkbox], [role=radio], [role=link], input:not([role=switch]), textarea';
   // Thai and Chinese break between any two words or characters.
   const SPACED_WORD = /[\p{Script=Latin}\p{Script=Cyrillic}\d]{2,24}/gu;
+  // An icon is a private-use character.
+  const READABLE_TEXT = /[\p{L}\p{N}]/u;
+  const ADDRESS = /@|:\/\//;
   const phone = document.querySelector('.phone');
   const faults = new Set();
 
@@ -59,6 +62,9 @@ function findLayoutFaults() {
   }
 
   function checkWordBreaks(node) {
+    if (ADDRESS.test(node.data)) {
+      return;
+    }
     for (const {0: word, index} of node.data.matchAll(SPACED_WORD)) {
       const rects = getTextRects(node, index, index + word.length);
       if (rects.some(rect => rect.top >= rects[0].bottom - rect.height / 2)) {
@@ -73,7 +79,7 @@ function findLayoutFaults() {
   const walker = document.createTreeWalker(phone, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const node = walker.currentNode;
-    if (node.data.trim() && isShown(node.parentElement)) {
+    if (READABLE_TEXT.test(node.data) && isShown(node.parentElement)) {
       checkClipping(node);
       checkWordBreaks(node);
     }
