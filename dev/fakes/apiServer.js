@@ -68,6 +68,7 @@ export function createFakeApiServer({catalog}) {
       membersByEmail.set(email, {
         profile,
         budgetTrips: new Map(),
+        deletedIds: new Set(),
         expenses: new Map(),
         favourites: new Map(),
         itineraries: new Map(),

@@ -22,7 +22,14 @@ export function handleBudgetRequest({method, path, body}, member) {
   }
   if (method === 'DELETE') {
     records.delete(id);
+    member.deletedIds.add(id);
     return {status: 204};
+  }
+  if (member.deletedIds.has(id)) {
+    return {
+      status: 410,
+      data: {code: 'record_deleted', message: 'This was deleted.', fields: {}},
+    };
   }
   if (isExpense && !member.budgetTrips.has(body.tripId)) {
     return {

@@ -21,9 +21,12 @@ export async function readSnapshot({keyValueStorage, fileSystem}, name) {
     if (pointer?.formatVersion !== FORMAT_VERSION) {
       return null;
     }
-    const body = JSON.parse(
-      await fileSystem.readText(`${getDirectory(name)}/${pointer.fileName}`),
-    );
+    const path = `${getDirectory(name)}/${pointer.fileName}`;
+    // Damage that is still valid JSON would last, because the server confirms the ETag.
+    if ((await fileSystem.calculateSha256(path)) !== pointer.sha256) {
+      return null;
+    }
+    const body = JSON.parse(await fileSystem.readText(path));
     return {body, etag: pointer.etag, refreshedAtMs: pointer.refreshedAtMs};
   } catch {
     // A damaged cache is fetched again.
@@ -39,10 +42,12 @@ export async function storeSnapshot(
 ) {
   const directory = getDirectory(name);
   const fileName = `${uuid.v4()}.json`;
-  await fileSystem.writeText(`${directory}/${fileName}`, JSON.stringify(body));
+  const path = `${directory}/${fileName}`;
+  await fileSystem.writeText(path, JSON.stringify(body));
   const pointer = {
     formatVersion: FORMAT_VERSION,
     fileName,
+    sha256: await fileSystem.calculateSha256(path),
     etag,
     refreshedAtMs,
   };
