@@ -81,7 +81,7 @@ test('rejected request fails and keeps its choices through a refresh', async () 
   expect(app.select(selectItinerary, id)).toMatchObject({
     status: 'failed',
     interests: ['beaches'],
-    rejection: {message: 'Refused'},
+    failure: {message: 'Refused'},
   });
 });
 

@@ -1,9 +1,10 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
+import {applyRejection, mergeServerRecords} from './ownedRecords';
 import {prepareQueuedAction, rejectSyncEntry} from './syncQueueSlice';
 
 export const getItineraryRecordKey = id => `itinerary:${id}`;
 
-/** A record is an API Itinerary, with `rejection` when the server refused its last write. */
+/** A record is an API Itinerary, with `failure` when the server refused its last write. */
 export const itinerariesSlice = createSlice({
   name: 'itineraries',
   initialState: {byId: {}},
@@ -13,7 +14,7 @@ export const itinerariesSlice = createSlice({
         prepareQueuedAction(
           'putItinerary',
           getItineraryRecordKey(itinerary.id),
-          {...itinerary, rejection: undefined},
+          {...itinerary, failure: undefined},
         ),
       reducer(state, {payload: itinerary}) {
         state.byId[itinerary.id] = itinerary;
@@ -28,14 +29,9 @@ export const itinerariesSlice = createSlice({
     },
     /** Takes the server's list, except for the records with a queued or a rejected change. */
     receiveItineraries(state, {payload: {itineraries, queuedRecordKeys}}) {
-      const isLocal = ({id}) =>
-        queuedRecordKeys.includes(getItineraryRecordKey(id)) ||
-        Boolean(state.byId[id]?.rejection);
-      const records = [
-        ...itineraries.filter(itinerary => !isLocal(itinerary)),
-        ...Object.values(state.byId).filter(isLocal),
-      ];
-      state.byId = Object.fromEntries(records.map(item => [item.id, item]));
+      state.byId = mergeServerRecords(state.byId, itineraries, id =>
+        queuedRecordKeys.includes(getItineraryRecordKey(id)),
+      );
     },
     /** Takes a poll's result, unless the member has changed the itinerary since the request. */
     receiveGeneration(state, {payload: itinerary}) {
@@ -54,17 +50,12 @@ export const itinerariesSlice = createSlice({
   },
   extraReducers: builder =>
     builder.addCase(rejectSyncEntry, (state, {payload: {entry, failure}}) => {
-      const itinerary =
-        entry.operation === 'putItinerary' && state.byId[entry.payload.id];
-      if (!itinerary) {
+      if (entry.operation !== 'putItinerary') {
         return;
       }
-      if (failure.code === 'record_deleted') {
-        delete state.byId[itinerary.id];
-        return;
-      }
-      itinerary.rejection = failure;
-      if (itinerary.status === 'generating') {
+      applyRejection(state.byId, entry.payload.id, failure);
+      const itinerary = state.byId[entry.payload.id];
+      if (itinerary?.status === 'generating') {
         itinerary.status = 'failed';
       }
     }),

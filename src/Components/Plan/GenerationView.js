@@ -68,8 +68,8 @@ function describeStoppage(itinerary, locale) {
   if (itinerary.status === 'draft') {
     return t('plan.generation.draftMessage');
   }
-  if (itinerary.rejection) {
-    return describeFailure(itinerary.rejection, locale);
+  if (itinerary.failure) {
+    return describeFailure(itinerary.failure, locale);
   }
   return t(`plan.generation.failures.${itinerary.failureCode ?? 'offline'}`);
 }

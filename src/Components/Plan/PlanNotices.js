@@ -37,12 +37,12 @@ export function PlanNotices({itinerary}) {
 
   return (
     <>
-      {itinerary.rejection && (
+      {itinerary.failure && (
         <Notice
           tone="danger"
           icon="alert-circle-outline"
           title={t('plan.rejected')}
-          message={describeFailure(itinerary.rejection, locale)}
+          message={describeFailure(itinerary.failure, locale)}
           action={{
             label: t('common.retry'),
             onPress: () => saveEdit(itinerary),
