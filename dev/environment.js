@@ -45,6 +45,9 @@ function buildEnvironment(stackName) {
     STATE_DIRECTORY: stateDirectory,
     DATABASE_URL: databaseUrl.href,
     MEDIA_DIRECTORY: path.join(stateDirectory, 'media'),
+    ...(stackName === 'e2e' && {
+      CONTENT_DIRECTORY: path.join(stateDirectory, 'content'),
+    }),
     MAIL_SENDER: 'Longtail <hello@longtail.example>',
     SMTP_HOST: '127.0.0.1',
     SMTP_PORT: String(ports.smtp),

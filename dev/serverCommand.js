@@ -1,5 +1,11 @@
 const {spawnSync} = require('node:child_process');
-const {existsSync} = require('node:fs');
+const {
+  appendFileSync,
+  cpSync,
+  existsSync,
+  readFileSync,
+  rmSync,
+} = require('node:fs');
 const path = require('node:path');
 const {SERVER_DIRECTORY} = require('./environment');
 
@@ -24,6 +30,18 @@ function runServerCommand([command, ...commandArguments], environment) {
   }
 }
 
+/** Fills `directory` with the shipped content and the sample province of dev/content. */
+function assembleContent(directory) {
+  const sampleDirectory = path.join(__dirname, 'content');
+  rmSync(directory, {recursive: true, force: true});
+  cpSync(sampleDirectory, directory, {recursive: true});
+  cpSync(path.join(SERVER_DIRECTORY, 'content'), directory, {recursive: true});
+  appendFileSync(
+    path.join(directory, 'regions.yaml'),
+    readFileSync(path.join(sampleDirectory, 'regions.yaml')),
+  );
+}
+
 /** Creates, migrates and fills the database. Only the `dev` stack keeps its previous rows. */
 function prepareDatabase(environment) {
   const flags = environment.STACK_NAME === 'dev' ? [] : ['--recreate'];
@@ -32,6 +50,9 @@ function prepareDatabase(environment) {
     environment,
   );
   runServerCommand(['flask', 'db', 'upgrade'], environment);
+  if (environment.STACK_NAME === 'e2e') {
+    assembleContent(environment.CONTENT_DIRECTORY);
+  }
   runServerCommand(['flask', 'content', 'import'], environment);
   // The `dev` stack imports it in the background; see startStack.js.
   if (environment.OPEN_DATA_DIRECTORY && environment.STACK_NAME !== 'dev') {

@@ -1,10 +1,12 @@
 import {
+  requestRegion,
   selectCatalog,
   selectCatalogFailure,
   selectIsCatalogRefreshing,
 } from '../../src/Reducers/catalogSlice';
 import {refreshContent} from '../../src/Reducers/deviceSlice';
 import {selectPlaces} from '../../src/Reducers/placeSelectors';
+import {selectRegionId} from '../../src/Reducers/settingsSlice';
 import {selectToast} from '../../src/Reducers/toastSlice';
 import {buildCatalog, buildPlace} from '../support/builders';
 import {createPhone, launchStore, waitUntil} from '../support/phone';
@@ -34,7 +36,7 @@ function relaunchOffline(phone, app) {
 
 const listCatalogPaths = async phone =>
   (await phone.files.listKeys()).filter(path =>
-    path.startsWith('snapshots/catalog/'),
+    path.startsWith('snapshots/catalog-phuket/'),
   );
 
 test('3 MB catalog loads whole after an offline relaunch', async () => {
@@ -120,4 +122,17 @@ test('first load resumes when the signal returns', async () => {
   phone.device.update({isAirplaneMode: false});
 
   await waitUntil(() => expect(app.select(selectPlaces)).toHaveLength(1));
+});
+
+test('region that cannot be fetched leaves the current one in use', async () => {
+  const phone = createPhone();
+  const app = await launchWithCatalog(phone);
+  phone.device.update({isAirplaneMode: true});
+
+  app.dispatch(requestRegion('trang'));
+
+  await waitUntil(() =>
+    expect(app.select(selectToast)).toEqual({textKey: 'regions.switchFailed'}),
+  );
+  expect(app.select(selectRegionId)).toBe('phuket');
 });

@@ -1,4 +1,7 @@
-import {createSlice, freeze} from '@reduxjs/toolkit';
+import {createAction, createSlice, freeze} from '@reduxjs/toolkit';
+
+/** Payload: the id of the region to switch to. */
+export const requestRegion = createAction('catalog/requestRegion');
 
 export const catalogSlice = createSlice({
   name: 'catalog',

@@ -1,9 +1,9 @@
-import {buffers} from 'redux-saga';
-import {actionChannel, call, put, select, take} from 'redux-saga/effects';
+import {call, put, select, takeLatest} from 'redux-saga/effects';
 import {
   failCatalogRefresh,
   finishCatalogRefresh,
   receiveCatalog,
+  requestRegion,
   selectCatalogEtag,
   startCatalogRefresh,
 } from '../Reducers/catalogSlice';
@@ -23,63 +23,99 @@ import {
   storeSnapshot,
 } from '../Services/snapshotStorage';
 import {deleteUnlistedPhotos} from '../Services/imageStorage';
-import {callApi, getAdapters} from './effects';
+import {callApi, getAdapters, repeatSerially} from './effects';
 
-const SNAPSHOT_NAME = 'catalog';
+const getSnapshotName = regionId => `catalog-${regionId}`;
+
+function* readCatalog(regionId) {
+  const adapters = yield getAdapters();
+  return yield call(readSnapshot, adapters, getSnapshotName(regionId));
+}
 
 export function* restoreCatalog() {
-  const stored = yield call(readSnapshot, yield getAdapters(), SNAPSHOT_NAME);
+  const stored = yield call(readCatalog, yield select(selectRegionId));
   if (stored) {
     yield put(receiveCatalog(stored));
   }
 }
 
-function* persistResponse(response, refreshedAtMs) {
+/** Returns the places of `catalog`, and those of the other regions that this phone has stored. */
+function* listStoredPlaces(catalog) {
+  let {places} = catalog;
+  for (const {id, status} of catalog.regions) {
+    if (status === 'live' && id !== catalog.regionId) {
+      const stored = yield call(readCatalog, id);
+      places = places.concat(stored?.body.places ?? []);
+    }
+  }
+  return places;
+}
+
+function* persistResponse(regionId, response, refreshedAtMs) {
   const adapters = yield getAdapters();
+  const name = getSnapshotName(regionId);
   try {
     if (response) {
-      yield call(storeSnapshot, adapters, SNAPSHOT_NAME, {
-        ...response,
-        refreshedAtMs,
-      });
-      yield call(deleteUnlistedPhotos, adapters, response.body);
+      yield call(storeSnapshot, adapters, name, {...response, refreshedAtMs});
+      const places = yield call(listStoredPlaces, response.body);
+      yield call(deleteUnlistedPhotos, adapters, places);
     } else {
-      yield call(storeRefreshTime, adapters, SNAPSHOT_NAME, refreshedAtMs);
+      yield call(storeRefreshTime, adapters, name, refreshedAtMs);
     }
   } catch {
     yield put(showToast({textKey: 'errors.storage'}));
   }
 }
 
-function* refreshCatalog() {
+/** Returns the new snapshot, or only `refreshedAtMs` when the catalog still has the ETag `etag`. */
+function* downloadCatalog(regionId, etag) {
   const {clock} = yield getAdapters();
+  const language = yield select(selectLanguage);
+  const response = yield call(callApi, fetchCatalog, {
+    regionId,
+    language,
+    etag,
+  });
+  const refreshedAtMs = clock.getNowMs();
+  // Stored first, so that whatever the screen has shown is also there after a restart.
+  yield call(persistResponse, regionId, response, refreshedAtMs);
+  return {...response, refreshedAtMs};
+}
+
+function* refreshCatalog() {
+  const regionId = yield select(selectRegionId);
+  const etag = yield select(selectCatalogEtag);
   yield put(startCatalogRefresh());
   try {
-    const response = yield call(callApi, fetchCatalog, {
-      regionId: yield select(selectRegionId),
-      language: yield select(selectLanguage),
-      etag: yield select(selectCatalogEtag),
-    });
-    const refreshedAtMs = clock.getNowMs();
-    // Stored first, so that whatever the screen has shown is also there after a restart.
-    yield call(persistResponse, response, refreshedAtMs);
-    if (response) {
-      yield put(receiveCatalog({...response, refreshedAtMs}));
+    const snapshot = yield call(downloadCatalog, regionId, etag);
+    if (snapshot.body && regionId === (yield select(selectRegionId))) {
+      yield put(receiveCatalog(snapshot));
     }
-    yield put(finishCatalogRefresh(refreshedAtMs));
+    yield put(finishCatalogRefresh(snapshot.refreshedAtMs));
   } catch (error) {
     yield put(failCatalogRefresh(toFailure(error)));
   }
 }
 
-/** Refreshes run one at a time, so that two never write the catalog files at once. */
-export function* watchCatalog() {
-  const triggers = yield actionChannel(
-    [refreshContent, setLanguage, setRegion],
-    buffers.sliding(1),
-  );
-  while (true) {
-    yield call(refreshCatalog);
-    yield take(triggers);
+/** The region changes only once its catalog is on the phone, so a failure leaves a usable app. */
+function* switchRegion({payload: regionId}) {
+  try {
+    const snapshot =
+      (yield call(readCatalog, regionId)) ??
+      (yield call(downloadCatalog, regionId));
+    yield put(receiveCatalog(snapshot));
+    yield put(setRegion(regionId));
+  } catch {
+    yield put(showToast({textKey: 'regions.switchFailed'}));
   }
+}
+
+export function* watchCatalog() {
+  yield takeLatest(requestRegion, switchRegion);
+  // Refreshes run one at a time, so that two never write the catalog files at once.
+  yield call(
+    repeatSerially,
+    [refreshContent, setLanguage, setRegion],
+    refreshCatalog,
+  );
 }

@@ -24,7 +24,7 @@ export const EMERGENCY_PHRASE_KEYS = [
 ];
 
 /** General hospitals with an emergency department. Positions © OpenStreetMap contributors. */
-const HOSPITALS = [
+const PHUKET_HOSPITALS = [
   {
     name: 'Vachira Phuket Hospital',
     nameTh: 'โรงพยาบาลวชิระภูเก็ต',
@@ -76,9 +76,12 @@ const HOSPITALS = [
   },
 ];
 
-/** Returns the hospitals, nearest first when `position` is known. */
-export function listHospitals(position) {
-  return position ? sortByDistance(HOSPITALS, position) : HOSPITALS;
+const HOSPITALS_BY_REGION_ID = {phuket: PHUKET_HOSPITALS};
+
+/** Returns the region's hospitals, nearest first when `position` is known. */
+export function listHospitals(regionId, position) {
+  const hospitals = HOSPITALS_BY_REGION_ID[regionId] ?? [];
+  return position ? sortByDistance(hospitals, position) : hospitals;
 }
 
 export function formatCoordinates({lat, lng}) {

@@ -33,9 +33,9 @@ export async function loadImage({apiUrl, fileSystem}, source, token) {
   return fileSystem.getUri(path);
 }
 
-/** Bounds the cache by deleting the photos that `catalog` no longer links to. */
-export async function deleteUnlistedPhotos({fileSystem}, catalog) {
-  const photos = catalog.places.flatMap(place => place.photos ?? []);
+/** Bounds the cache by deleting the photos that none of `places` links to. */
+export async function deleteUnlistedPhotos({fileSystem}, places) {
+  const photos = places.flatMap(place => place.photos ?? []);
   const listedNames = new Set(
     photos.flatMap(photo => [photo.url, photo.thumbnailUrl]).map(getFileName),
   );

@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import {useHandoff} from '../../Hooks/useHandoff';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectLocalPosition} from '../../Reducers/regionSelectors';
+import {selectRegionId} from '../../Reducers/settingsSlice';
 import {measureDistanceM} from '../../Services/distance';
 import {listHospitals} from '../../Services/emergency';
 import {formatDistance, joinDetails} from '../../Services/formatting';
@@ -46,7 +47,10 @@ export function Hospitals() {
   const position = useSelector(selectLocalPosition);
   const [isExpanded, setIsExpanded] = useState(false);
   const isShortened = position !== null && !isExpanded;
-  const hospitals = listHospitals(position);
+  const hospitals = listHospitals(useSelector(selectRegionId), position);
+  if (hospitals.length === 0) {
+    return null;
+  }
 
   return (
     <Section

@@ -2,8 +2,8 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
+import {requestRegion} from '../../Reducers/catalogSlice';
 import {selectRegion, selectRegions} from '../../Reducers/regionSelectors';
-import {setRegion} from '../../Reducers/settingsSlice';
 import {getDisplayName, getSecondaryName} from '../../Services/names';
 import {pickIllustration} from '../../Theme/illustrations';
 import {RADII, SPACING} from '../../Theme/layout';
@@ -73,7 +73,9 @@ export function RegionSheet({isVisible, onClose}) {
   const currentRegion = useSelector(selectRegion);
 
   function chooseRegion(region) {
-    dispatch(setRegion(region.id));
+    if (region.id !== currentRegion.id) {
+      dispatch(requestRegion(region.id));
+    }
     onClose();
   }
 
