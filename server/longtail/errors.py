@@ -1,5 +1,7 @@
 """Every error response has the shape `{code, message, fields}`."""
 
+from contextlib import suppress
+
 from apiflask import APIFlask, HTTPError
 from apiflask.types import ResponseReturnValueType
 from flask import current_app
@@ -8,6 +10,7 @@ from pydantic import Field
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
+from longtail.extensions import db
 from longtail.localization import get_request_language, load_messages, translate_message
 from longtail.schemas import ApiSchema
 
@@ -68,7 +71,15 @@ def handle_database_error(error: OperationalError | PoolTimeoutError) -> Respons
     return handle_api_error(ApiError(503, "service_unavailable"))
 
 
+def close_database_session(_error: BaseException | None) -> None:
+    """A connection that drops after the last query must not replace the response with a 500."""
+    with suppress(OperationalError):
+        db.session.close()
+
+
 def register_error_handlers(app: APIFlask) -> None:
+    """Call this after `db.init_app`, because teardown functions run in reverse order."""
+    app.teardown_appcontext(close_database_session)
     app.register_error_handler(OperationalError, handle_database_error)
     app.register_error_handler(PoolTimeoutError, handle_database_error)
     app.register_error_handler(ApiError, handle_api_error)

@@ -8,6 +8,7 @@ from flask import Flask
 from kombu import Queue
 from kombu.transport.sqlalchemy import Transport
 from sqlalchemy import text
+from sqlalchemy.exc import OperationalError, PendingRollbackError
 
 from longtail.config import Settings, get_settings
 from longtail.extensions import db
@@ -49,6 +50,8 @@ def build_broker_config(settings: Settings) -> dict[str, Any]:
         }
     # This transport passes broker_transport_options to SQLAlchemy, which rejects the option.
     Transport.polling_interval = POLLING_INTERVAL_S
+    # A connection that drops during a poll raises the second error, which would stop the worker.
+    Transport.connection_errors = (OperationalError, PendingRollbackError)  # type: ignore[assignment]
     return {
         "broker_url": f"sqla+{settings.sqlalchemy_url.render_as_string(hide_password=False)}",
         "broker_transport_options": {"pool_pre_ping": True},
@@ -66,6 +69,8 @@ def create_celery_app(app: Flask, settings: Settings) -> Celery:
         **build_broker_config(settings),
         broker_connection_retry_on_startup=True,
         task_ignore_result=True,
+        # A request waits for these attempts while the broker is down.
+        task_publish_retry_policy={"max_retries": 1},
         # What a worker without `--queues` consumes.
         task_queues=[Queue(name, routing_key=name) for name in (DEFAULT_QUEUE, FEED_QUEUE)],
         task_routes=TASK_ROUTES,

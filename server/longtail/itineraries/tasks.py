@@ -3,7 +3,7 @@ from uuid import UUID
 from celery import shared_task
 from flask import current_app
 from kombu.exceptions import OperationalError as BrokerError
-from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy.exc import OperationalError, SQLAlchemyError
 
 from longtail.extensions import db
 from longtail.itineraries import generation
@@ -23,6 +23,9 @@ def generate_itinerary(itinerary_id: str) -> None:
 
     try:
         plan = plan_trip(get_live_region(region_id), request, seed=generation_id.int)
+    except OperationalError:
+        # The connection dropped. The lease expires, and `recover_generations` queues it again.
+        raise
     except Exception:
         current_app.logger.exception("Planning of itinerary %s failed", itinerary_id)
         db.session.rollback()
@@ -34,7 +37,7 @@ def generate_itinerary(itinerary_id: str) -> None:
 def queue_generation(itinerary_id: UUID) -> None:
     """Call this after the commit. If the broker is down, `recover_generations` queues it later."""
     try:
-        generate_itinerary.apply_async((str(itinerary_id),))
+        generate_itinerary.delay(str(itinerary_id))
     except (BrokerError, SQLAlchemyError):
         current_app.logger.exception("Queueing of itinerary %s failed", itinerary_id)
 

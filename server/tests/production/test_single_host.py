@@ -22,6 +22,7 @@ WRITER_COUNT = 4
 LAST_WRITTEN_TABLE = "notifications"
 # The planner reads this table after the worker has committed its lease.
 PLANNER_TABLE = "routing_graphs"
+BROKER_TABLE = "kombu_message"
 
 
 @pytest.fixture(scope="module")
@@ -118,33 +119,43 @@ def test_write_whose_connection_is_terminated_answers_503_and_stores_nothing(
     assert list_items(member.client, f"/chats/{chat_id}/messages") == []
 
 
-def test_jobs_run_after_the_connections_were_terminated(cluster, web, member):
-    wait_for_generation(web, member, request_generation(web, member))
-    cluster.terminate_connections()
+def test_worker_outlives_a_connection_that_is_terminated_during_a_poll(cluster, web, member):
+    with cluster.lock_table(BROKER_TABLE):
+        wait_until(lambda: cluster.count_blocked_connections(BROKER_TABLE))
+        cluster.terminate_connections()
 
     path = request_generation(web, member)
 
     assert wait_for_generation(web, member, path) == "ready"
 
 
-def test_plan_of_a_killed_worker_is_ready_after_its_lease_expires(
-    migrated_app, cluster, web, worker, member
-):
+def generate_during_fault(app, cluster, web, member, inject_fault):
+    """Return the plan's final status. The lease and beat's interval are skipped, not awaited."""
     with cluster.lock_table(PLANNER_TABLE):
         path = request_generation(web, member)
         wait_until(lambda: cluster.count_blocked_connections(PLANNER_TABLE))
-        restart_process(worker)
-
-    expire_leases(cluster)
-    with migrated_app.app_context():
-        recover_generations.run()
-
-    assert wait_for_generation(web, member, path) == "ready"
-
-
-def expire_leases(cluster):
+        inject_fault()
     with cluster.connect_database() as connection:
         connection.execute("UPDATE itineraries SET lease_expires_at = now() - interval '1 hour'")
+    with app.app_context():
+        recover_generations.run()
+    return wait_for_generation(web, member, path)
+
+
+def test_plan_of_a_killed_worker_ends_ready(migrated_app, cluster, web, worker, member):
+    status = generate_during_fault(
+        migrated_app, cluster, web, member, lambda: restart_process(worker)
+    )
+
+    assert status == "ready"
+
+
+def test_plan_whose_connection_is_terminated_ends_ready(migrated_app, cluster, web, member):
+    status = generate_during_fault(
+        migrated_app, cluster, web, member, cluster.terminate_connections
+    )
+
+    assert status == "ready"
 
 
 def test_request_is_logged_by_its_route_template(web, member, chat_id):
