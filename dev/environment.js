@@ -46,7 +46,7 @@ function buildEnvironment(stackName) {
     STATE_DIRECTORY: stateDirectory,
     DATABASE_URL: databaseUrl.href,
     // The other stacks start empty, and Redis would keep their last run's rate limits.
-    REDIS_URL: stackName === 'dev' ? process.env.REDIS_URL ?? '' : '',
+    REDIS_URL: stackName === 'dev' ? (process.env.REDIS_URL ?? '') : '',
     MEDIA_DIRECTORY: path.join(stateDirectory, 'media'),
     MAIL_SENDER: 'Longtail <hello@longtail.example>',
     SMTP_HOST: '127.0.0.1',

@@ -18,13 +18,13 @@ PREFORMATTED_MESSAGE = re.compile(r"Invalid request|Invalid session|\S+:\d+: \w*
 
 
 def format_message(record: logging.LogRecord) -> str:
-    """Leave out the arguments of a library's warning or error, which can quote a request."""
-    if record.name == APP_LOGGER_NAME or record.levelno < logging.WARNING:
-        return record.getMessage()
+    """Leave out the arguments of a library's message, which can quote a request."""
     if not isinstance(record.msg, str):
         return type(record.msg).__name__
-    match = PREFORMATTED_MESSAGE.match(record.msg)
-    return match[0] if match else record.msg
+    if match := PREFORMATTED_MESSAGE.match(record.msg):
+        return match[0]
+    is_process_event = record.name == "gunicorn.error" and not record.exc_info
+    return record.getMessage() if record.name == APP_LOGGER_NAME or is_process_event else record.msg
 
 
 def serialize_exception_chain(error: BaseException) -> list[dict[str, object]]:

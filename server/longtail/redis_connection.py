@@ -18,5 +18,7 @@ def verify_redis_connection(settings: Settings) -> None:
     try:
         with Redis.from_url(settings.redis_url, **REDIS_TIMEOUT_OPTIONS) as client:
             client.ping()
-    except (RedisError, ValueError) as error:
+    except ValueError:
+        raise SystemExit("Invalid settings: REDIS_URL: malformed URL") from None
+    except RedisError as error:
         raise SystemExit(f"Cannot connect to REDIS_URL: {error}") from None
