@@ -10,7 +10,7 @@ from longtail.guides.models import Guide, GuideTopic
 from longtail.listings.records import ListingRecord
 from longtail.listings.references import require_place
 from longtail.listings.service import import_listings
-from longtail.localization import Language
+from longtail.localization import CONTENT_LANGUAGES, Language
 from longtail.regions.models import Region, Scene
 
 # Matches the target of `[text](target)` and of the definition `[label]: target`.
@@ -43,7 +43,7 @@ def validate_links(region: Region, body: str, loaded: LoadedRecord[GuideRecord])
 def read_bodies(region: Region, loaded: LoadedRecord[GuideRecord]) -> dict[str, str]:
     directory = find_path(loaded.path.parent, "guides")
     bodies = {}
-    for language in Language:
+    for language in CONTENT_LANGUAGES:
         path = find_path(directory, f"{loaded.record.id}.{language}.md")
         body = read_text_file(path).strip() if path.exists() else ""
         if body:

@@ -1,21 +1,44 @@
 import {
   BottomSheetBackdrop,
+  BottomSheetHandle,
   BottomSheetModal,
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
 import {useEffect, useRef} from 'react';
-import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {
+  Keyboard,
+  StatusBar,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import {Easing} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackHandler} from '../../Hooks/useBackHandler';
+import {useBlurHandler} from '../../Hooks/useBlurHandler';
 import {useKeyboardHeight} from '../../Hooks/useKeyboardHeight';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {RADII, SCREEN_MARGIN, SPACING} from '../../Theme/layout';
+import {FieldScrollView} from './FieldScrollView';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
 const ANIMATION = {duration: 280, easing: Easing.out(Easing.cubic)};
+// The library's parts would announce themselves in English. The dialog and its Close button do that job.
+const DECORATIVE = {
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+};
+
+function Background({style}) {
+  return <View style={style} />;
+}
+
+function Handle(props) {
+  return <BottomSheetHandle {...props} {...DECORATIVE} />;
+}
 
 function Backdrop(props) {
   return (
@@ -23,8 +46,8 @@ function Backdrop(props) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.6}
-      accessible={false}
       {...props}
+      {...DECORATIVE}
     />
   );
 }
@@ -44,9 +67,13 @@ export function Sheet({isVisible, onClose, title, header, footer, children}) {
   const modalRef = useRef(null);
   const isPresentedRef = useRef(false);
   useBackHandler(isVisible, onClose);
+  // A link or a notification can open another screen, which the sheet would cover.
+  useBlurHandler(isVisible, onClose);
 
   useEffect(() => {
     if (isVisible) {
+      // A sheet rises only for its own fields, so the screen's keyboard would cover it.
+      Keyboard.dismiss();
       modalRef.current.present();
     } else if (isPresentedRef.current) {
       modalRef.current.dismiss();
@@ -64,8 +91,7 @@ export function Sheet({isVisible, onClose, title, header, footer, children}) {
   return (
     <BottomSheetModal
       ref={modalRef}
-      // An accessible container would hide its children from VoiceOver.
-      accessible={false}
+      {...DECORATIVE}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       topInset={insets.top}
@@ -73,6 +99,8 @@ export function Sheet({isVisible, onClose, title, header, footer, children}) {
       enableContentPanningGesture={false}
       animationConfigs={ANIMATION}
       backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       backgroundStyle={[styles.background, {backgroundColor: colors.surface}]}
       handleStyle={styles.handle}
       handleIndicatorStyle={[
@@ -81,6 +109,8 @@ export function Sheet({isVisible, onClose, title, header, footer, children}) {
       ]}
       onDismiss={handleDismiss}>
       <BottomSheetView>
+        {/* The backdrop is dark in both themes. */}
+        <StatusBar barStyle="light-content" />
         <View
           role="dialog"
           aria-modal
@@ -103,12 +133,11 @@ export function Sheet({isVisible, onClose, title, header, footer, children}) {
               onPress={onClose}
             />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FieldScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FieldScrollView>
           {footer && <View style={styles.content}>{footer}</View>}
         </View>
       </BottomSheetView>
@@ -117,7 +146,7 @@ export function Sheet({isVisible, onClose, title, header, footer, children}) {
 }
 
 const styles = StyleSheet.create({
-  background: {borderRadius: RADII.sheet},
+  background: {borderRadius: RADII.sheet, pointerEvents: 'none'},
   handle: {paddingTop: SPACING.sm, paddingBottom: SPACING.md},
   indicator: {width: 36},
   content: {gap: SPACING.lg, paddingHorizontal: SCREEN_MARGIN},
