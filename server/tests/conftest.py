@@ -61,16 +61,34 @@ def settings(migrated_app, tmp_path, monkeypatch):
     return settings
 
 
+def reset_state(app):
+    with app.app_context():
+        tables = reversed(db.metadata.sorted_tables)
+        db.session.execute(text(";".join(f"DELETE FROM {table.name}" for table in tables)))
+        db.session.commit()
+    limiter.reset()
+    snapshots_by_key.clear()
+
+
 @pytest.fixture
 def app(migrated_app, settings):
     """The application on empty tables. No context is pushed, so each request has its own."""
     yield migrated_app
-    with migrated_app.app_context():
-        for table in reversed(db.metadata.sorted_tables):
-            db.session.execute(text(f"DELETE FROM {table.name}"))
-        db.session.commit()
-    limiter.reset()
-    snapshots_by_key.clear()
+    reset_state(migrated_app)
+
+
+@pytest.fixture(scope="session")
+def shipped_catalogs(migrated_app):
+    """The catalogs of `content/phuket` by language. The import's rows are deleted again."""
+    result = migrated_app.test_cli_runner().invoke(args=["content", "import"])
+    assert result.exit_code == 0, result.output
+    client = migrated_app.test_client()
+    catalogs = {
+        language: client.get(f"/api/v1/regions/phuket/catalog?language={language}").json
+        for language in ("en", "th")
+    }
+    reset_state(migrated_app)
+    return catalogs
 
 
 @pytest.fixture

@@ -3,6 +3,7 @@ import uuid from 'react-native-uuid';
 import {useDispatch, useSelector} from 'react-redux';
 import {saveReview, selectOwnReviews} from '../Reducers/ownReviewsSlice';
 import {showToast} from '../Reducers/toastSlice';
+import {storePickedImage} from '../Services/imageStorage';
 import {REVIEW_BODY_LIMITS, findLengthError} from '../Services/postText';
 import {buildLocalPhoto, isDuplicateReview} from '../Services/reviews';
 import {useAdapters} from './useAdapters';
@@ -12,7 +13,7 @@ const EMPTY_REVIEW = {rating: 0, body: '', photos: []};
 /** The form starts from the member's review `reviewId`, if given, and saves over any accepted one. */
 export function useReviewForm(target, reviewId) {
   const dispatch = useDispatch();
-  const {clock, fileSystem, imagePicker} = useAdapters();
+  const adapters = useAdapters();
   const ownReviews = useSelector(state => selectOwnReviews(state, target));
   const [changes, setChanges] = useState({});
   const openedReview = ownReviews.find(({id}) => id === reviewId);
@@ -22,11 +23,8 @@ export function useReviewForm(target, reviewId) {
 
   async function addPhoto() {
     try {
-      const image = await imagePicker.pickImage();
-      if (image) {
-        // The picker's file is temporary, and the upload may wait for a signal.
-        const photo = buildLocalPhoto(uuid.v4());
-        await fileSystem.copyFromUri(image.uri, photo.path);
+      const photo = buildLocalPhoto(uuid.v4());
+      if (await storePickedImage(adapters, photo.path)) {
         update({photos: [...photos, photo]});
       }
     } catch {
@@ -37,7 +35,7 @@ export function useReviewForm(target, reviewId) {
   function save() {
     const {id, createdAt, status} = acceptedReview ?? {
       id: uuid.v4(),
-      createdAt: new Date(clock.getNowMs()).toISOString(),
+      createdAt: new Date(adapters.clock.getNowMs()).toISOString(),
     };
     dispatch(
       saveReview({

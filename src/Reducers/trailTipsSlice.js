@@ -1,43 +1,25 @@
 import {createSlice} from '@reduxjs/toolkit';
-
-const NOT_LOADED = {
-  tips: null,
-  nextCursor: null,
-  isLoading: false,
-  failure: null,
-};
-
-function updateList(state, trailId, changes) {
-  state.byTrailId[trailId] = {
-    ...NOT_LOADED,
-    ...state.byTrailId[trailId],
-    ...changes,
-  };
-}
+import {UNLOADED_LIST, applyPage, failLoading, startLoading} from './pagedList';
 
 /** Everyone's tips. Persisted, because they matter most on the trail, where there is no signal. */
 export const trailTipsSlice = createSlice({
   name: 'trailTips',
   initialState: {byTrailId: {}},
   reducers: {
-    /** Payload: `{trailId, cursor?}`. Without a cursor, the first page replaces the list. */
-    requestTips(state, {payload: {trailId}}) {
-      updateList(state, trailId, {isLoading: true, failure: null});
+    /** Payload: `{trailId, cursor?}`. */
+    requestTips({byTrailId}, {payload: {trailId}}) {
+      byTrailId[trailId] = startLoading(byTrailId[trailId] ?? UNLOADED_LIST);
     },
-    receiveTips(state, {payload: {trailId, cursor, page}}) {
-      const earlierTips = cursor ? state.byTrailId[trailId].tips : [];
-      updateList(state, trailId, {
-        tips: [...earlierTips, ...page.items],
-        nextCursor: page.nextCursor,
-        isLoading: false,
-      });
+    receiveTips({byTrailId}, {payload: {trailId, cursor, page}}) {
+      byTrailId[trailId] = applyPage(byTrailId[trailId], page, cursor);
     },
-    failTips(state, {payload: {trailId, failure}}) {
-      updateList(state, trailId, {isLoading: false, failure});
+    failTips({byTrailId}, {payload: {trailId, failure}}) {
+      byTrailId[trailId] = failLoading(byTrailId[trailId], failure);
     },
   },
   selectors: {
-    selectTipList: (state, trailId) => state.byTrailId[trailId] ?? NOT_LOADED,
+    selectTipList: (state, trailId) =>
+      state.byTrailId[trailId] ?? UNLOADED_LIST,
   },
 });
 

@@ -33,6 +33,16 @@ export async function loadImage({apiUrl, fileSystem}, source, token) {
   return fileSystem.getUri(path);
 }
 
+/** Opens the photo picker and stores the choice at `path`. Returns false if it is cancelled. */
+export async function storePickedImage({fileSystem, imagePicker}, path) {
+  const image = await imagePicker.pickImage();
+  if (image) {
+    // The picker's file is temporary, and the upload may wait for a signal.
+    await fileSystem.copyFromUri(image.uri, path);
+  }
+  return Boolean(image);
+}
+
 /** Bounds the cache by deleting the photos that none of `places` links to. */
 export async function deleteUnlistedPhotos({fileSystem}, places) {
   const photos = places.flatMap(place => place.photos ?? []);

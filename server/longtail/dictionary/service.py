@@ -8,6 +8,7 @@ from pathlib import Path
 from pydantic_core import to_json
 from sqlalchemy import ARRAY, Text, any_, delete, func, literal, select
 
+from longtail.content_paths import find_path
 from longtail.dictionary.models import DictionaryEntry, DictionaryImport, ExampleSentence
 from longtail.dictionary.senses import choose_senses
 from longtail.dictionary.tsv import read_rows
@@ -37,7 +38,9 @@ class LanguageImport:
 
 
 def build_entry_rows(directory: Path) -> list[EntryRow]:
-    senses = choose_senses(directory / DICTIONARY_FILE_NAME, directory / FREQUENCIES_FILE_NAME)
+    senses = choose_senses(
+        find_path(directory, DICTIONARY_FILE_NAME), find_path(directory, FREQUENCIES_FILE_NAME)
+    )
     return [
         (language.value, term, to_json(sense.texts).decode())
         for (language, term), sense in senses.items()
@@ -61,12 +64,12 @@ def store_sentences(path: Path) -> None:
 def start_language_import(directory: Path) -> LanguageImport:
     """Start parsing the dictionary in another process. Each file in `directory` is optional."""
     file_names = (DICTIONARY_FILE_NAME, FREQUENCIES_FILE_NAME, SENTENCES_FILE_NAME)
-    data_paths = filter(Path.is_file, (directory / name for name in file_names))
+    data_paths = filter(Path.is_file, (find_path(directory, name) for name in file_names))
     code_paths = [*Path(__file__).parent.glob("*.*"), Path(words.__file__)]
     digest = compute_file_digest([*data_paths, *code_paths])
     is_unchanged = db.session.get(DictionaryImport, digest) is not None
     entry_rows = None
-    if not is_unchanged and (directory / DICTIONARY_FILE_NAME).is_file():
+    if not is_unchanged and find_path(directory, DICTIONARY_FILE_NAME).is_file():
         entry_rows = parser_pool.get_executor().submit(build_entry_rows, directory)
     return LanguageImport(directory, digest, is_unchanged, entry_rows)
 
@@ -78,7 +81,7 @@ def finish_language_import(language_import: LanguageImport) -> dict[str, int]:
             db.session.execute(delete(model))
         if language_import.entry_rows:
             store_entries(language_import.entry_rows.result())
-        store_sentences(language_import.directory / SENTENCES_FILE_NAME)
+        store_sentences(find_path(language_import.directory, SENTENCES_FILE_NAME))
         db.session.add(DictionaryImport(digest=language_import.digest))
     term_count = db.session.execute(select(func.count(DictionaryEntry.term))).scalar_one()
     sentence_count = db.session.execute(select(func.count(ExampleSentence.id))).scalar_one()

@@ -16,16 +16,8 @@ THAI_CHARACTERS = {chr(code_point) for code_point in range(0x0E01, 0x0E5C)}
 
 
 @pytest.fixture
-def shipped_content(content, settings):
-    settings.content_directory = SERVER_DIRECTORY / "content"
-    result = content.run_import()
-    assert result.exit_code == 0, result.output
-    return content
-
-
-@pytest.fixture
-def places(shipped_content):
-    return shipped_content.get_catalog()["places"]
+def places(shipped_catalogs):
+    return shipped_catalogs["en"]["places"]
 
 
 def has_thai_text(text):
@@ -64,10 +56,10 @@ def test_every_beach_has_a_monsoon_exposure(places):
     assert [beach["id"] for beach in beaches if "monsoonExposure" not in beach] == []
 
 
-def test_every_description_and_tip_is_translated_into_thai(shipped_content):
+def test_every_description_and_tip_is_translated_into_thai(shipped_catalogs):
     untranslated_fields = [
         (place["id"], field)
-        for place in shipped_content.get_catalog("th")["places"]
+        for place in shipped_catalogs["th"]["places"]
         for field in ("description", "tip")
         if field in place and not has_thai_text(place[field])
     ]
@@ -75,13 +67,15 @@ def test_every_description_and_tip_is_translated_into_thai(shipped_content):
     assert untranslated_fields == []
 
 
-def test_every_area_tagline_is_translated_into_thai(shipped_content):
-    areas = shipped_content.get_catalog("th")["areas"]
+def test_every_area_tagline_is_translated_into_thai(shipped_catalogs):
+    areas = shipped_catalogs["th"]["areas"]
 
     assert [area["id"] for area in areas if not has_thai_text(area["tagline"])] == []
 
 
-def test_areas_do_not_overlap(app, shipped_content):
+def test_areas_do_not_overlap(app, content, settings):
+    settings.content_directory = SERVER_DIRECTORY / "content"
+    assert content.run_import().exit_code == 0
     with app.app_context():
         boundaries = {area.id: shape(area.boundary) for area in db.session.scalars(select(Area))}
 

@@ -28,9 +28,12 @@ export function TrailTips({trailId}) {
   const isOnline = useSelector(selectIsOnline);
   const profile = useSelector(selectProfile);
   const ownTips = useSelector(state => selectOwnTips(state, trailId));
-  const {tips, nextCursor, isLoading, failure} = useSelector(state =>
-    selectTipList(state, trailId),
-  );
+  const {
+    items: tips,
+    nextCursor,
+    isLoading,
+    failure,
+  } = useSelector(state => selectTipList(state, trailId));
   const otherTips = tips?.filter(tip => tip.author.id !== profile?.id);
   const openEditor = tipId =>
     navigation.navigate(ROUTES.TRAIL_TIP, {trailId, tipId});
