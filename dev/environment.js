@@ -46,8 +46,11 @@ function buildEnvironment(stackName) {
     STATE_DIRECTORY: stateDirectory,
     DATABASE_URL: databaseUrl.href,
     // The other stacks start empty, and Redis would keep their last run's rate limits.
-    REDIS_URL: stackName === 'dev' ? process.env.REDIS_URL ?? '' : '',
+    REDIS_URL: stackName === 'dev' ? (process.env.REDIS_URL ?? '') : '',
     MEDIA_DIRECTORY: path.join(stateDirectory, 'media'),
+    ...(stackName === 'e2e' && {
+      CONTENT_DIRECTORY: path.join(stateDirectory, 'content'),
+    }),
     MAIL_SENDER: 'Longtail <hello@longtail.example>',
     SMTP_HOST: '127.0.0.1',
     SMTP_PORT: String(ports.smtp),

@@ -33,9 +33,19 @@ export async function loadImage({apiUrl, fileSystem}, source, token) {
   return fileSystem.getUri(path);
 }
 
-/** Bounds the cache by deleting the photos that `catalog` no longer links to. */
-export async function deleteUnlistedPhotos({fileSystem}, catalog) {
-  const photos = catalog.places.flatMap(place => place.photos ?? []);
+/** Opens the photo picker and stores the choice at `path`. Returns false if it is cancelled. */
+export async function storePickedImage({fileSystem, imagePicker}, path) {
+  const image = await imagePicker.pickImage();
+  if (image) {
+    // The picker's file is temporary, and the upload may wait for a signal.
+    await fileSystem.copyFromUri(image.uri, path);
+  }
+  return Boolean(image);
+}
+
+/** Bounds the cache by deleting the photos that none of `places` links to. */
+export async function deleteUnlistedPhotos({fileSystem}, places) {
+  const photos = places.flatMap(place => place.photos ?? []);
   const listedNames = new Set(
     photos.flatMap(photo => [photo.url, photo.thumbnailUrl]).map(getFileName),
   );
