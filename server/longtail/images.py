@@ -1,9 +1,10 @@
 """Decoding and resizing images."""
 
+import struct
 from io import BytesIO
 from typing import NamedTuple
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 MAX_MEGABYTES = 15
 MAX_MEGAPIXELS = 50
@@ -14,6 +15,16 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 WEBP_QUALITY = 80
 # Image URLs contain a digest or a random name, so their content never changes.
 IMAGE_MAX_AGE_S = 365 * 24 * 3600
+# By EXIF orientation. `ImageOps.exif_transpose` would also rewrite the tags, failing on a bad one.
+TRANSPOSITIONS = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 class ImageError(ValueError):
@@ -40,13 +51,16 @@ def decode_image(data: bytes, min_size_px: int) -> tuple[Image.Image, tuple[int,
     if len(data) > MAX_BYTE_COUNT:
         raise ImageTooLargeError
     try:
-        image = Image.open(BytesIO(data), formats=ACCEPTED_FORMATS)
+        image: Image.Image = Image.open(BytesIO(data), formats=ACCEPTED_FORMATS)
         width_px, height_px = image.size
         if width_px * height_px > MAX_MEGAPIXELS * 1_000_000 or max(image.size) > MAX_SIDE_PX:
             raise ImageTooLargeError
         image.draft("RGB", (min_size_px, min_size_px))
         stored_size = image.size
-        ImageOps.exif_transpose(image, in_place=True)
+        image.load()
+        orientation = image.getexif().get(ExifTags.Base.Orientation)
+        if orientation in TRANSPOSITIONS:
+            image = image.transpose(TRANSPOSITIONS[orientation])
         original_size = (
             (width_px, height_px) if image.size == stored_size else (height_px, width_px)
         )
@@ -55,8 +69,8 @@ def decode_image(data: bytes, min_size_px: int) -> tuple[Image.Image, tuple[int,
         raise ImageTooLargeError from error
     except ImageError:
         raise
-    # Pillow reports some damaged PNG chunks with the last two.
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow reports some damaged chunks and EXIF headers with the last three.
+    except (OSError, SyntaxError, ValueError, struct.error) as error:
         raise ImageError(f"data is not a readable {', '.join(ACCEPTED_FORMATS)} image") from error
 
 

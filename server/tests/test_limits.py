@@ -136,6 +136,12 @@ def test_photo_pixel_limit(member_client, width_px, expected_status):
     assert put_photo(member_client, data).status_code == expected_status
 
 
+def test_photo_side_limit(member_client):
+    data = build_image_bytes((1, images.MAX_SIDE_PX + 1), "PNG", mode="1")
+
+    assert put_photo(member_client, data).json["code"] == "image_too_large"
+
+
 def test_request_past_a_member_rate_limit_is_refused(member_client):
     statuses = [
         put_record(member_client, "/questions/{question_id}").status_code for _ in range(31)

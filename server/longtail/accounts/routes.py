@@ -16,6 +16,7 @@ from longtail.errors import ApiError
 from longtail.extensions import db, limiter
 from longtail.localization import get_request_language
 from longtail.realtime import disconnect_after_commit
+from longtail.responses import FILE_RESPONSES
 from longtail.schemas import NO_CONTENT
 from longtail.uploads import allow_image_upload
 
@@ -114,6 +115,7 @@ def delete_avatar() -> str:
 
 @blueprint.get("/avatars/<uuid:avatar_id>.webp")
 @blueprint.output(FileSchema(), content_type="image/webp")
+@blueprint.doc(responses=FILE_RESPONSES)
 def get_avatar(avatar_id: UUID) -> Response:
     """Return an avatar image."""
     path = profiles.get_avatar_path(avatar_id)

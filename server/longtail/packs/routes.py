@@ -6,6 +6,7 @@ from longtail.packs.builder import get_archive_directory
 from longtail.packs.schemas import MapPackList
 from longtail.packs.service import serialize_built_packs
 from longtail.regions.service import get_live_region
+from longtail.responses import FILE_RESPONSES
 
 # An archive's URL contains its checksum, so its content never changes.
 ARCHIVE_MAX_AGE_S = 365 * 24 * 3600
@@ -23,9 +24,7 @@ def list_packs(region_id: str) -> MapPackList:
 
 @blueprint.get("/packs/<slug:sha256>.zip")
 @blueprint.output(FileSchema(), content_type="application/zip")
-@blueprint.doc(
-    responses={206: "The bytes that Range names.", 416: "Range lies outside the archive."}
-)
+@blueprint.doc(responses=FILE_RESPONSES)
 def get_pack_archive(sha256: str) -> Response:
     """Return the archive that a pack links to. Range requests are supported."""
     return send_from_directory(

@@ -9,7 +9,7 @@ from longtail.member_photos.service import VARIANT_RULE, send_photo
 from longtail.member_records import DELETE_RESPONSES, FIND_RESPONSES
 from longtail.pagination import PageQuery
 from longtail.regions.service import get_live_region
-from longtail.responses import build_snapshot_response
+from longtail.responses import FILE_RESPONSES, build_snapshot_response
 from longtail.reviews import external, schemas, service
 from longtail.reviews.models import ReviewTargetType
 from longtail.reviews.rating_cache import get_rating_snapshot
@@ -47,6 +47,7 @@ def list_ratings(region_id: str) -> Response:
 
 @blueprint.get(f"/review-photos/{VARIANT_RULE}")
 @blueprint.output(FileSchema(), content_type="image/webp")
+@blueprint.doc(responses=FILE_RESPONSES)
 def get_review_photo(photo_id: UUID, variant: str) -> Response:
     """Return a photo of a visible review."""
     return send_photo(service.get_review_photo(photo_id), variant)
