@@ -1,11 +1,10 @@
 """Entry point of gunicorn (`wsgi:app`), Celery (`wsgi:celery_app`) and the `flask` command."""
 
-import gc
-
 from longtail.app import create_app
 from longtail.config import load_settings
 from longtail.database import verify_connection
 from longtail.extensions import db
+from longtail.garbage_collection import tune_garbage_collector
 from longtail.logs import configure_logging
 from longtail.redis_connection import verify_redis_connection
 
@@ -20,5 +19,4 @@ with app.app_context():
     # Forked worker processes must not inherit the pooled connection.
     db.engine.dispose()
 
-# Otherwise each full garbage collection walks every imported module, and stalls all sockets.
-gc.freeze()
+tune_garbage_collector()

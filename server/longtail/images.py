@@ -69,8 +69,8 @@ def decode_image(data: bytes, min_size_px: int) -> tuple[Image.Image, tuple[int,
         raise ImageTooLargeError from error
     except ImageError:
         raise
-    # Pillow reports some damaged chunks and EXIF headers with the last three.
-    except (OSError, SyntaxError, ValueError, struct.error) as error:
+    # Pillow reports some damaged chunks and EXIF headers with the last four.
+    except (OSError, IndexError, SyntaxError, ValueError, struct.error) as error:
         raise ImageError(f"data is not a readable {', '.join(ACCEPTED_FORMATS)} image") from error
 
 

@@ -1,10 +1,9 @@
 import gzip
-from typing import Any
 
 from flask import Response, request
 
 # For `blueprint.doc` on a route that returns `send_from_directory`.
-FILE_RESPONSES: dict[int | str, Any] = {
+FILE_RESPONSES: dict[int, str] = {
     206: "The bytes that Range names.",
     304: "The file still has the ETag given in If-None-Match.",
     416: "Range lies outside the file.",

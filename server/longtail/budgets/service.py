@@ -23,8 +23,10 @@ def list_trips(owner: Profile) -> list[schemas.BudgetTrip]:
     """Reads rows and not ORM objects, which take several times longer for thousands of expenses."""
     expense_query = select(Expense.__table__).where(Expense.user_id == owner.id)
     expenses_by_trip_id = defaultdict(list)
-    for expense in db.session.execute(expense_query.order_by(Expense.created_at)):
-        expenses_by_trip_id[expense.trip_id].append(expense._asdict())
+    rows = db.session.execute(expense_query.order_by(Expense.created_at))
+    column_names = list(rows.keys())
+    for row in rows.all():
+        expenses_by_trip_id[row.trip_id].append(dict(zip(column_names, row, strict=True)))
     trip_query = select(BudgetTrip.__table__).where(BudgetTrip.user_id == owner.id)
     return [
         schemas.BudgetTrip(**trip._asdict(), expenses=expenses_by_trip_id[trip.id])

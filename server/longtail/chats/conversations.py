@@ -3,8 +3,8 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
-from sqlalchemy.orm import aliased
+from sqlalchemy import ARRAY, Select, Uuid, any_, func, literal, select
+from sqlalchemy.orm import aliased, joinedload
 
 from longtail.accounts.models import Profile
 from longtail.chats import schemas
@@ -62,13 +62,17 @@ def list_chats(
     """Return the chats by latest message, or only `chat_id`."""
     statement = select_chat_rows(reader)
     rows = db.session.execute(statement.where(Chat.id == chat_id) if chat_id else statement).all()
-    message_query = select_visible_posts(Message).where(Message.id.in_(row[4] for row in rows))
+    # A join loads the photos faster than the default second query, with its long list of ids.
+    message_query = (
+        select_visible_posts(Message)
+        .options(joinedload(Message.photo))
+        .where(Message.id == any_(literal([row[4] for row in rows], ARRAY(Uuid))))
+    )
     messages = {
         message.id: serialize_message(message) for message in db.session.scalars(message_query)
     }
-    peer_query = select(Profile).where(
-        Profile.id.in_(row[0].get_peer_id(reader.id) for row in rows)
-    )
+    peer_ids = [row[0].get_peer_id(reader.id) for row in rows]
+    peer_query = select(Profile).where(Profile.id == any_(literal(peer_ids, ARRAY(Uuid))))
     peers = {profile.id: serialize_member(profile) for profile in db.session.scalars(peer_query)}
     friend_ids = set(db.session.scalars(select_friend_ids(reader.id)))
 

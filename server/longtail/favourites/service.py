@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 
 from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
@@ -9,6 +8,7 @@ from longtail.day_passes.models import DayPass
 from longtail.errors import ApiError
 from longtail.events.models import Event
 from longtail.extensions import db
+from longtail.favourites import schemas
 from longtail.favourites.models import Favourite, TargetType
 from longtail.places.models import Place
 from longtail.trails.models import Trail
@@ -24,9 +24,16 @@ TARGET_MODELS: dict[TargetType, type[Model]] = {
 }
 
 
-def list_favourites(owner: Profile) -> Sequence[Favourite]:
-    statement = select(Favourite).where(Favourite.user_id == owner.id)
-    return db.session.scalars(statement.order_by(Favourite.created_at.desc())).all()
+def list_favourites(owner: Profile) -> list[schemas.Favourite]:
+    statement = (
+        select(Favourite.target_type, Favourite.target_id, Favourite.created_at)
+        .where(Favourite.user_id == owner.id)
+        .order_by(Favourite.created_at.desc())
+    )
+    return [
+        schemas.Favourite(target_type=target_type, target_id=target_id, created_at=created_at)
+        for target_type, target_id, created_at in db.session.execute(statement).all()
+    ]
 
 
 def save_favourite(target_type: TargetType, target_id: str, owner: Profile) -> None:
