@@ -1,4 +1,3 @@
-
 from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
