@@ -66,5 +66,9 @@ concurrently(
     env: environment,
     ...options,
   })),
-  {killOthersOn: ['failure', 'success'], prefixColors: 'auto'},
+  {
+    killOthersOn: ['failure', 'success'],
+    killTimeout: 5000,
+    prefixColors: 'auto',
+  },
 ).result.catch(() => process.exit(1));

@@ -12,6 +12,7 @@ import {
   createPhone,
   launchStore,
   readPersistedState,
+  storeState,
   waitUntil,
 } from '../support/phone';
 import {renderApp} from '../support/renderApp';
@@ -30,18 +31,6 @@ const findHeading = name => screen.findByRole('heading', {name});
 const findButton = name => screen.findByRole('button', {name});
 const openLink = (phone, incomingUrl) =>
   act(async () => phone.device.update({incomingUrl}));
-
-/** Stores `slices` in format version 1. */
-function storeState(phone, slices) {
-  const entries = Object.entries({
-    ...slices,
-    _persist: {version: 1, rehydrated: true},
-  }).map(([name, state]) => [name, JSON.stringify(state)]);
-  return phone.adapters.keyValueStorage.setItem(
-    'persist:state',
-    JSON.stringify(Object.fromEntries(entries)),
-  );
-}
 
 afterEach(() => jest.restoreAllMocks());
 

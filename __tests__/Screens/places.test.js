@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {selectCatalog} from '../../src/Reducers/catalogSlice';
 import {buildCatalog, buildDailyHours, buildPlace} from '../support/builders';
-import {createPhone} from '../support/phone';
+import {createPhone, launchStore, waitUntil} from '../support/phone';
 import {renderApp} from '../support/renderApp';
 
 const CAFE = buildPlace({
@@ -27,6 +28,18 @@ test('first launch without a signal offers a retry', async () => {
   expect(
     await screen.findByRole('button', {name: 'Try again'}),
   ).toBeOnTheScreen();
+});
+
+test('first screen draws from the cache while no request is answered', async () => {
+  const phone = createPhone({catalog: buildCatalog({places: [CAFE]})});
+  const firstRun = await launchStore(phone);
+  await waitUntil(() => expect(firstRun.select(selectCatalog)).not.toBeNull());
+  firstRun.stop();
+  phone.server.intercept = () => new Promise(() => {});
+
+  await renderApp(phone);
+
+  expect(screen.getByText(CAFE.name)).toBeOnTheScreen();
 });
 
 test('call dials the place’s number', async () => {

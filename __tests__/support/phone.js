@@ -100,3 +100,15 @@ export async function signIn(app, email = 'emma@example.com') {
 export function readPersistedState(phone) {
   return phone.adapters.keyValueStorage.getItem('persist:state');
 }
+
+/** Stores `slices` as a release with format version 1 does. */
+export function storeState(phone, slices) {
+  const entries = Object.entries({
+    ...slices,
+    _persist: {version: 1, rehydrated: true},
+  }).map(([name, state]) => [name, JSON.stringify(state)]);
+  return phone.adapters.keyValueStorage.setItem(
+    'persist:state',
+    JSON.stringify(Object.fromEntries(entries)),
+  );
+}
