@@ -66,6 +66,16 @@ test('sign-out erases the member’s stored records and files', async () => {
   expect(await phone.adapters.fileSystem.exists('member')).toBe(false);
 });
 
+test('sign-out deletes the copies of shared files', async () => {
+  const phone = createPhone();
+  const app = await launchSignedIn(phone);
+  await phone.adapters.share.shareFile({name: 'ride.gpx', text: '<gpx/>'});
+
+  app.dispatch(signOut());
+
+  await waitUntil(() => expect(phone.device.getState().lastHandoff).toBeNull());
+});
+
 test('sign-out without a signal revokes the token on reconnect', async () => {
   const phone = createPhone();
   const app = await launchSignedIn(phone);

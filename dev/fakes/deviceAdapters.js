@@ -79,6 +79,7 @@ export function createDeviceAdapters(device) {
       shareText: text => recordHandoff('share', text),
       shareFile: ({name, text}) => recordHandoff('file', `${name}\n${text}`),
       shareStoredFile: ({name}) => recordHandoff('file', name),
+      deleteCopies: async () => device.update({lastHandoff: null}),
     },
     WebView: createFakeWebView(device),
   };

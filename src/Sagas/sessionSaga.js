@@ -48,9 +48,10 @@ function* revokeRetiredTokens() {
 }
 
 function* clearMemberData() {
-  const {fileSystem} = yield getAdapters();
+  const {fileSystem, share} = yield getAdapters();
   yield put(clearMemberState());
   yield call(fileSystem.remove, MEMBER_DIRECTORY);
+  yield call(share.deleteCopies);
 }
 
 export function* restoreSession() {

@@ -182,6 +182,16 @@ describe.each(IMPLEMENTATIONS)('%s', implementation => {
     expect(device.getState().lastHandoff.value).toMatch(/^data\.zip/);
   });
 
+  test('share keeps a stored file when it deletes its copies', async () => {
+    const {share, fileSystem} = setUp();
+    await fileSystem.writeText('export', 'archive');
+    await share.shareStoredFile({path: 'export', name: 'data.zip'});
+
+    await share.deleteCopies();
+
+    expect(await fileSystem.readText('export')).toBe('archive');
+  });
+
   test('imagePicker gives a URI that fileSystem can copy', async () => {
     const {imagePicker, fileSystem} = setUp({
       chosenFile: new File(['image'], 'beach.jpg'),
