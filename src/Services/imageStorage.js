@@ -10,7 +10,7 @@ const CHAT_PHOTO_PREFIX = '/api/v1/chat-photos/';
 const getFileName = url => url.slice(url.lastIndexOf('/') + 1);
 
 /** `source` is a server path such as `/api/v1/photos/a.webp`, or already a local path. */
-export function getImagePath(source) {
+function getImagePath(source) {
   if (!source.startsWith('/')) {
     return source;
   }

@@ -5,7 +5,7 @@ export const REQUEST_TIMEOUT_MS = 15000;
 const TRANSIENT_CLIENT_STATUSES = [408, 429];
 
 /** A failed request. `status` is null when no response arrived. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor({status = null, code, serverMessage = null, fields = {}}) {
     super(`API request failed with code ${code} and status ${status}`);
     this.status = status;

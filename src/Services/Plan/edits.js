@@ -5,7 +5,7 @@ import {buildTimeline} from './timeline';
 import {countDays} from './tripDates';
 import {isConflict} from './warnings';
 
-export const MAX_STOP_COUNT_PER_DAY = 12;
+const MAX_STOP_COUNT_PER_DAY = 12;
 export const MAX_NOTE_LENGTH = 140;
 const DURATION_STEP_MINUTES = 15;
 const MAX_DURATION_MINUTES = 720;
