@@ -11,7 +11,6 @@ import {selectOwnReviewsById} from '../src/Reducers/ownReviewsSlice';
 import {selectRides} from '../src/Reducers/ridesSlice';
 import {selectSyncEntries} from '../src/Reducers/syncQueueSlice';
 import {selectTranslationHistory} from '../src/Reducers/translationHistorySlice';
-import {storeToken} from '../src/Services/tokenStorage';
 import fixture from './fixtures/phoneState1.json';
 import {
   createPhone,
@@ -30,7 +29,9 @@ async function launchFixture() {
   const {server} = otherPhone;
   const phone = createPhone({server, isAirplaneMode: true});
   const [token] = server.membersByToken.keys();
-  await storeToken(phone.adapters.secureStorage, token);
+  const {secureStorage} = phone.adapters;
+  await secureStorage.setItem('token', token);
+  await secureStorage.setItem('tokenMemberId', slices.profile.confirmed.id);
   await storeState(phone, slices);
   for (const [path, text] of Object.entries(files)) {
     await phone.adapters.fileSystem.writeText(path, text);

@@ -9,6 +9,7 @@ import {
 import {selectCatalog} from '../../src/Reducers/catalogSlice';
 import {refreshContent} from '../../src/Reducers/deviceSlice';
 import {selectPhrasebook} from '../../src/Reducers/phrasebookSlice';
+import {expireSession, selectIsSignedIn} from '../../src/Reducers/sessionSlice';
 import {selectSyncEntries} from '../../src/Reducers/syncQueueSlice';
 import {buildBudgetTrip, buildExpense} from '../support/budgets';
 import {
@@ -158,6 +159,24 @@ test('deleted record stays deleted after a later offline edit on another phone',
   second.app.dispatch(saveExpense(buildExpense({id: 'a', amount: 11})));
 
   await expectConvergence([first, second], {b: 2});
+});
+
+test('queue left on disk by a kill is not sent under the next member’s token', async () => {
+  const phone = createPhone();
+  const firstApp = await launchWithTrip(phone);
+  phone.device.update({isAirplaneMode: true});
+  firstApp.dispatch(saveExpense(buildExpense({id: 'a', amount: 1})));
+  const secondApp = await relaunchApp(phone, firstApp);
+  secondApp.dispatch(expireSession());
+  phone.device.update({isAirplaneMode: false});
+  phone.adapters.keyValueStorage.setItem = async () => {};
+  await signIn(secondApp, 'jonas@example.com');
+  secondApp.stop();
+
+  const app = await launchStore(phone);
+
+  expect(app.select(selectSyncEntries)).not.toEqual([]);
+  expect(app.select(selectIsSignedIn)).toBe(false);
 });
 
 test.each(['', '{"places": [', '{}', 'null'])(

@@ -4,11 +4,13 @@ import {
   call,
   getContext,
   put,
+  race,
   select,
   take,
   takeLatest,
 } from 'redux-saga/effects';
 import {
+  clearMemberState,
   endSession,
   expireSession,
   selectIsSignedIn,
@@ -71,6 +73,11 @@ export function* runWhileSignedIn(saga) {
       yield call(saga);
     }
   });
+}
+
+/** Keeps a slow response from writing one member's files after that member has signed out. */
+export function* runUntilSignOut(saga, argument) {
+  yield race([call(saga, argument), take(clearMemberState)]);
 }
 
 /** Runs `saga` now and after each match of `pattern`. Matches during a run cause one more run. */

@@ -2,9 +2,7 @@ import uuid from 'react-native-uuid';
 import {
   call,
   put,
-  race,
   select,
-  take,
   takeEvery,
   takeLatest,
   takeLeading,
@@ -21,7 +19,6 @@ import {
   selectRide,
   selectRides,
 } from '../Reducers/ridesSlice';
-import {clearMemberState} from '../Reducers/sessionSlice';
 import {selectQueuedRecordKeys} from '../Reducers/syncQueueSlice';
 import {
   chooseGpxFile,
@@ -46,7 +43,7 @@ import {
   readPoints,
   writePoints,
 } from '../Services/Tracks/trackStorage';
-import {callApi, getAdapters} from './effects';
+import {callApi, getAdapters, runUntilSignOut} from './effects';
 
 function* sendRide({ride, pointsPath}) {
   const {fileSystem} = yield getAdapters();
@@ -115,11 +112,6 @@ function* importGpxFile() {
   } catch (error) {
     yield put(finishGpxImport(toFailure(error)));
   }
-}
-
-/** Keeps a slow response from storing one member's track after that member has signed out. */
-function* runUntilSignOut(saga, action) {
-  yield race([call(saga, action), take(clearMemberState)]);
 }
 
 export function* watchRides() {

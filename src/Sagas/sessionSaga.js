@@ -25,8 +25,10 @@ import {toFailure} from '../Services/Api/client';
 import {MEMBER_DIRECTORY} from '../Services/imageStorage';
 import {
   deleteRetiredToken,
+  deleteToken,
   readRetiredTokens,
   readToken,
+  readTokenMemberId,
   retireToken,
   storeToken,
 } from '../Services/tokenStorage';
@@ -57,10 +59,13 @@ function* clearMemberData() {
 export function* restoreSession() {
   const {secureStorage} = yield getAdapters();
   const token = yield call(readToken, secureStorage);
-  if (token && (yield select(selectConfirmedProfile))) {
+  const memberId = yield call(readTokenMemberId, secureStorage);
+  const profile = yield select(selectConfirmedProfile);
+  if (token && profile?.id === memberId) {
     yield put(startSession(token));
   } else if (token) {
-    // The iOS keychain outlives an uninstall, and the member's records do not.
+    // The stored records are not this token's: the iOS keychain outlived an uninstall, or a kill
+    // kept the previous member's state on disk.
     yield call(retireToken, secureStorage, token);
   }
 }
@@ -85,7 +90,7 @@ function* verifyCode({payload: code}) {
       yield call(clearMemberData);
     }
     yield put(receiveProfile(profile));
-    yield call(storeToken, secureStorage, token);
+    yield call(storeToken, secureStorage, token, profile.id);
     yield put(startSession(token));
   } catch (error) {
     yield put(failSignIn(toFailure(error)));
@@ -105,7 +110,7 @@ function* signOutMember() {
 
 function* discardExpiredToken() {
   const {secureStorage} = yield getAdapters();
-  yield call(storeToken, secureStorage, null);
+  yield call(deleteToken, secureStorage);
 }
 
 export function* watchSession() {

@@ -27,10 +27,9 @@ import {
   requestRoads,
   selectRoadsByKey,
 } from '../Reducers/roadsSlice';
-import {clearMemberState} from '../Reducers/sessionSlice';
 import {fetchDirections} from '../Services/Api/directions';
 import {deleteUnusedRoads, readRoad, writeRoad} from '../Services/Plan/legs';
-import {callApi, getAdapters} from './effects';
+import {callApi, getAdapters, runUntilSignOut} from './effects';
 
 const ROAD_RETRY_DELAY_MS = 15000;
 const PACK_LIST_POLLING_INTERVAL_MS = 5000;
@@ -75,13 +74,8 @@ function* loadRoads(requests) {
   }
 }
 
-/** Sign-out deletes the member's directory, to which a late response must not write. */
-function* loadRoadsUntilSignOut(requests) {
-  yield race([call(loadRoads, requests), take(clearMemberState)]);
-}
-
 function* loadRequestedRoads({payload: requests}) {
-  yield call(loadRoadsUntilSignOut, requests);
+  yield call(runUntilSignOut, loadRoads, requests);
 }
 
 function selectRoadRequests(state, itineraries) {
@@ -95,19 +89,22 @@ function* loadOfflineRoads() {
     itinerary => itinerary.offline,
   );
   yield call(
-    loadRoadsUntilSignOut,
+    runUntilSignOut,
+    loadRoads,
     yield select(selectRoadRequests, itineraries),
   );
 }
 
 function* deleteObsoleteRoads() {
-  // Without a catalog, no stop has a position and every road would look unused.
-  if (yield select(selectCatalog)) {
+  const catalog = yield select(selectCatalog);
+  const itineraries = yield select(selectItineraries);
+  // A stop outside the loaded catalog has no position, so its roads would look unused.
+  if (
+    catalog &&
+    itineraries.every(trip => trip.regionId === catalog.regionId)
+  ) {
     const {fileSystem} = yield getAdapters();
-    const requests = yield select(
-      selectRoadRequests,
-      yield select(selectItineraries),
-    );
+    const requests = yield select(selectRoadRequests, itineraries);
     yield call(
       deleteUnusedRoads,
       fileSystem,
