@@ -7,7 +7,14 @@ export const SPACING = {
   xxl: 24,
   xxxl: 32,
 };
-export const RADII = {thumbnail: 12, card: 16, sheet: 24, pill: 999};
+/** `button` makes a pill of one line, and keeps the corners clear of a label that wraps. */
+export const RADII = {
+  thumbnail: 12,
+  card: 16,
+  sheet: 24,
+  button: 28,
+  pill: 999,
+};
 
 export const SCREEN_MARGIN = SPACING.xl;
 export const MIN_TARGET_SIZE = 44;

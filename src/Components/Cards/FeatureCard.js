@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../../Hooks/useIsNarrowScreen';
 import {useTheme} from '../../Hooks/useTheme';
 import {RADII, SPACING} from '../../Theme/layout';
 import {Artwork} from '../Common/Artwork';
@@ -11,6 +12,9 @@ import {RatingLabel} from './RatingLabel';
 
 const REGULAR_SIZE = {width: 244, imageHeight: 152};
 const COMPACT_SIZE = {width: 168, imageHeight: 116};
+const LARGE_TEXT_SIZE = {width: 296, imageHeight: 152};
+// The margins and the save button beside the tag.
+const TAG_CLEARANCE = 72;
 
 /** A carousel card. `tag` is a short time hint over the image; `target` adds the save button. */
 export function FeatureCard({
@@ -25,7 +29,10 @@ export function FeatureCard({
   children,
 }) {
   const {colors} = useTheme();
-  const {width, imageHeight} = isCompact ? COMPACT_SIZE : REGULAR_SIZE;
+  const isLargeText = useIsLargeText();
+  const size = isCompact ? COMPACT_SIZE : REGULAR_SIZE;
+  const {width, imageHeight} = isLargeText ? LARGE_TEXT_SIZE : size;
+  const lineCount = isLargeText ? 3 : 2;
 
   return (
     <View style={{width}}>
@@ -39,21 +46,31 @@ export function FeatureCard({
           <View style={styles.titleRow}>
             <Text
               variant={isCompact ? 'label' : 'subheading'}
-              numberOfLines={1}
+              numberOfLines={lineCount}
               style={styles.title}>
               {title}
             </Text>
             {target && <RatingLabel target={target} hasCount={false} />}
           </View>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={lineCount}>
             {details}
           </Text>
           {children}
         </View>
         {Boolean(tag) && (
-          <View style={[styles.tag, {backgroundColor: colors.surface}]}>
+          <View
+            style={[
+              styles.tag,
+              {
+                maxWidth: width - TAG_CLEARANCE,
+                backgroundColor: colors.surface,
+              },
+            ]}>
             <Icon name="time-outline" size={14} color="accentText" />
-            <Text variant="micro" numberOfLines={1} style={styles.tagLabel}>
+            <Text variant="micro" style={styles.tagLabel}>
               {tag}
             </Text>
           </View>
@@ -99,13 +116,12 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: SPACING.md,
     left: SPACING.md,
-    maxWidth: 170,
     minHeight: 24,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,
-    borderRadius: RADII.pill,
+    borderRadius: RADII.thumbnail,
   },
   tagLabel: {flexShrink: 1},
   favourite: {position: 'absolute', top: SPACING.sm, right: SPACING.sm},

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
+import {useIsLargeText, useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {
   MIN_TARGET_SIZE,
   RADII,
@@ -29,32 +29,47 @@ export function RowCard({
   children,
 }) {
   const isNarrow = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
+  // Large text takes the card's whole width, under the image and the save button.
+  const besideButtonStyle = target && !isLargeText && styles.titleBesideButton;
 
   return (
     <View>
-      <Card onPress={onPress} style={styles.card}>
+      <Card
+        onPress={onPress}
+        style={isLargeText ? styles.stackedCard : styles.card}>
         <Artwork
           photo={photo}
           illustration={illustration}
-          style={[styles.image, isNarrow && {width: NARROW_IMAGE_WIDTH}]}
+          style={[
+            styles.image,
+            !isLargeText && {width: isNarrow ? NARROW_IMAGE_WIDTH : IMAGE_SIZE},
+          ]}
         />
-        <View style={styles.texts}>
+        <View
+          style={[
+            styles.texts,
+            isLargeText ? styles.textsBelow : styles.textsBeside,
+          ]}>
           <Text
             variant="subheading"
-            numberOfLines={2}
-            style={target && styles.titleBesideButton}>
+            numberOfLines={3}
+            style={besideButtonStyle}>
             {title}
           </Text>
           {Boolean(subtitle) && (
             <Text
               variant="caption"
               color="textSecondary"
-              numberOfLines={1}
-              style={target && styles.titleBesideButton}>
+              numberOfLines={2}
+              style={besideButtonStyle}>
               {subtitle}
             </Text>
           )}
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={isNarrow ? 3 : 2}>
             {details}
           </Text>
           {target && <RatingLabel target={target} />}
@@ -68,8 +83,8 @@ export function RowCard({
           name={title}
           photo={photo}
           illustration={illustration}
-          variant="plain"
-          style={styles.favourite}
+          variant={isLargeText ? 'floating' : 'plain'}
+          style={isLargeText ? styles.favouriteOnImage : styles.favourite}
         />
       )}
     </View>
@@ -99,12 +114,11 @@ export function RowCardsSkeleton() {
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', gap: SPACING.md, padding: SPACING.sm},
-  image: {
-    width: IMAGE_SIZE,
-    minHeight: IMAGE_SIZE,
-    borderRadius: RADII.thumbnail,
-  },
-  texts: {flex: 1, justifyContent: 'center', gap: 2, paddingVertical: 2},
+  stackedCard: {gap: SPACING.sm, padding: SPACING.sm},
+  image: {minHeight: IMAGE_SIZE, borderRadius: RADII.thumbnail},
+  texts: {gap: 2, paddingVertical: 2},
+  textsBeside: {flex: 1, justifyContent: 'center'},
+  textsBelow: {paddingHorizontal: SPACING.xs},
   titleBesideButton: {marginRight: MIN_TARGET_SIZE - SPACING.sm},
   badges: {
     flexDirection: 'row',
@@ -114,6 +128,7 @@ const styles = StyleSheet.create({
     marginTop: SPACING.xs,
   },
   favourite: {position: 'absolute', top: 2, right: 2},
+  favouriteOnImage: {position: 'absolute', top: SPACING.lg, right: SPACING.lg},
   skeleton: {
     gap: SPACING.md,
     paddingHorizontal: SCREEN_MARGIN,

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useTheme} from '../../Hooks/useTheme';
 import {SCREEN_MARGIN, SPACING} from '../../Theme/layout';
 import {Button} from './Button';
@@ -7,7 +8,10 @@ import {Button} from './Button';
 /** Sticky buttons at the foot of a screen. Each action holds Button's props. */
 export function ActionBar({primaryAction, secondaryAction}) {
   const {colors} = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const insets = useSafeAreaInsets();
+  // Without their icons, two buttons usually still share one line.
+  const iconProps = isNarrow && secondaryAction && {icon: null};
 
   return (
     <View
@@ -24,9 +28,10 @@ export function ActionBar({primaryAction, secondaryAction}) {
           variant="secondary"
           style={styles.button}
           {...secondaryAction}
+          {...iconProps}
         />
       )}
-      <Button style={styles.button} {...primaryAction} />
+      <Button style={styles.button} {...primaryAction} {...iconProps} />
     </View>
   );
 }

@@ -40,7 +40,7 @@ export function Button({
         {backgroundColor: colors[backgroundColor]},
         style,
       ]}>
-      {isBusy && <ActivityIndicator color={colors[color]} />}
+      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isBusy && <Icon name={icon} color={color} />}
       <Text
         variant={isSmall ? 'label' : 'subheading'}
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
-    borderRadius: RADII.pill,
+    borderRadius: RADII.button,
   },
   small: {minHeight: MIN_TARGET_SIZE},
   label: {flexShrink: 1},

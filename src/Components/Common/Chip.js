@@ -36,11 +36,7 @@ export function Chip({
       {icon && (
         <Icon name={icon} size={18} color={isSelected ? color : iconColor} />
       )}
-      <Text
-        variant="label"
-        color={color}
-        numberOfLines={1}
-        style={styles.label}>
+      <Text variant="label" color={color} style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
@@ -78,7 +74,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 14,
     borderWidth: 1,
-    borderRadius: RADII.pill,
+    borderRadius: RADII.button,
   },
   label: {flexShrink: 1},
   row: {flexGrow: 0, flexShrink: 0},

@@ -9,7 +9,7 @@ export function HeaderGradient() {
   const gradientId = useId();
 
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg
         width="100%"
         height="100%"

@@ -32,6 +32,7 @@ export function Notice({
     <View
       style={[
         styles.notice,
+        isNarrow && styles.stacked,
         {backgroundColor: colors[backgroundColor]},
         style,
       ]}>
@@ -59,6 +60,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: RADII.card,
   },
+  stacked: {alignItems: 'flex-start'},
   texts: {flex: 1},
   actionBelow: {alignSelf: 'flex-start', paddingHorizontal: 0},
   action: {maxWidth: '40%', paddingHorizontal: 0},

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {
   MIN_TARGET_SIZE,
   RADII,
@@ -30,20 +31,27 @@ export function ScreenHeader({
   trailing,
   children,
 }) {
+  const isNarrow = useIsNarrowScreen();
+  const lineCount = isNarrow ? 3 : 2;
+  const isTitleSmall = Boolean(leading) && (isNarrow || Boolean(subtitle));
+
   return (
     <HeaderSurface>
       <View style={styles.row}>
         {leading}
         <View style={styles.titles}>
           <Text
-            variant={subtitle && leading ? 'heading' : 'title'}
+            variant={isTitleSmall ? 'heading' : 'title'}
             color="onHeader"
             role="heading"
-            numberOfLines={2}>
+            numberOfLines={lineCount}>
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="caption" color="onHeaderMuted" numberOfLines={2}>
+            <Text
+              variant="caption"
+              color="onHeaderMuted"
+              numberOfLines={lineCount}>
               {subtitle}
             </Text>
           )}

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../../Hooks/useIsNarrowScreen';
 import {MIN_TARGET_SIZE, SCREEN_MARGIN, SPACING} from '../../Theme/layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -11,10 +12,15 @@ export function Section({
   isFullBleed = false,
   children,
 }) {
+  const isLargeText = useIsLargeText();
+
   return (
     <View>
-      <View style={styles.header}>
-        <Text variant="heading" role="heading" style={styles.title}>
+      <View style={[styles.header, isLargeText && styles.wrappingHeader]}>
+        <Text
+          variant="heading"
+          role="heading"
+          style={isLargeText ? styles.wrappingTitle : styles.title}>
           {title}
         </Text>
         {actionLabel && (
@@ -38,10 +44,12 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     paddingHorizontal: SCREEN_MARGIN,
   },
+  wrappingHeader: {flexWrap: 'wrap', alignContent: 'center'},
   title: {flex: 1},
+  wrappingTitle: {flexGrow: 1, flexShrink: 1},
   action: {
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,

@@ -16,6 +16,7 @@ import {Easing} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackHandler} from '../../Hooks/useBackHandler';
 import {useBlurHandler} from '../../Hooks/useBlurHandler';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useKeyboardHeight} from '../../Hooks/useKeyboardHeight';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
@@ -59,6 +60,7 @@ function Backdrop(props) {
  */
 export function Sheet({isVisible, onClose, title, header, footer, children}) {
   const {colors} = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const {t} = useLocale();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
@@ -122,7 +124,7 @@ export function Sheet({isVisible, onClose, title, header, footer, children}) {
           <View style={styles.header}>
             <View style={styles.title}>
               {header ?? (
-                <Text variant="title" role="heading">
+                <Text variant={isNarrow ? 'heading' : 'title'} role="heading">
                   {title}
                 </Text>
               )}

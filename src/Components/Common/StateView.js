@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {describeFailure} from '../../Services/formatting';
@@ -10,6 +11,16 @@ import {Icon} from './Icon';
 import {Text} from './Text';
 
 const ARCH_WIDTH = 168;
+const NARROW_ARCH_WIDTH = 104;
+
+function buildArchShape(width) {
+  return {
+    width,
+    height: width * 1.12,
+    borderTopLeftRadius: width / 2,
+    borderTopRightRadius: width / 2,
+  };
+}
 
 /** An empty or failed state that says what to do next. `action` holds Button's props, and `illustration` is optional. */
 export function StateView({
@@ -22,12 +33,19 @@ export function StateView({
   children,
 }) {
   const {colors} = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const {color, backgroundColor} = TONES[tone];
 
   return (
     <View style={styles.container}>
       {illustration && (
-        <Artwork illustration={illustration} style={styles.arch} />
+        <Artwork
+          illustration={illustration}
+          style={[
+            styles.arch,
+            buildArchShape(isNarrow ? NARROW_ARCH_WIDTH : ARCH_WIDTH),
+          ]}
+        />
       )}
       <View
         style={[
@@ -39,7 +57,10 @@ export function StateView({
         ]}>
         <Icon name={icon} size={22} color={color} />
       </View>
-      <Text variant="title" role="heading" align="center">
+      <Text
+        variant={isNarrow ? 'heading' : 'title'}
+        role="heading"
+        align="center">
         {title}
       </Text>
       <Text color="textSecondary" align="center">
@@ -83,17 +104,10 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.lg,
   },
-  arch: {
-    width: ARCH_WIDTH,
-    height: 188,
-    borderRadius: RADII.sheet,
-    borderTopLeftRadius: ARCH_WIDTH / 2,
-    borderTopRightRadius: ARCH_WIDTH / 2,
-  },
+  arch: {marginBottom: -34, borderRadius: RADII.sheet},
   emblem: {
     width: 52,
     height: 52,
-    marginTop: -34,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 4,

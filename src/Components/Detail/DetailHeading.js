@@ -19,14 +19,14 @@ export function DetailHeading({
     <View style={styles.heading}>
       <View style={styles.categoryRow}>
         <Icon name={icon} size={18} color={color} />
-        <Text variant="label" color={color}>
+        <Text variant="label" color={color} style={styles.category}>
           {categoryLabel}
+          {Boolean(details) && (
+            <Text
+              variant="caption"
+              color="textSecondary">{` · ${details}`}</Text>
+          )}
         </Text>
-        {Boolean(details) && (
-          <Text variant="caption" color="textSecondary" style={styles.details}>
-            · {details}
-          </Text>
-        )}
         {trailing}
       </View>
       <Text
@@ -48,5 +48,5 @@ export function DetailHeading({
 const styles = StyleSheet.create({
   heading: {gap: SPACING.xs},
   categoryRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
-  details: {flex: 1},
+  category: {flex: 1},
 });

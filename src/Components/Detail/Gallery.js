@@ -55,7 +55,7 @@ export function Gallery({photos = [], illustration}) {
             initialIndex: index,
           })
         }
-        style={styles.fill}>
+        style={({pressed}) => [styles.fill, pressed && styles.pressed]}>
         <Artwork
           isLarge
           photo={photo}
@@ -83,6 +83,7 @@ export function Gallery({photos = [], illustration}) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  pressed: {opacity: 0.85},
   credit: {
     position: 'absolute',
     right: SCREEN_MARGIN,

@@ -11,7 +11,7 @@ export function StatusBarScrim() {
   const gradientId = useId();
 
   return (
-    <View style={[styles.scrim, {height: 2 * insets.top}]}>
+    <View aria-hidden style={[styles.scrim, {height: 2 * insets.top}]}>
       <Svg
         width="100%"
         height="100%"

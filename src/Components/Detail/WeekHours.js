@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectLocalTime} from '../../Reducers/regionSelectors';
 import {formatDay} from '../../Services/formatting';
@@ -20,6 +21,7 @@ export function WeekHours({schedule, source}) {
   const locale = useLocale();
   const {t, language} = locale;
   const today = useSelector(selectLocalTime).day;
+  const isNarrow = useIsNarrowScreen();
   const [isExpanded, setIsExpanded] = useState(false);
   const dayTexts = DAY_OFFSETS.map(offset =>
     formatIntervals(getIntervals(schedule, today + offset), locale),
@@ -46,7 +48,7 @@ export function WeekHours({schedule, source}) {
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
-        <View style={styles.week}>
+        <View style={[styles.week, isNarrow && styles.narrowWeek]}>
           {DAY_OFFSETS.map(offset => (
             <View key={offset} accessible style={styles.day}>
               <Text variant={offset === 0 ? 'label' : 'caption'}>
@@ -74,6 +76,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.lg,
     paddingBottom: SPACING.md,
   },
-  day: {flexDirection: 'row', gap: SPACING.md},
-  hours: {flex: 1},
+  narrowWeek: {paddingLeft: SPACING.lg},
+  day: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md},
+  hours: {flexGrow: 1, flexShrink: 1},
 });

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useKeyboardHeight} from '../../Hooks/useKeyboardHeight';
 import {useTheme} from '../../Hooks/useTheme';
 import {RADII, SPACING} from '../../Theme/layout';
@@ -51,6 +52,7 @@ function RaisedTabIcon({icon, isSelected}) {
 export function TabBar({state, descriptors, navigation}) {
   const {colors, shadows} = useTheme();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowScreen();
   const isKeyboardVisible = useKeyboardHeight() > 0;
   if (isKeyboardVisible) {
     return null;
@@ -90,9 +92,14 @@ export function TabBar({state, descriptors, navigation}) {
               key={route.key}
               role="tab"
               aria-label={title}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={title}
               aria-selected={isSelected}
               onPress={() => selectTab(route, isSelected)}
-              style={styles.tab}>
+              style={[
+                styles.tab,
+                isNarrow ? styles.labelWidth : styles.equalWidth,
+              ]}>
               <IconComponent icon={icon} isSelected={isSelected} />
               <Text
                 variant="micro"
@@ -125,7 +132,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     borderRadius: RADII.pill,
   },
-  tab: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2},
+  tab: {alignItems: 'center', justifyContent: 'center', gap: 2},
+  equalWidth: {flex: 1},
+  labelWidth: {flexGrow: 1, flexShrink: 1},
   iconPill: {
     width: 48,
     height: ICON_HEIGHT,
