@@ -117,6 +117,11 @@ export function formatInlineNoun(noun, language) {
   return language === 'de' ? noun : noun.toLowerCase();
 }
 
+/** Russian weekday names are lower case, which suits only the middle of a sentence. */
+export function capitalize(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function formatBaht(amountThb, language) {
   return `฿${formatNumber(amountThb, language)}`;
 }

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../Hooks/useLocale';
 import {getDisplayName} from '../../Services/names';
 import {RadioRow} from './RadioRow';
@@ -39,9 +39,14 @@ export function AreaSheet({
             title={label}
             isSelected={id === areaId}
             onPress={() => selectArea(id)}
+            style={styles.row}
           />
         ))}
       </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {paddingLeft: 0, paddingRight: 10},
+});

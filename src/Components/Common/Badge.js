@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,
+    paddingVertical: 2,
     borderRadius: RADII.thumbnail,
   },
   label: {flexShrink: 1},

@@ -5,10 +5,11 @@ import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-/** `leading` and `trailing` elements replace the icon and the chevron. */
+/** `leading` and `trailing` elements replace the icon and the chevron. `detail` is a third line. */
 export function ListRow({
   title,
   subtitle,
+  detail,
   value,
   icon,
   leading,
@@ -43,6 +44,11 @@ export function ListRow({
         {Boolean(subtitle) && (
           <Text variant="caption" color="textSecondary">
             {subtitle}
+          </Text>
+        )}
+        {Boolean(detail) && (
+          <Text variant="caption" color="textSecondary">
+            {detail}
           </Text>
         )}
         {isNarrow && valueText}

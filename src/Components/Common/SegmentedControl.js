@@ -5,6 +5,8 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 const TRACK_PADDING = 2;
+// The system's own control does not scale at all; both enlarge a label on a long press.
+const MAX_LABEL_SCALE = 1.4;
 const VARIANTS = {
   header: {
     track: 'headerControl',
@@ -40,6 +42,8 @@ export function SegmentedControl({
           <Touchable
             key={option.value}
             role="tab"
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={[
@@ -49,7 +53,8 @@ export function SegmentedControl({
             <Text
               variant="label"
               color={isSelected ? selectedText : text}
-              align="center">
+              align="center"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}>
               {option.label}
             </Text>
           </Touchable>

@@ -56,7 +56,10 @@ export function DetailLayout({
         style={[
           styles.topBar,
           {paddingTop: insets.top + SPACING.sm},
-          isCoverHidden && {backgroundColor: colors.background},
+          isCoverHidden && {
+            backgroundColor: colors.background,
+            borderColor: colors.border,
+          },
         ]}>
         <BackButton variant="floating" />
         <Text variant="subheading" numberOfLines={1} style={styles.title}>
@@ -89,6 +92,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: SPACING.sm,
+    borderBottomWidth: 1,
+    borderColor: 'transparent',
     pointerEvents: 'box-none',
   },
   title: {flex: 1, marginLeft: SPACING.xs},

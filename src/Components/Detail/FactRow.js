@@ -1,4 +1,5 @@
 import {useHandoff} from '../../Hooks/useHandoff';
+import {useIsLargeText} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {Icon} from '../Common/Icon';
 import {IconTile} from '../Common/IconTile';
@@ -9,6 +10,8 @@ import {describeSource} from './SourceLink';
 export function FactRow({icon, source, ...rowProps}) {
   const locale = useLocale();
   const {openUrl} = useHandoff();
+  // With large text, a host name needs the icon's width.
+  const hasIcon = !useIsLargeText();
   const sourceProps = source && {
     role: 'link',
     subtitle: describeSource(source, locale),
@@ -18,7 +21,7 @@ export function FactRow({icon, source, ...rowProps}) {
 
   return (
     <ListRow
-      leading={<IconTile icon={icon} />}
+      leading={hasIcon && <IconTile icon={icon} />}
       {...sourceProps}
       {...rowProps}
     />

@@ -4,14 +4,13 @@ import {useSelector} from 'react-redux';
 import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectLocalTime} from '../../Reducers/regionSelectors';
-import {formatDay} from '../../Services/formatting';
+import {capitalize, formatDay} from '../../Services/formatting';
 import {getIntervals} from '../../Services/openingHours';
 import {formatIntervals} from '../../Services/openingHoursText';
 import {SPACING} from '../../Theme/layout';
 import {Icon} from '../Common/Icon';
-import {IconTile} from '../Common/IconTile';
-import {ListRow} from '../Common/ListRow';
 import {Text} from '../Common/Text';
+import {FactRow} from './FactRow';
 import {SourceLink, describeSource} from './SourceLink';
 
 const DAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
@@ -31,8 +30,8 @@ export function WeekHours({schedule, source}) {
 
   return (
     <View>
-      <ListRow
-        leading={<IconTile icon="time-outline" />}
+      <FactRow
+        icon="time-outline"
         title={t(isSameDaily ? 'hours.daily' : 'hours.todaysHours', {
           hours: dayTexts[0],
         })}
@@ -52,7 +51,7 @@ export function WeekHours({schedule, source}) {
           {DAY_OFFSETS.map(offset => (
             <View key={offset} accessible style={styles.day}>
               <Text variant={offset === 0 ? 'label' : 'caption'}>
-                {formatDay(today + offset, language, 'weekday')}
+                {capitalize(formatDay(today + offset, language, 'weekday'))}
               </Text>
               <Text
                 variant={offset === 0 ? 'label' : 'caption'}
