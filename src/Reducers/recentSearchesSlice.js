@@ -15,13 +15,12 @@ export const recentSearchesSlice = createSlice({
         .filter(Boolean)
         .slice(0, MAX_RECENT_COUNT);
     },
-    clearRecentSearches(state) {
-      state.queries = [];
+    setRecentSearches(state, {payload}) {
+      state.queries = payload;
     },
   },
   selectors: {selectRecentSearches: state => state.queries},
 });
 
-export const {addRecentSearch, clearRecentSearches} =
-  recentSearchesSlice.actions;
+export const {addRecentSearch, setRecentSearches} = recentSearchesSlice.actions;
 export const {selectRecentSearches} = recentSearchesSlice.selectors;

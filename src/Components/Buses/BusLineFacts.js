@@ -30,7 +30,7 @@ export function BusLineFacts({line, direction}) {
           <FactRow
             icon="ticket-outline"
             title={t('buses.passes')}
-            subtitle={joinDetails(...passes)}
+            subtitle={passes.join('\n')}
           />
         )}
         {direction.departureMinutes.length > 0 && (

@@ -31,14 +31,18 @@ function StopRow({direction, stop, isLast, isSelected, onSelect}) {
         aria-expanded={isSelected}
         onPress={onSelect}
         style={styles.row}>
-        <Text variant={isSelected ? 'subheading' : 'body'} style={styles.name}>
-          {stop.name}
-        </Text>
-        {stop.offsetMinutes > 0 && (
-          <Text variant="caption" color="textSecondary">
-            +{formatDuration(stop.offsetMinutes, locale)}
+        <View style={styles.texts}>
+          <Text
+            variant={isSelected ? 'subheading' : 'body'}
+            style={styles.name}>
+            {stop.name}
           </Text>
-        )}
+          {stop.offsetMinutes > 0 && (
+            <Text variant="caption" color="textSecondary">
+              +{formatDuration(stop.offsetMinutes, locale)}
+            </Text>
+          )}
+        </View>
         {!isSelected && (
           <Icon name="chevron-down" size={16} color="textSecondary" />
         )}
@@ -76,8 +80,16 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
+    paddingVertical: 6,
   },
-  name: {flex: 1},
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  name: {flexGrow: 1, flexShrink: 1},
   dot: {
     position: 'absolute',
     top: (MIN_TARGET_SIZE - DOT_SIZE) / 2,

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useHandoff} from '../../Hooks/useHandoff';
+import {useIsLargeText, useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {
@@ -16,6 +17,8 @@ import {Text} from '../Common/Text';
 export function EmergencyNumbers() {
   const {t} = useLocale();
   const {colors} = useTheme();
+  const isNarrow = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   const {openUrl} = useHandoff();
   const getCallProps = (key, number) => ({
     'aria-label': t('emergency.call', {
@@ -41,8 +44,13 @@ export function EmergencyNumbers() {
         <Icon name="call" size={36} color="onPrimary" />
       </Card>
       {OTHER_EMERGENCY_NUMBERS.map(({key, number, icon}) => (
-        <Card key={key} {...getCallProps(key, number)} style={styles.number}>
-          <IconTile icon={icon} color="danger" />
+        <Card
+          key={key}
+          {...getCallProps(key, number)}
+          style={[styles.number, isLargeText && styles.fullWidth]}>
+          {(isLargeText || !isNarrow) && (
+            <IconTile icon={icon} color="danger" />
+          )}
           <View style={styles.texts}>
             <Text variant="metric">{number}</Text>
             <Text variant="caption" color="textSecondary">
@@ -77,5 +85,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.md,
   },
+  fullWidth: {flexBasis: '100%'},
   texts: {flex: 1},
 });

@@ -9,6 +9,7 @@ import {ListRow} from '../Common/ListRow';
 import {Section} from '../Common/Section';
 import {Sheet} from '../Common/Sheet';
 import {Text} from '../Common/Text';
+import {SayInThaiButton} from '../Places/SayInThaiButton';
 
 /** Each phrase opens in large Thai type, to show to a bystander. */
 export function EmergencyPhrases() {
@@ -40,7 +41,8 @@ export function EmergencyPhrases() {
       <Sheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
-        title={getMeaning(phraseKey)}>
+        title={getMeaning(phraseKey)}
+        footer={<SayInThaiButton text={getThai(phraseKey)} />}>
         <Text variant="metricLarge" align="center" style={styles.phrase}>
           {getThai(phraseKey)}
         </Text>

@@ -30,7 +30,8 @@ function HospitalRow({hospital, position}) {
   return (
     <ListRow
       title={name}
-      subtitle={`${getSecondaryName(hospital, language)}\n${details}`}
+      subtitle={getSecondaryName(hospital, language)}
+      detail={details}
       trailing={
         <IconButton
           icon="navigate-outline"

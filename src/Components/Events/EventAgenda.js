@@ -5,7 +5,7 @@ import {useLocale} from '../../Hooks/useLocale';
 import {selectEvents} from '../../Reducers/listingSelectors';
 import {selectLocalTime} from '../../Reducers/regionSelectors';
 import {getListedDay, listAgenda} from '../../Services/events';
-import {formatRelativeDay} from '../../Services/formatting';
+import {capitalize, formatRelativeDay} from '../../Services/formatting';
 import {SPACING} from '../../Theme/layout';
 import {pickEventIllustration} from '../../Theme/listingTheme';
 import {Text} from '../Common/Text';
@@ -50,7 +50,7 @@ export function EventAgenda({filters, emptyView}) {
     }
     return (
       <Text variant="heading" role="heading" style={index > 0 && styles.day}>
-        {formatRelativeDay(day, now.day, locale, 'longDate')}
+        {capitalize(formatRelativeDay(day, now.day, locale, 'longDate'))}
       </Text>
     );
   }

@@ -18,6 +18,9 @@ export function EventFilterBar({filters, onChange}) {
       label: t(`events.categories.${value}`),
     }),
   );
+  if (events.length === 0) {
+    return null;
+  }
 
   return (
     <View style={styles.bar}>

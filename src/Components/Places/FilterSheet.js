@@ -33,7 +33,9 @@ function FilterGroup({title, options, selectedValues, onToggle}) {
 
   return (
     <View style={styles.group}>
-      <Text variant="label">{title}</Text>
+      <Text variant="label" role="heading">
+        {title}
+      </Text>
       <ChipGroup>
         {visibleOptions.map(({value, label}) => (
           <Chip

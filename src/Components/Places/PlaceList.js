@@ -5,6 +5,7 @@ import {PlaceRow} from '../Cards/PlaceRow';
 import {Card} from '../Common/Card';
 import {Icon} from '../Common/Icon';
 import {ListRow} from '../Common/ListRow';
+import {PullToRefresh} from '../Common/PullToRefresh';
 import {ScreenList} from '../Common/ScreenList';
 
 const NO_PLACES = [];
@@ -65,6 +66,7 @@ export function PlaceList({
       renderItem={renderItem}
       keyExtractor={item => item.key}
       getItemType={item => (item.place ? 'place' : 'toggle')}
+      refreshControl={<PullToRefresh />}
       {...listProps}
     />
   );

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../Hooks/useLocale';
-import {SCREEN_MARGIN} from '../../Theme/layout';
+import {SCREEN_MARGIN, SPACING} from '../../Theme/layout';
 import {Button} from '../Common/Button';
 import {Text} from '../Common/Text';
 
@@ -27,6 +27,8 @@ export function ResultBar({matchCount, isNearestFirst, onToggleSort}) {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: SCREEN_MARGIN,

@@ -1,9 +1,10 @@
 import {useDispatch, useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
 import {
-  clearRecentSearches,
   selectRecentSearches,
+  setRecentSearches,
 } from '../../Reducers/recentSearchesSlice';
+import {showToast} from '../../Reducers/toastSlice';
 import {RowGroup} from '../Common/Card';
 import {ChipGroup} from '../Common/Chip';
 import {ListRow} from '../Common/ListRow';
@@ -17,13 +18,23 @@ export function SearchStart({onSelectQuery}) {
   const dispatch = useDispatch();
   const queries = useSelector(selectRecentSearches);
 
+  function clearQueries() {
+    dispatch(setRecentSearches([]));
+    dispatch(
+      showToast({
+        textKey: 'search.recentCleared',
+        undoAction: setRecentSearches(queries),
+      }),
+    );
+  }
+
   return (
     <ScreenScroll isFullBleed>
       {queries.length > 0 && (
         <Section
           title={t('search.recent')}
           actionLabel={t('filters.clear')}
-          onAction={() => dispatch(clearRecentSearches())}>
+          onAction={clearQueries}>
           <RowGroup>
             {queries.map(query => (
               <ListRow

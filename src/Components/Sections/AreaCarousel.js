@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
+import {useIsLargeText} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectAreas} from '../../Reducers/regionSelectors';
 import {ROUTES} from '../../Services/routeNames';
@@ -12,6 +13,7 @@ const MAX_TILE_COUNT = 8;
 export function AreaCarousel() {
   const {t} = useLocale();
   const navigation = useNavigation();
+  const tileWidth = useIsLargeText() ? 168 : 104;
   const areas = useSelector(selectAreas);
 
   return (
@@ -21,7 +23,10 @@ export function AreaCarousel() {
       actionLabel={t('explore.allAreas')}
       onAction={() => navigation.navigate(ROUTES.AREAS)}>
       <Carousel>
-        <AreaTiles areas={areas.slice(0, MAX_TILE_COUNT)} tileWidth={104} />
+        <AreaTiles
+          areas={areas.slice(0, MAX_TILE_COUNT)}
+          tileWidth={tileWidth}
+        />
       </Carousel>
     </Section>
   );

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useCurrentWeather} from '../../Hooks/useCurrentWeather';
 import {useInstantFormatter} from '../../Hooks/useInstantFormatter';
-import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
+import {useIsLargeText, useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectLocalTime, selectSunTimes} from '../../Reducers/regionSelectors';
 import {
@@ -23,12 +23,16 @@ import {Touchable} from '../Common/Touchable';
 
 function Condition({icon, color = 'primary', value, label}) {
   const isNarrow = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={styles.condition}>
-      {!isNarrow && <Icon name={icon} size={24} color={color} />}
-      <View style={styles.texts}>
+      {(isLargeText || !isNarrow) && (
+        <Icon name={icon} size={24} color={color} />
+      )}
+      <View style={[styles.texts, isLargeText && styles.inlineTexts]}>
         <Text variant="subheading">{value}</Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary">
           {label}
         </Text>
       </View>
@@ -79,6 +83,7 @@ export function ConditionsStrip() {
   const {t} = useLocale();
   const navigation = useNavigation();
   const formatTime = useInstantFormatter();
+  const isLargeText = useIsLargeText();
   const current = useCurrentWeather();
   const items = useConditions(current);
   const forecast = current.conditions && current.weather.forecast;
@@ -96,16 +101,19 @@ export function ConditionsStrip() {
       aria-label={joinDetails(t('weather.title'), ...spokenItems, origin)}
       onPress={() => navigation.navigate(ROUTES.WEATHER)}
       style={styles.strip}>
-      <View style={styles.conditions}>
+      <View style={!isLargeText && styles.conditions}>
         {items.map((item, index) => (
           <Fragment key={item.icon}>
-            {index > 0 && <Divider isVertical />}
+            {index > 0 && !isLargeText && <Divider isVertical />}
             <Condition {...item} />
           </Fragment>
         ))}
       </View>
       {origin && (
-        <Text variant="caption" color="textSecondary" align="center">
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align={isLargeText ? 'left' : 'center'}>
           {origin}
         </Text>
       )}
@@ -131,4 +139,10 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   texts: {flexShrink: 1},
+  inlineTexts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
 });

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
-import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
+import {useIsLargeText, useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {selectIsOnline} from '../../Reducers/deviceSlice';
@@ -20,7 +20,8 @@ import {Text} from '../Common/Text';
 import {NotificationsButton} from '../Notifications/NotificationsButton';
 import {RegionSheet} from './RegionSheet';
 
-const HEIGHT_BELOW_STATUS_BAR = 261;
+const MAX_HEIGHT_BELOW_STATUS_BAR = 261;
+const MAX_WINDOW_SHARE = 0.34;
 const SEARCH_OVERLAP = 22;
 const PALETTES_BY_TIME_OF_DAY = {
   morning: 'morning',
@@ -55,6 +56,11 @@ export function ExploreHero() {
   const isOnline = useSelector(selectIsOnline);
   const isSignedIn = useSelector(selectIsSignedIn);
   const isNarrow = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
+  const height = Math.min(
+    MAX_HEIGHT_BELOW_STATUS_BAR,
+    useWindowDimensions().height * MAX_WINDOW_SHARE,
+  );
   const [isRegionSheetVisible, setIsRegionSheetVisible] = useState(false);
 
   return (
@@ -63,7 +69,7 @@ export function ExploreHero() {
         style={[
           styles.hero,
           {
-            minHeight: insets.top + HEIGHT_BELOW_STATUS_BAR,
+            minHeight: insets.top + height,
             paddingTop: insets.top + SPACING.sm,
           },
         ]}>
@@ -84,12 +90,14 @@ export function ExploreHero() {
             onPress={() => setIsRegionSheetVisible(true)}
           />
           <View style={styles.controls}>
-            <EmergencyButton isCompact={isSignedIn && isNarrow} />
+            <EmergencyButton
+              isCompact={isLargeText || (isSignedIn && isNarrow)}
+            />
             {isSignedIn && <NotificationsButton />}
           </View>
         </View>
         <Text
-          variant={language === 'th' ? 'title' : 'display'}
+          variant={language === 'th' || isNarrow ? 'title' : 'display'}
           color="onHeader"
           role="heading">
           {t(`explore.headline.${isOnline ? timeOfDay : 'offline'}`, {

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
+import {useIsLargeText} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {requestRegion} from '../../Reducers/catalogSlice';
@@ -14,6 +15,8 @@ import {ListRow} from '../Common/ListRow';
 import {Sheet} from '../Common/Sheet';
 import {Text} from '../Common/Text';
 import {Touchable} from '../Common/Touchable';
+
+const isLive = region => region.status === 'live';
 
 function LiveRegion({region, isSelected, onPress}) {
   const {colors} = useTheme();
@@ -49,9 +52,11 @@ function LiveRegion({region, isSelected, onPress}) {
 
 function ComingRegion({region}) {
   const {t, language} = useLocale();
+  const isLargeText = useIsLargeText();
 
   return (
     <ListRow
+      accessible
       title={getDisplayName(region, language)}
       subtitle={getSecondaryName(region, language)}
       leading={
@@ -60,7 +65,8 @@ function ComingRegion({region}) {
           style={styles.thumbnail}
         />
       }
-      trailing={<Badge label={t('regions.comingSoon')} />}
+      value={isLargeText && t('regions.comingSoon')}
+      trailing={!isLargeText && <Badge label={t('regions.comingSoon')} />}
       style={styles.row}
     />
   );
@@ -84,25 +90,26 @@ export function RegionSheet({isVisible, onClose}) {
       {regions.length === 0 && (
         <Text color="textSecondary">{t('regions.notLoaded')}</Text>
       )}
-      {regions.map(region =>
-        region.status === 'live' ? (
-          <LiveRegion
-            key={region.id}
-            region={region}
-            isSelected={region.id === currentRegion.id}
-            onPress={() => chooseRegion(region)}
-          />
-        ) : (
+      {regions.filter(isLive).map(region => (
+        <LiveRegion
+          key={region.id}
+          region={region}
+          isSelected={region.id === currentRegion.id}
+          onPress={() => chooseRegion(region)}
+        />
+      ))}
+      {regions
+        .filter(region => !isLive(region))
+        .map(region => (
           <ComingRegion key={region.id} region={region} />
-        ),
-      )}
+        ))}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   card: {borderWidth: 2, borderRadius: RADII.card, overflow: 'hidden'},
-  cover: {height: 156},
+  cover: {height: 120},
   caption: {flexDirection: 'row', alignItems: 'center', padding: SPACING.md},
   texts: {flex: 1},
   row: {paddingHorizontal: 0, paddingVertical: 0},

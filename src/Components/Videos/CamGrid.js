@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useHandoff} from '../../Hooks/useHandoff';
+import {useIsLargeText} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectIsOnline} from '../../Reducers/deviceSlice';
 import {ROUTES} from '../../Services/routeNames';
@@ -14,6 +15,7 @@ import {Thumbnail} from './Thumbnail';
 function CamCard({cam}) {
   const {t} = useLocale();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const {openUrl} = useHandoff();
   const openCam = () =>
     cam.streamUrl
@@ -21,11 +23,13 @@ function CamCard({cam}) {
       : openUrl(cam.pageUrl);
 
   return (
-    <Card onPress={openCam} style={styles.card}>
+    <Card
+      onPress={openCam}
+      style={isLargeText ? styles.fullWidth : styles.halfWidth}>
       <Thumbnail
         listing={cam}
         icon={cam.streamUrl ? 'play' : 'open-outline'}
-        aspectRatio={1.5}
+        aspectRatio={isLargeText ? 2.5 : 1.5}
       />
       <View style={styles.texts}>
         <Text variant="label">{cam.name}</Text>
@@ -66,6 +70,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: SPACING.md,
   },
-  card: {width: '48.3%'},
+  halfWidth: {width: '48.3%'},
+  fullWidth: {width: '100%'},
   texts: {padding: SPACING.md},
 });

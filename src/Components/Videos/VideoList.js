@@ -24,9 +24,7 @@ function VideoCard({video}) {
       }>
       <Thumbnail listing={video} aspectRatio={2} />
       <View style={styles.texts}>
-        <Text variant="subheading" numberOfLines={2}>
-          {video.title}
-        </Text>
+        <Text variant="subheading">{video.title}</Text>
         <Text variant="caption" color="textSecondary">
           {joinDetails(
             t('player.by', {name: video.creator}),

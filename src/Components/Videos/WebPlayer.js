@@ -47,7 +47,7 @@ function LoadingPage({url, onFail}) {
       />
       {!isLoaded && (
         <View style={[StyleSheet.absoluteFill, styles.loading, backdrop]}>
-          <ActivityIndicator color={colors.onHeader} />
+          <ActivityIndicator aria-hidden color={colors.onHeader} />
           <Text color="onHeaderMuted">{t('common.loading')}</Text>
         </View>
       )}

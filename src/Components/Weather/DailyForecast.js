@@ -1,8 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectLocalTime} from '../../Reducers/regionSelectors';
-import {formatRelativeDay, joinDetails} from '../../Services/formatting';
+import {
+  capitalize,
+  formatRelativeDay,
+  joinDetails,
+} from '../../Services/formatting';
 import {
   formatTemperature,
   getSky,
@@ -19,6 +24,7 @@ import {Text} from '../Common/Text';
 function DayRow({entry, today}) {
   const locale = useLocale();
   const {t} = locale;
+  const isNarrow = useIsNarrowScreen();
   const sky = getSky(entry.weatherCode);
 
   return (
@@ -31,7 +37,7 @@ function DayRow({entry, today}) {
           color={isFairSky(sky) ? 'viewpoint' : 'primary'}
         />
       }
-      title={formatRelativeDay(entry.day, today, locale, 'weekday')}
+      title={capitalize(formatRelativeDay(entry.day, today, locale, 'weekday'))}
       subtitle={joinDetails(
         t(`weather.skies.${sky}`, {context: 'day'}),
         entry.rainPercent !== null &&
@@ -40,7 +46,8 @@ function DayRow({entry, today}) {
           t('weather.uv', {value: Math.round(entry.maxUvIndex)}),
       )}
       trailing={
-        <View style={styles.temperatures}>
+        <View
+          style={isNarrow ? styles.stackedTemperatures : styles.temperatures}>
           <Text variant="subheading">
             {formatTemperature(entry.maxTemperatureC)}
           </Text>
@@ -77,5 +84,6 @@ export function DailyForecast({forecast}) {
 
 const styles = StyleSheet.create({
   row: {paddingVertical: SPACING.sm},
+  stackedTemperatures: {alignItems: 'flex-end'},
   temperatures: {flexDirection: 'row', alignItems: 'baseline', gap: 6},
 });

@@ -25,6 +25,7 @@ function Column({time, icon, iconColor = 'onHeader', value, sky, rainPercent}) {
   return (
     <View
       accessible
+      role="img"
       aria-label={joinDetails(
         time,
         sky && t(`weather.skies.${sky}`),
@@ -91,6 +92,7 @@ export function HourlyForecast({forecast, now}) {
   return (
     <ScrollView
       horizontal
+      tabIndex={0}
       showsHorizontalScrollIndicator={false}
       style={styles.scroll}
       contentContainerStyle={styles.content}>

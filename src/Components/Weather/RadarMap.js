@@ -6,6 +6,7 @@ import {selectNowMs} from '../../Reducers/deviceSlice';
 import {selectRegion} from '../../Reducers/regionSelectors';
 import {MS_PER_MINUTE} from '../../Services/localTime';
 import {getBoundsAround} from '../../Services/Map/bounds';
+import {getDisplayName} from '../../Services/names';
 import {Notice} from '../Common/Notice';
 import {Text} from '../Common/Text';
 import {MapScreenLayout} from '../Map/MapScreenLayout';
@@ -16,7 +17,7 @@ const SPAN_M = 55000;
 const STALE_AGE_MS = 45 * MS_PER_MINUTE;
 
 export function RadarMap({radar}) {
-  const {t} = useLocale();
+  const {t, language} = useLocale();
   const formatTime = useInstantFormatter();
   const region = useSelector(selectRegion);
   const nowMs = useSelector(selectNowMs);
@@ -27,6 +28,7 @@ export function RadarMap({radar}) {
     <MapScreenLayout
       focusPoint={region}
       mapProps={{
+        label: t('radar.mapLabel', {region: getDisplayName(region, language)}),
         initialBounds: getBoundsAround(region, SPAN_M),
         overlayTileUrl: radar.frames[playback.frameIndex].tileUrl,
       }}>

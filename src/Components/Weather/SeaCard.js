@@ -45,8 +45,8 @@ export function SeaCard() {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <Text variant="heading" role="heading" style={styles.fill}>
+      <View style={[styles.row, styles.header]}>
+        <Text variant="heading" role="heading" style={styles.title}>
           {sea?.isRegional === false
             ? t('sea.atArea', {area: areaName})
             : t('sea.regional')}
@@ -81,5 +81,7 @@ export function SeaCard() {
 const styles = StyleSheet.create({
   card: {gap: SPACING.md, padding: SPACING.lg},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  header: {flexWrap: 'wrap'},
+  title: {flexGrow: 1, flexShrink: 1},
   fill: {flex: 1},
 });

@@ -78,7 +78,9 @@ export function TideChart({points, nowMs}) {
   return (
     <View style={styles.chart}>
       <View
-        aria-hidden
+        accessible
+        role="img"
+        aria-label={t(`sea.tideChart.${turns[0]?.type ?? 'steady'}`)}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
         style={styles.curve}>
         {width > 0 && <TideCurve points={points} nowMs={nowMs} width={width} />}

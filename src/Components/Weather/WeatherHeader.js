@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {useCurrentWeather} from '../../Hooks/useCurrentWeather';
 import {useInstantFormatter} from '../../Hooks/useInstantFormatter';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectAreas} from '../../Reducers/regionSelectors';
 import {
@@ -23,6 +24,7 @@ import {HourlyForecast} from './HourlyForecast';
 function CurrentConditions({conditions, sky, skyIcon, skyLabel}) {
   const {t} = useLocale();
   const {temperatureC, feelsLikeC, windKmh} = conditions;
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <View accessible style={styles.current}>
@@ -41,16 +43,18 @@ function CurrentConditions({conditions, sky, skyIcon, skyLabel}) {
           )}
         </Text>
       </View>
-      <Icon
-        name={skyIcon.replace('-outline', '')}
-        size={44}
-        color={isFairSky(sky) ? 'accent' : 'onHeader'}
-      />
+      {!isNarrow && (
+        <Icon
+          name={skyIcon.replace('-outline', '')}
+          size={44}
+          color={isFairSky(sky) ? 'accent' : 'onHeader'}
+        />
+      )}
     </View>
   );
 }
 
-export function WeatherHeader() {
+export function WeatherHeader({isLoading}) {
   const {t} = useLocale();
   const dispatch = useDispatch();
   const formatTime = useInstantFormatter();
@@ -59,6 +63,16 @@ export function WeatherHeader() {
   const current = useCurrentWeather();
   const {weather, areaName, conditions} = current;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isNarrow = useIsNarrowScreen();
+  const areaButton = areaName && (
+    <HeaderPill
+      hasChevron
+      label={areaName}
+      aria-label={t('weather.changeArea', {area: areaName})}
+      onPress={() => setIsSheetVisible(true)}
+      style={isNarrow ? styles.areaBelow : styles.areaBeside}
+    />
+  );
 
   return (
     <>
@@ -72,19 +86,10 @@ export function WeatherHeader() {
                 }),
                 weather.forecast.credit,
               )
-            : t('weather.noForecast')
+            : !isLoading && t('weather.noForecast')
         }
-        trailing={
-          areaName && (
-            <HeaderPill
-              hasChevron
-              label={areaName}
-              aria-label={t('weather.changeArea', {area: areaName})}
-              onPress={() => setIsSheetVisible(true)}
-              style={styles.area}
-            />
-          )
-        }>
+        trailing={!isNarrow && areaButton}>
+        {isNarrow && areaButton}
         {conditions && (
           <>
             <CurrentConditions {...current} />
@@ -105,7 +110,8 @@ export function WeatherHeader() {
 }
 
 const styles = StyleSheet.create({
-  area: {maxWidth: '36%'},
+  areaBeside: {maxWidth: '36%'},
+  areaBelow: {alignSelf: 'flex-start'},
   current: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   texts: {flex: 1},
 });

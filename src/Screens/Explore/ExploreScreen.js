@@ -18,17 +18,22 @@ import {ExploreSkeleton} from '../../Components/Sections/ExploreSkeleton';
 import {GoodRightNow} from '../../Components/Sections/GoodRightNow';
 import {Highlights} from '../../Components/Sections/Highlights';
 import {LocationPrompt} from '../../Components/Sections/LocationPrompt';
+import {OfflineContent} from '../../Components/Sections/OfflineContent';
 import {VisitorLinks} from '../../Components/Sections/VisitorLinks';
 import {useIsScrolled} from '../../Hooks/useIsScrolled';
 import {useLocale} from '../../Hooks/useLocale';
 import {useSearchIndex} from '../../Hooks/useSearchResults';
-import {selectLocationPermission} from '../../Reducers/deviceSlice';
+import {
+  selectIsOnline,
+  selectLocationPermission,
+} from '../../Reducers/deviceSlice';
 import {SCREEN_MARGIN} from '../../Theme/layout';
 
 export function ExploreScreen() {
   const {t} = useLocale();
   const canAskForLocation =
     useSelector(selectLocationPermission) === 'undetermined';
+  const isOnline = useSelector(selectIsOnline);
   const {isScrolled, scrollProps} = useIsScrolled();
   // Builds the index in the background, so that it is ready when the search screen opens.
   useSearchIndex();
@@ -49,6 +54,7 @@ export function ExploreScreen() {
             <CategoryChips />
           </ChipRow>
           <NextStop />
+          {!isOnline && <OfflineContent />}
           <GoodRightNow />
           {canAskForLocation && <LocationPrompt style={styles.inset} />}
           <AreaCarousel />

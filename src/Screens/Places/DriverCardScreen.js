@@ -9,6 +9,8 @@ import {Icon} from '../../Components/Common/Icon';
 import {Screen, ScreenScroll} from '../../Components/Common/Screen';
 import {Text} from '../../Components/Common/Text';
 import {NotFoundScreen} from '../../Components/Detail/NotFoundScreen';
+import {SayInThaiButton} from '../../Components/Places/SayInThaiButton';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectPlace} from '../../Reducers/placeSelectors';
 import {selectAreasById, selectRegion} from '../../Reducers/regionSelectors';
@@ -24,6 +26,7 @@ const THAI = {lng: 'th'};
 export function DriverCardScreen({route}) {
   const {t, language} = useLocale();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowScreen();
   const place = useSelector(state => selectPlace(state, route.params.placeId));
   const area = useSelector(selectAreasById).get(place?.areaId);
   const region = useSelector(selectRegion);
@@ -31,26 +34,36 @@ export function DriverCardScreen({route}) {
     return <NotFoundScreen />;
   }
   const driverName = getDisplayName(place, 'th');
+  const request = t('driver.request', THAI);
+  const location = t('driver.location', {
+    ...THAI,
+    area: area.nameTh,
+    region: region.nameTh,
+  });
 
   return (
     <Screen>
       <HeaderGradient />
       <View style={[styles.header, {paddingTop: insets.top + SPACING.sm}]}>
         <BackButton isModal />
-        <Text variant="title" color="onHeader" role="heading">
+        <Text
+          variant="title"
+          color="onHeader"
+          role="heading"
+          style={styles.shrinking}>
           {t('driver.title')}
         </Text>
       </View>
-      <ScreenScroll>
+      <ScreenScroll tabIndex={0} contentContainerStyle={styles.content}>
         <Card style={styles.card}>
           <Artwork
             photo={place.photos?.[0]}
             illustration={pickPlaceIllustration(place)}
-            style={styles.image}
+            style={isNarrow ? styles.narrowImage : styles.image}
           />
           <View style={styles.texts}>
             <Text variant="metric" color="textSecondary" align="center">
-              {t('driver.request', THAI)}
+              {request}
             </Text>
             <Text
               variant="metricLarge"
@@ -62,11 +75,7 @@ export function DriverCardScreen({route}) {
               {driverName}
             </Text>
             <Text variant="metric" align="center">
-              {t('driver.location', {
-                ...THAI,
-                area: area.nameTh,
-                region: region.nameTh,
-              })}
+              {location}
             </Text>
             {place.phone && (
               <Text variant="metric" color="primary" align="center" selectable>
@@ -92,11 +101,18 @@ export function DriverCardScreen({route}) {
         </Card>
         <View style={styles.offlineNote}>
           <Icon name="checkmark-circle-outline" size={16} color="onHeader" />
-          <Text variant="caption" color="onHeader">
+          <Text variant="caption" color="onHeader" style={styles.shrinking}>
             {t('driver.worksOffline')}
           </Text>
         </View>
       </ScreenScroll>
+      <View
+        style={[
+          styles.footer,
+          {paddingBottom: Math.max(insets.bottom, SPACING.md)},
+        ]}>
+        <SayInThaiButton text={`${request} ${driverName} ${location}`} />
+      </View>
     </Screen>
   );
 }
@@ -108,8 +124,12 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SCREEN_MARGIN,
   },
+  shrinking: {flexShrink: 1},
+  content: {paddingBottom: SPACING.lg},
+  footer: {paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm},
   card: {borderRadius: RADII.sheet, overflow: 'hidden'},
   image: {height: 196},
+  narrowImage: {height: 96},
   texts: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

@@ -3,6 +3,7 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Artwork} from '../../Components/Common/Artwork';
 import {BackButton} from '../../Components/Common/BackButton';
+import {Icon} from '../../Components/Common/Icon';
 import {IconButton} from '../../Components/Common/IconButton';
 import {Screen} from '../../Components/Common/Screen';
 import {Text} from '../../Components/Common/Text';
@@ -27,9 +28,19 @@ function PhotoPage({photo}) {
         resizeMode="contain"
         style={StyleSheet.absoluteFill}
       />
-      {status === 'loading' && <ActivityIndicator color={colors.onHeader} />}
+      {status === 'loading' && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.onHeader}
+        />
+      )}
       {status === 'failed' && (
-        <Text color="onHeaderMuted">{t('photos.unavailable')}</Text>
+        <View style={styles.failure}>
+          <Icon name="cloud-offline-outline" size={40} color="onHeaderMuted" />
+          <Text color="onHeaderMuted" align="center">
+            {t('photos.unavailable')}
+          </Text>
+        </View>
       )}
     </View>
   );
@@ -95,5 +106,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
   },
   page: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+  failure: {alignItems: 'center', gap: SPACING.md, padding: SCREEN_MARGIN},
   credit: {flex: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center'},
 });

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {RowCardsSkeleton} from '../../Components/Cards/RowCard';
 import {CatalogGate} from '../../Components/Common/CatalogGate';
+import {CatalogNotice} from '../../Components/Common/CatalogNotice';
 import {IconButton} from '../../Components/Common/IconButton';
 import {Screen} from '../../Components/Common/Screen';
 import {ScreenHeader} from '../../Components/Common/ScreenHeader';
@@ -25,7 +26,7 @@ import {
 import {getDisplayName} from '../../Services/names';
 import {EMPTY_FILTERS} from '../../Services/placeFilters';
 import {ROUTES} from '../../Services/routeNames';
-import {SCREEN_MARGIN, SPACING} from '../../Theme/layout';
+import {SPACING} from '../../Theme/layout';
 
 function getTitle({categories, areaIds}, areasById, {t, language}) {
   if (categories.length === 1) {
@@ -53,6 +54,18 @@ export function PlaceListScreen({navigation, route: {params = {}}}) {
     NIGHTLIFE_CATEGORIES.includes(category),
   );
 
+  const notices = (
+    <>
+      <CatalogNotice style={styles.notice} />
+      {isNearestFirst && !origin && (
+        <MissingPositionNotice
+          message={t('location.showingRecommended')}
+          style={styles.notice}
+        />
+      )}
+      {isNightlife && <AlcoholBanNotice isUpcomingOnly style={styles.notice} />}
+    </>
+  );
   const emptyView = (
     <StateView
       illustration={{scene: 'beach', palette: 'morning'}}
@@ -91,22 +104,12 @@ export function PlaceListScreen({navigation, route: {params = {}}}) {
             isNearestFirst={isNearestFirst}
             onToggleSort={() => setIsNearestFirst(!isNearestFirst)}
           />
-          {isNearestFirst && !origin && (
-            <MissingPositionNotice
-              message={t('location.showingRecommended')}
-              style={styles.notice}
-            />
-          )}
         </View>
         <PlaceList
           places={matches}
           unconfirmedPlaces={unconfirmed}
           scrollResetKey={JSON.stringify([filters, isNearestFirst])}
-          ListHeaderComponent={
-            isNightlife ? (
-              <AlcoholBanNotice isUpcomingOnly style={styles.banNotice} />
-            ) : null
-          }
+          ListHeaderComponent={notices}
           ListEmptyComponent={emptyView}
         />
         <FilterSheet
@@ -123,6 +126,5 @@ export function PlaceListScreen({navigation, route: {params = {}}}) {
 
 const styles = StyleSheet.create({
   controls: {paddingTop: SPACING.md},
-  notice: {marginHorizontal: SCREEN_MARGIN},
-  banNotice: {marginBottom: SPACING.md},
+  notice: {marginBottom: SPACING.md},
 });

@@ -4,6 +4,7 @@ import {ScreenHeader} from '../../Components/Common/ScreenHeader';
 import {StateView} from '../../Components/Common/StateView';
 import {RadarMap} from '../../Components/Weather/RadarMap';
 import {useLocale} from '../../Hooks/useLocale';
+import {selectIsCatalogRefreshing} from '../../Reducers/catalogSlice';
 import {refreshContent, selectIsOnline} from '../../Reducers/deviceSlice';
 import {selectWeather} from '../../Reducers/weatherSlice';
 
@@ -11,6 +12,7 @@ export function RadarScreen() {
   const {t} = useLocale();
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
+  const isRefreshing = useSelector(selectIsCatalogRefreshing);
   const radar = useSelector(selectWeather)?.radar;
   if (radar && isOnline) {
     return <RadarMap radar={radar} />;
@@ -24,6 +26,7 @@ export function RadarScreen() {
         action: {
           label: t('common.tryAgain'),
           icon: 'refresh',
+          isBusy: isRefreshing,
           onPress: () => dispatch(refreshContent()),
         },
       }

@@ -33,6 +33,7 @@ export function WeatherScreen({navigation}) {
   const areaId = useSelector(selectWeatherArea)?.id;
   const cams = useSelector(selectCams);
   const {isScrolled, scrollProps} = useIsScrolled();
+  const isLoading = !weather && !failure;
   const camsOfAreaFirst = [
     ...cams.filter(cam => cam.areaId === areaId),
     ...cams.filter(cam => cam.areaId !== areaId),
@@ -45,16 +46,16 @@ export function WeatherScreen({navigation}) {
         refreshControl={<PullToRefresh />}
         {...scrollProps}
         contentContainerStyle={styles.content}>
-        <WeatherHeader />
+        <WeatherHeader isLoading={isLoading} />
         <CatalogGate skeleton={<WeatherSkeleton />}>
-          {weather || failure ? (
+          {isLoading ? (
+            <WeatherSkeleton />
+          ) : (
             <View style={styles.reports}>
               <WeatherNotice />
               <SeaCard />
               <ReportRows />
             </View>
-          ) : (
-            <WeatherSkeleton />
           )}
           {weather?.forecast && <DailyForecast forecast={weather.forecast} />}
           <SeaGuidance />
