@@ -1,16 +1,16 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectLocalTime} from '../../Reducers/regionSelectors';
-import {formatDay} from '../../Services/formatting';
+import {capitalize, formatDay} from '../../Services/formatting';
 import {getIntervals} from '../../Services/openingHours';
 import {formatIntervals} from '../../Services/openingHoursText';
 import {SPACING} from '../../Theme/layout';
 import {Icon} from '../Common/Icon';
-import {IconTile} from '../Common/IconTile';
-import {ListRow} from '../Common/ListRow';
 import {Text} from '../Common/Text';
+import {FactRow} from './FactRow';
 import {SourceLink, describeSource} from './SourceLink';
 
 const DAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
@@ -20,6 +20,7 @@ export function WeekHours({schedule, source}) {
   const locale = useLocale();
   const {t, language} = locale;
   const today = useSelector(selectLocalTime).day;
+  const isNarrow = useIsNarrowScreen();
   const [isExpanded, setIsExpanded] = useState(false);
   const dayTexts = DAY_OFFSETS.map(offset =>
     formatIntervals(getIntervals(schedule, today + offset), locale),
@@ -29,8 +30,8 @@ export function WeekHours({schedule, source}) {
 
   return (
     <View>
-      <ListRow
-        leading={<IconTile icon="time-outline" />}
+      <FactRow
+        icon="time-outline"
         title={t(isSameDaily ? 'hours.daily' : 'hours.todaysHours', {
           hours: dayTexts[0],
         })}
@@ -46,11 +47,11 @@ export function WeekHours({schedule, source}) {
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
-        <View style={styles.week}>
+        <View style={[styles.week, isNarrow && styles.narrowWeek]}>
           {DAY_OFFSETS.map(offset => (
             <View key={offset} accessible style={styles.day}>
               <Text variant={offset === 0 ? 'label' : 'caption'}>
-                {formatDay(today + offset, language, 'weekday')}
+                {capitalize(formatDay(today + offset, language, 'weekday'))}
               </Text>
               <Text
                 variant={offset === 0 ? 'label' : 'caption'}
@@ -74,6 +75,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.lg,
     paddingBottom: SPACING.md,
   },
-  day: {flexDirection: 'row', gap: SPACING.md},
-  hours: {flex: 1},
+  narrowWeek: {paddingLeft: SPACING.lg},
+  day: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md},
+  hours: {flexGrow: 1, flexShrink: 1},
 });
