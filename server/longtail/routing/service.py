@@ -43,11 +43,6 @@ def compute_travel_times(region: Region, positions: Sequence[Position]) -> NDArr
     return directions.compute_durations(find_driving_graph_path(region), positions)
 
 
-def compute_leg(region: Region, origin: Position, destination: Position) -> Directions:
-    """Return the route whose duration `compute_travel_times` gives."""
-    return directions.compute_directions(find_driving_graph_path(region), origin, destination)
-
-
 def fetch_directions(
     graph_path: Path | None, origin: Position, destination: Position
 ) -> Directions:

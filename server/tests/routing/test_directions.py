@@ -1,8 +1,9 @@
 import pytest
 
 from longtail.regions.service import get_live_region
+from longtail.routing.directions import compute_directions
 from longtail.routing.schemas import Position
-from longtail.routing.service import compute_leg, compute_travel_times
+from longtail.routing.service import compute_travel_times, find_driving_graph_path
 from tests.support.open_data import NORTH_EAST, ROADS, SOUTH_EAST, SOUTH_WEST, build_way
 
 ROAD_DISTANCE_M = 3875
@@ -80,8 +81,12 @@ def test_travel_times_agree_with_the_legs(open_data, app, has_graph):
     with app.app_context():
         region = get_live_region("phuket")
         durations_s = compute_travel_times(region, positions)
+        graph_path = find_driving_graph_path(region)
         expected_durations_s = [
-            [compute_leg(region, origin, destination).duration_s for destination in positions]
+            [
+                compute_directions(graph_path, origin, destination).duration_s
+                for destination in positions
+            ]
             for origin in positions
         ]
 
