@@ -2,7 +2,7 @@
 
 import re
 
-from sqlalchemy import ColumnElement, Index, SQLColumnExpression, and_, func, text
+from sqlalchemy import ColumnElement, Index, SQLColumnExpression, and_, func, literal_column, text
 from sqlalchemy.dialects.postgresql import array
 
 TRIGRAM = re.compile(r"[^\W_]{3}")
@@ -15,7 +15,12 @@ def build_search_indexes(name: str, expression: str) -> tuple[Index, Index]:
     The database function `list_short_substrings` lists a text's characters and their pairs.
     """
     return (
-        Index(f"ix_{name}_trigrams", text(f"({expression}) gin_trgm_ops"), postgresql_using="gin"),
+        Index(
+            f"ix_{name}_trigrams",
+            literal_column(f"({expression})").label("searched_text"),
+            postgresql_using="gin",
+            postgresql_ops={"searched_text": "gin_trgm_ops"},
+        ),
         Index(
             f"ix_{name}_short_substrings",
             text(f"list_short_substrings({expression})"),

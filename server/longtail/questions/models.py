@@ -27,7 +27,7 @@ class Question(Post):
     __table_args__ = (
         Index(None, "created_at", "id"),
         Index(None, "tags", postgresql_using="gin"),
-        *build_search_indexes("questions_text", "title || ' ' || body"),
+        *build_search_indexes("questions_text", "(title || ' ') || body"),
     )
 
     title: Mapped[str]
