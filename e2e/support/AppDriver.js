@@ -71,11 +71,17 @@ class AppDriver {
     return this.page.evaluate(state => window.device.update(state), changes);
   }
 
-  /** Switches the language without leaving the current screen. */
+  /** Switches the interface's language, leaving the current screen and the translator as they are. */
   setLanguage(language) {
     return this.page.evaluate(payload => {
-      if (window.store.getState().settings.language !== payload) {
-        window.store.dispatch({type: 'settings/setLanguage', payload});
+      const {dispatch, getState} = window.store;
+      const {settings, speechSettings} = getState();
+      if (settings.language !== payload) {
+        dispatch({type: 'settings/setLanguage', payload});
+        dispatch({
+          type: 'speechSettings/setForeignLanguage',
+          payload: speechSettings.foreignLanguage,
+        });
       }
     }, language);
   }

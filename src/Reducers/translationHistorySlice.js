@@ -17,13 +17,13 @@ export const translationHistorySlice = createSlice({
         ...otherEntries,
       ].slice(0, MAX_ENTRY_COUNT);
     },
-    clearTranslationHistory(state) {
-      state.entries = [];
+    setTranslationHistory(state, {payload}) {
+      state.entries = payload;
     },
   },
   selectors: {selectTranslationHistory: state => state.entries},
 });
 
-export const {addToTranslationHistory, clearTranslationHistory} =
+export const {addToTranslationHistory, setTranslationHistory} =
   translationHistorySlice.actions;
 export const {selectTranslationHistory} = translationHistorySlice.selectors;

@@ -1,4 +1,8 @@
-import {buildQuiz} from '../../../src/Services/Language/lessons';
+import {PHRASEBOOK} from '../../../dev/fakes/phrasebook';
+import {
+  getLessonTexts,
+  buildQuiz,
+} from '../../../src/Services/Language/lessons';
 
 test('each question offers its meaning among four distinct options', () => {
   const cards = ['1', '2', '3', '4', '5'].map(digit => ({
@@ -25,4 +29,12 @@ test('second meaning of the same Thai text is not a wrong option', () => {
   const {options} = buildQuiz(cards).find(({card}) => card.meaning === 'Hello');
 
   expect(options).not.toContain('Goodbye');
+});
+
+test('lesson without Russian texts shows the English ones', () => {
+  expect(getLessonTexts(PHRASEBOOK.lessons[0], 'ru')).toEqual({
+    title: 'First words',
+    summary: 'Greet and thank people.',
+    note: undefined,
+  });
 });

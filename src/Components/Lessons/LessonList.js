@@ -6,7 +6,7 @@ import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {selectLessonProgress} from '../../Reducers/lessonProgressSlice';
 import {selectPhrasebook} from '../../Reducers/phrasebookSlice';
-import {isLessonPassed} from '../../Services/Language/lessons';
+import {getLessonTexts, isLessonPassed} from '../../Services/Language/lessons';
 import {ROUTES} from '../../Services/routeNames';
 import {TONES} from '../../Theme/colors';
 import {RADII, SPACING} from '../../Theme/layout';
@@ -34,10 +34,11 @@ function LessonRow({lesson, number, progress, isNext}) {
       ? t('lessons.cardPosition', {position: progress.cardIndex + 1, total})
       : t('lessons.cardCount', {count: total});
   }
+  const texts = getLessonTexts(lesson, language);
 
   return (
     <Card
-      aria-label={`${lesson.title[language]}, ${describeProgress()}`}
+      aria-label={`${texts.title}, ${describeProgress()}`}
       onPress={() => navigation.navigate(ROUTES.LESSON, {lessonId: lesson.id})}
       style={styles.row}>
       <View style={[styles.number, {backgroundColor: colors[backgroundColor]}]}>
@@ -50,9 +51,9 @@ function LessonRow({lesson, number, progress, isNext}) {
         )}
       </View>
       <View style={styles.texts}>
-        <Text variant="subheading">{lesson.title[language]}</Text>
+        <Text variant="subheading">{texts.title}</Text>
         <Text variant="caption" color="textSecondary">
-          {lesson.summary[language]}
+          {texts.summary}
         </Text>
         <View style={styles.badges}>
           {isNext && <Badge tone="warning" label={t('lessons.upNext')} />}

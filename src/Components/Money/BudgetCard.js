@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {useHomeMoney} from '../../Hooks/useHomeMoney';
+import {useIsLargeText} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {selectTripExpenses} from '../../Reducers/budgetsSlice';
@@ -20,9 +21,10 @@ import {SpendingBar} from './SpendingBar';
 function CategoryTotal({category, spentThb}) {
   const {t, language} = useLocale();
   const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
-    <View style={styles.category}>
+    <View accessible style={[styles.category, isLargeText && styles.fullWidth]}>
       <View
         style={[
           styles.dot,
@@ -54,7 +56,7 @@ export function BudgetCard({trip, onPress}) {
           variant={isRow ? 'heading' : 'label'}
           color={isRow ? 'textPrimary' : 'textSecondary'}
           numberOfLines={2}
-          style={styles.title}>
+          style={styles.heading}>
           {isRow ? trip.name : t('budget.remaining')}
         </Text>
         <Badge
@@ -91,7 +93,13 @@ export function BudgetCard({trip, onPress}) {
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.xs, padding: SPACING.lg},
-  header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  heading: {flexGrow: 1, flexShrink: 1},
   title: {flex: 1},
   categories: {
     flexDirection: 'row',
@@ -107,5 +115,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
   },
+  fullWidth: {flexBasis: '100%'},
   dot: {width: 8, height: 8, borderRadius: RADII.pill},
 });

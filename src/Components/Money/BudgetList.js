@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useRequireSignIn} from '../../Hooks/useRequireSignIn';
 import {selectBudgetTrips} from '../../Reducers/budgetsSlice';
@@ -20,6 +21,8 @@ export function BudgetList() {
   const {t} = useLocale();
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
+  // Stacked, the tools would push the budgets out of view.
+  const isNarrow = useIsNarrowScreen();
   const trips = useSelector(selectBudgetTrips);
   const startAction = {
     icon: 'add',
@@ -33,7 +36,7 @@ export function BudgetList() {
   return (
     <ScreenScroll refreshControl={<PullToRefresh />}>
       <SyncNotice />
-      <MoneyTools />
+      {!isNarrow && <MoneyTools />}
       {trips.map(trip => (
         <BudgetCard
           key={trip.id}
@@ -60,6 +63,7 @@ export function BudgetList() {
           message={t('budget.limitMessage')}
         />
       )}
+      {isNarrow && <MoneyTools />}
     </ScreenScroll>
   );
 }

@@ -15,9 +15,8 @@ import {SPACING} from '../../Theme/layout';
 import {EXPENSE_THEMES} from '../../Theme/moneyTheme';
 import {RowGroup} from '../Common/Card';
 import {IconTile} from '../Common/IconTile';
-import {ListRow} from '../Common/ListRow';
 import {Text} from '../Common/Text';
-import {AmountPair} from './AmountPair';
+import {AmountListRow} from './AmountListRow';
 
 function ExpenseRow({expense}) {
   const {t, language} = useLocale();
@@ -28,23 +27,21 @@ function ExpenseRow({expense}) {
   const categoryName = t(`expense.categories.${category}`);
 
   return (
-    <ListRow
+    <AmountListRow
       title={note ?? categoryName}
       subtitle={joinDetails(
         note && categoryName,
         failure && t('budget.notBackedUp'),
       )}
       leading={<IconTile {...EXPENSE_THEMES[category]} />}
-      trailing={
-        <AmountPair
-          bahtText={formatMoney(amountThb, BAHT, language)}
-          foreignText={
-            currency === BAHT
-              ? formatHomeMoney(amountThb)
-              : formatMoney(amount, currency, language)
-          }
-        />
+
+      bahtText={formatMoney(amountThb, BAHT, language)}
+      foreignText={
+        currency === BAHT
+          ? formatHomeMoney(amountThb)
+          : formatMoney(amount, currency, language)
       }
+
       onPress={() =>
         navigation.navigate(ROUTES.EXPENSE_FORM, {tripId, expenseId: id})
       }

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
 import {useHomeMoney} from '../../Hooks/useHomeMoney';
+import {useIsLargeText} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {BAHT} from '../../Services/Money/currencies';
 import {formatMoney} from '../../Services/Money/moneyText';
@@ -15,9 +16,12 @@ const EXAMPLE_AMOUNT_THB = 100;
 
 function ToolCard({route, icon, title, subtitle}) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
-    <Card onPress={() => navigation.navigate(route)} style={styles.card}>
+    <Card
+      onPress={() => navigation.navigate(route)}
+      style={[styles.card, isLargeText && styles.fullWidth]}>
       <IconTile icon={icon} />
       <View style={styles.texts}>
         <Text variant="label">{title}</Text>
@@ -67,5 +71,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.sm,
   },
+  fullWidth: {flexBasis: '100%'},
   texts: {flex: 1},
 });

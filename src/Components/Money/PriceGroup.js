@@ -12,9 +12,8 @@ import {SPACING} from '../../Theme/layout';
 import {PRICE_THEMES} from '../../Theme/moneyTheme';
 import {RowGroup} from '../Common/Card';
 import {IconTile} from '../Common/IconTile';
-import {ListRow} from '../Common/ListRow';
 import {Text} from '../Common/Text';
-import {AmountPair} from './AmountPair';
+import {AmountListRow} from './AmountListRow';
 
 function PriceRow({price}) {
   const {t, language} = useLocale();
@@ -25,19 +24,17 @@ function PriceRow({price}) {
     rate && rangeThb.map(amountThb => convertFromThb(amountThb, rate));
 
   return (
-    <ListRow
+    <AmountListRow
       role="link"
       title={price.title}
       subtitle={`${price.detail}\n${formatSourceDate(price.source.date, language)}`}
       accessibilityHint={t('prices.sourceHint')}
-      trailing={
-        <AmountPair
-          bahtText={formatMoneyRange(rangeThb, BAHT, language)}
-          foreignText={
-            homeRange && formatMoneyRange(homeRange, rate.quote, language)
-          }
-        />
+
+      bahtText={formatMoneyRange(rangeThb, BAHT, language)}
+      foreignText={
+        homeRange && formatMoneyRange(homeRange, rate.quote, language)
       }
+
       onPress={() => openUrl(price.source.url)}
     />
   );

@@ -16,7 +16,7 @@ import {
 } from '../../Reducers/lessonProgressSlice';
 import {selectPhrasebook} from '../../Reducers/phrasebookSlice';
 import {selectSpeechSettings} from '../../Reducers/speechSettingsSlice';
-import {listLessonCards} from '../../Services/Language/lessons';
+import {getLessonTexts, listLessonCards} from '../../Services/Language/lessons';
 
 /** Route params: `lessonId`. */
 export function LessonScreen({navigation, route}) {
@@ -42,15 +42,16 @@ export function LessonScreen({navigation, route}) {
     dispatch(recordQuizScore({lessonId, score}));
     setStage({name: 'result', score});
   }
+  const texts = getLessonTexts(lesson, language);
 
   return (
     <Screen>
-      <ScreenHeader title={lesson.title[language]} />
+      <ScreenHeader title={texts.title} />
       {stage.name === 'cards' && (
         <LessonCards
           cards={cards}
           cardIndex={Math.min(progress?.cardIndex ?? 0, cards.length - 1)}
-          note={lesson.note?.[language]}
+          note={texts.note}
           voice={voice}
           onChangeIndex={cardIndex =>
             dispatch(setLessonCardIndex({lessonId, cardIndex}))

@@ -21,10 +21,11 @@ import {useLocale} from '../../Hooks/useLocale';
 import {useTranslator} from '../../Hooks/useTranslator';
 import {useVoice} from '../../Hooks/useVoice';
 import {selectSpeechSettings} from '../../Reducers/speechSettingsSlice';
+import {showToast} from '../../Reducers/toastSlice';
 import {
   addToTranslationHistory,
-  clearTranslationHistory,
   selectTranslationHistory,
+  setTranslationHistory,
 } from '../../Reducers/translationHistorySlice';
 import {isSentence} from '../../Services/Language/translation';
 import {ROUTES} from '../../Services/routeNames';
@@ -81,6 +82,16 @@ export function TranslateScreen({navigation}) {
     />
   );
 
+  function clearHistory() {
+    dispatch(setTranslationHistory([]));
+    dispatch(
+      showToast({
+        textKey: 'translator.historyCleared',
+        undoAction: setTranslationHistory(history),
+      }),
+    );
+  }
+
   return (
     <Screen>
       <ScreenHeader
@@ -132,7 +143,7 @@ export function TranslateScreen({navigation}) {
           <Section
             title={t('translator.history')}
             actionLabel={t('translator.clearHistory')}
-            onAction={() => dispatch(clearTranslationHistory())}>
+            onAction={clearHistory}>
             {history.map(renderRow)}
           </Section>
         )}

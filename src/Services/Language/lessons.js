@@ -6,6 +6,16 @@ const PASS_RATIO = 0.7;
 export const getPassScore = questionCount =>
   Math.ceil(questionCount * PASS_RATIO);
 
+/** Returns the lesson's `title`, `summary` and `note` in `language`, or else in English. */
+export function getLessonTexts({title, summary, note}, language) {
+  const selectText = texts => texts?.[language] ?? texts?.en;
+  return {
+    title: selectText(title),
+    summary: selectText(summary),
+    note: selectText(note),
+  };
+}
+
 export function isLessonPassed(lesson, progress) {
   return (progress?.bestScore ?? 0) >= getPassScore(lesson.phrases.length);
 }
