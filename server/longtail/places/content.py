@@ -11,7 +11,7 @@ from longtail.photos.service import replace_photo_credits
 from longtail.places.duplicates import withdraw_curated_duplicates
 from longtail.places.models import Place
 from longtail.places.records import PlaceRecord
-from longtail.regions.models import Region
+from longtail.regions.models import Area, Region
 from longtail.regions.service import AreaIndex, list_areas
 
 COPIED_FIELDS = {
@@ -53,6 +53,16 @@ def apply_record(place: Place, record: PlaceRecord) -> None:
     }
 
 
+def reassign_directory_entries(region: Region, area_index: AreaIndex) -> None:
+    """Move entries out of withdrawn areas, because the app requires each place's area."""
+    statement = select(Place).filter_by(region_id=region.id, is_curated=False, is_withdrawn=False)
+    for place in db.session.scalars(statement.join(Area).where(Area.is_withdrawn)):
+        if area_id := area_index.find_area_id(place.lat, place.lng):
+            place.area_id = area_id
+        else:
+            place.is_withdrawn = True
+
+
 def import_places(region: Region, region_directory: Path) -> int:
     """Upsert the listed places and withdraw the other curated ones. Returns the number listed."""
     paths = list_yaml_paths(find_path(region_directory, "places"))
@@ -82,6 +92,7 @@ def import_places(region: Region, region_directory: Path) -> int:
         if place.region_id == region.id:
             place.is_withdrawn = True
     db.session.flush()
+    reassign_directory_entries(region, area_index)
     withdraw_curated_duplicates(region)
     replace_photo_credits(region, {item.record.id: item.record.photos for item in loaded_places})
     return len(loaded_places)

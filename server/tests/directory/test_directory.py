@@ -4,7 +4,7 @@ import pytest
 
 from longtail.directory.entries import parse_hours
 from longtail.directory.overpass import read_overpass_file
-from tests.support.content import SOURCE, build_place
+from tests.support.content import SOURCE, build_area, build_place
 from tests.support.open_data import SHARED_OPEN_DATA, build_element, requires_shared_data
 
 
@@ -127,6 +127,25 @@ def test_entry_missing_from_a_newer_file_is_withdrawn(open_data, content):
     open_data.import_elements(build_element())
 
     open_data.import_elements()
+
+    assert content.get_catalog()["withdrawnPlaces"] == [{"id": "osm-n1", "name": "Baan Rim Lay"}]
+
+
+def test_entry_of_a_removed_area_moves_to_the_area_that_contains_it(open_data, content):
+    open_data.import_elements(build_element())
+    content.write_records("phuket/areas.yaml", [build_area(id="kata-karon")])
+
+    content.run_import()
+
+    assert [place["areaId"] for place in list_places(content)] == ["kata-karon"]
+
+
+def test_entry_outside_every_remaining_area_is_withdrawn(open_data, content):
+    open_data.import_elements(build_element())
+    boundary = [[[98.28, 7.88], [98.32, 7.88], [98.32, 7.91], [98.28, 7.91]]]
+    content.write_records("phuket/areas.yaml", [build_area(id="patong", boundary=boundary)])
+
+    content.run_import()
 
     assert content.get_catalog()["withdrawnPlaces"] == [{"id": "osm-n1", "name": "Baan Rim Lay"}]
 
