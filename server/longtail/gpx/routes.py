@@ -31,6 +31,6 @@ def import_gpx(files_data: GpxUpload) -> Response:
         body = parser_pool.run_function(convert_gpx_to_json, files_data.file.read())
     except GpxError as error:
         raise ApiError(
-            422, error.code, max_megabytes=MAX_MEGABYTES, max_count=f"{MAX_POINT_COUNT:,}"
+            422, error.code, max_megabytes=MAX_MEGABYTES, max_count=MAX_POINT_COUNT
         ) from error
     return Response(body, mimetype="application/json")

@@ -46,6 +46,18 @@ def test_file_just_over_20_mb_is_refused_with_the_limit(member_client):
     assert "20 MB" in response.json["message"]
 
 
+def test_point_limit_has_no_comma_that_german_reads_as_a_decimal(member_client):
+    data = build_gpx("<trkpt/>" * (MAX_POINT_COUNT + 1))
+
+    response = member_client.post(
+        "/api/v1/gpx-imports",
+        data={"file": (BytesIO(data), "route.gpx")},
+        headers={"Accept-Language": "de"},
+    )
+
+    assert response.json["message"].endswith("Die Grenze liegt bei 200000.")
+
+
 def test_guest_cannot_import(client):
     assert post_gpx(client, build_gpx(TRACK)).status_code == 401
 
