@@ -84,6 +84,20 @@ test('a comma after "no" keeps a request from matching the refusal', () => {
   expect(findExactPhrase(phrasebook, 'No, sugar please', 'en')).toBeNull();
 });
 
+test.each([
+  ['th', 'ไม่เผ็ด', 'ไม่, เผ็ด'],
+  ['ru', 'Не острое', 'Не, острое'],
+])(
+  'a comma after the negation in %s keeps a request from matching "%s"',
+  (language, phraseText, text) => {
+    const phrase = {texts: {[language]: phraseText}, romanised: ''};
+    const phrasebook = {phrases: [phrase]};
+
+    expect(findExactPhrase(phrasebook, phraseText, language)).toEqual({phrase});
+    expect(findExactPhrase(phrasebook, text, language)).toBeNull();
+  },
+);
+
 test('a number with a separator is not copied between Thai and German', async () => {
   const languages = {sourceLanguage: 'th', targetLanguage: 'de'};
 

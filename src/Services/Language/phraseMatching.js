@@ -15,7 +15,7 @@ const CONTRACTIONS = [
 const PUNCTUATION = /[.,:](?!\d)|[!?;"“”«»„()…。，！？、]/g;
 // "No, sugar please" asks for sugar, and "No sugar please" refuses it.
 const DETACHED_NEGATION =
-  /(^|\s)(no|nein|нет|不)\s*[,.!;，。！]+\s*(?=[^\s,.!;，。！])/g;
+  /(^|\s)(no|nein|нет|не|ไม่|不)\s*[,.!;，。！]+\s*(?=[^\s,.!;，。！])/g;
 const THAI_PARTICLE = /(ครับ|ค่ะ|คะ)$/;
 const UNSPACED_LANGUAGES = ['th', 'zh'];
 
