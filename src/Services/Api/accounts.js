@@ -1,3 +1,5 @@
+import {PHOTO_UPLOAD_TIMEOUT_MS} from './client';
+
 /** @typedef {import('./schema').Profile} Profile */
 
 export async function requestSignInCode(client, email) {
@@ -33,8 +35,11 @@ export async function putProfile(client, update) {
 export async function putAvatar(client, uploadPart) {
   const form = new FormData();
   form.append('photo', uploadPart);
-  const headers = {'Content-Type': 'multipart/form-data'};
-  return (await client.put('/profile/avatar', form, {headers})).data;
+  const response = await client.put('/profile/avatar', form, {
+    headers: {'Content-Type': 'multipart/form-data'},
+    timeout: PHOTO_UPLOAD_TIMEOUT_MS,
+  });
+  return response.data;
 }
 
 export async function deleteAvatar(client) {

@@ -1,11 +1,10 @@
-// A photo takes longer than an ordinary request on a weak mobile connection.
-const UPLOAD_TIMEOUT_MS = 60000;
+import {PHOTO_UPLOAD_TIMEOUT_MS} from './client';
 
 export async function putMemberPhoto(client, photoId, uploadPart) {
   const form = new FormData();
   form.append('photo', uploadPart);
   await client.put(`/member-photos/${photoId}`, form, {
     headers: {'Content-Type': 'multipart/form-data'},
-    timeout: UPLOAD_TIMEOUT_MS,
+    timeout: PHOTO_UPLOAD_TIMEOUT_MS,
   });
 }
