@@ -5,7 +5,7 @@ from typing import TypeVar
 from uuid import UUID
 
 from apiflask.types import ResponsesType
-from sqlalchemy import ForeignKey, select
+from sqlalchemy import ForeignKey, func, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from longtail.accounts.models import Profile
@@ -45,6 +45,10 @@ RecordT = TypeVar("RecordT", bound=MemberRecord)
 def lock_member_records(owner: Profile) -> None:
     """Serialise `owner`'s writes until the transaction ends, so that limits and tombstones hold."""
     db.session.execute(select(Profile.id).filter_by(id=owner.id).with_for_update(key_share=True))
+
+
+def count_records(model: type[MemberRecord], owner: Profile) -> int:
+    return db.session.execute(select(func.count()).where(model.user_id == owner.id)).scalar_one()
 
 
 def is_deleted(record_id: UUID, owner: Profile) -> bool:

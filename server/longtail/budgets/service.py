@@ -1,22 +1,18 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from longtail.accounts.models import Profile
 from longtail.budgets import schemas
 from longtail.budgets.models import BudgetTrip, Expense
 from longtail.errors import ApiError
 from longtail.extensions import db
-from longtail.member_records import MemberRecord, find_record
+from longtail.member_records import count_records, find_record
 
 # The limits bound a member's list, which is therefore not paginated.
 MAX_TRIP_COUNT = 50
 MAX_EXPENSE_COUNT = 5000
-
-
-def count_records(model: type[MemberRecord], owner: Profile) -> int:
-    return db.session.execute(select(func.count()).where(model.user_id == owner.id)).scalar_one()
 
 
 def list_trips(owner: Profile) -> list[schemas.BudgetTrip]:

@@ -10,7 +10,7 @@ from longtail.extensions import db
 from longtail.itineraries import schemas
 from longtail.itineraries.generation import start_generation
 from longtail.itineraries.models import MAX_DAY_COUNT, Itinerary, ItineraryStatus, ItineraryStop
-from longtail.member_records import find_record
+from longtail.member_records import count_records, find_record
 from longtail.places.models import Place
 from longtail.regions.models import Area
 from longtail.regions.service import get_live_region
@@ -76,8 +76,7 @@ def save_itinerary(itinerary_id: UUID, data: schemas.ItineraryInput, owner: Prof
     validate_dates(data)
     validate_references(data)
     if itinerary is None:
-        count_query = select(func.count()).where(Itinerary.user_id == owner.id)
-        if db.session.execute(count_query).scalar_one() >= MAX_ITINERARY_COUNT:
+        if count_records(Itinerary, owner) >= MAX_ITINERARY_COUNT:
             raise ApiError(422, "itinerary_limit_reached", max_count=MAX_ITINERARY_COUNT)
         itinerary = Itinerary(id=itinerary_id, user_id=owner.id)
 

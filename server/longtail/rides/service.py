@@ -1,12 +1,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Text, func, select
+from sqlalchemy import Text, select
 
 from longtail.accounts.models import Profile
 from longtail.errors import ApiError
 from longtail.extensions import db
-from longtail.member_records import find_record
+from longtail.member_records import count_records, find_record
 from longtail.rides.models import MIN_DISTANCE_M, Ride
 from longtail.rides.schemas import RideInput
 from longtail.trails.service import require_trail
@@ -33,8 +33,7 @@ def get_track_json(ride_id: UUID, owner: Profile) -> str:
 def create_ride(ride_id: UUID, ride_input: RideInput, owner: Profile) -> Ride:
     if ride_input.points is None:
         raise ApiError(422, "ride_points_missing")
-    count_query = select(func.count()).where(Ride.user_id == owner.id)
-    if db.session.execute(count_query).scalar_one() >= MAX_RIDE_COUNT:
+    if count_records(Ride, owner) >= MAX_RIDE_COUNT:
         raise ApiError(422, "ride_limit_reached", max_count=MAX_RIDE_COUNT)
     return Ride(id=ride_id, user_id=owner.id)
 

@@ -1,11 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from longtail.accounts.models import Profile
 from longtail.errors import ApiError
 from longtail.extensions import db
-from longtail.member_records import find_record
+from longtail.member_records import count_records, find_record
 from longtail.members.service import select_visible_posts, serialize_member
 from longtail.pagination import fetch_page
 from longtail.trail_tips import schemas
@@ -45,8 +45,7 @@ def save_tip(tip_id: UUID, tip_input: schemas.TrailTipInput, owner: Profile) -> 
         tip.body = tip_input.body
         return
     require_trail(tip_input.trail_id)
-    count_query = select(func.count()).where(TrailTip.user_id == owner.id)
-    if db.session.execute(count_query).scalar_one() >= MAX_TIP_COUNT:
+    if count_records(TrailTip, owner) >= MAX_TIP_COUNT:
         raise ApiError(422, "tip_limit_reached", max_count=MAX_TIP_COUNT)
     db.session.add(
         TrailTip(id=tip_id, user_id=owner.id, trail_id=tip_input.trail_id, body=tip_input.body)

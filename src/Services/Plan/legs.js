@@ -1,5 +1,6 @@
 /** Travel between two stops, and the files that keep its road for offline use. */
 import {measureDistanceM} from '../distance';
+import {deleteUnlistedFiles} from '../fileDownload';
 import {MEMBER_DIRECTORY} from '../imageStorage';
 
 /**
@@ -99,11 +100,7 @@ export function writeRoad(fileSystem, key, road) {
   );
 }
 
-export async function deleteUnusedRoads(fileSystem, usedKeys) {
+export function deleteUnusedRoads(fileSystem, usedKeys) {
   const usedNames = new Set(usedKeys.map(getRoadFileName));
-  for (const name of await fileSystem.listNames(ROAD_DIRECTORY)) {
-    if (!usedNames.has(name)) {
-      await fileSystem.remove(`${ROAD_DIRECTORY}/${name}`);
-    }
-  }
+  return deleteUnlistedFiles(fileSystem, ROAD_DIRECTORY, usedNames);
 }

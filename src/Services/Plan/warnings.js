@@ -1,7 +1,7 @@
-import {MINUTES_PER_DAY, getMonth} from '../localTime';
+import {MINUTES_PER_DAY} from '../localTime';
 import {countMinutesBetween, getOpenStatus, isInSeason} from '../openingHours';
+import {getSeaSeason} from '../sea';
 
-const MONSOON_MONTHS = [5, 6, 7, 8, 9, 10];
 const TWILIGHT_MINUTES = 23;
 const DAYLIGHT_CATEGORIES = ['beach', 'viewpoint', 'nature'];
 const CATEGORIES_WITHOUT_HOURS = ['beach', 'viewpoint', 'island', 'hotel'];
@@ -9,7 +9,7 @@ const ALCOHOL_CATEGORIES = ['bar', 'nightlife', 'beach_club'];
 // These inform; every other warning means that the stop cannot be made as planned.
 const ADVISORY_WARNINGS = ['ripCurrents', 'hoursUnknown'];
 
-export const isMonsoon = day => MONSOON_MONTHS.includes(getMonth(day));
+export const isMonsoon = day => getSeaSeason(day) === 'monsoon';
 export const isConflict = warning => !ADVISORY_WARNINGS.includes(warning);
 
 function findHoursWarning({place, startMinute, stop}, day) {
