@@ -8,7 +8,7 @@ from flask import request
 from longtail import images
 from longtail.errors import ApiError
 from longtail.extensions import db
-from longtail.geodata.process_pool import ProcessPool
+from longtail.process_pool import ProcessPool
 
 MULTIPART_OVERHEAD_BYTE_COUNT = 64 * 1024
 

@@ -1,7 +1,7 @@
 import os
 import signal
 
-from longtail.geodata.process_pool import ProcessPool
+from longtail.process_pool import ProcessPool
 
 
 def test_pool_replaces_a_process_that_was_killed():

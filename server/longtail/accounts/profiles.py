@@ -11,8 +11,8 @@ from longtail.accounts import schemas
 from longtail.accounts.models import Profile
 from longtail.config import get_settings
 from longtail.extensions import db
-from longtail.geodata.storage import write_atomically
 from longtail.localization import Language, translate_message
+from longtail.media_files import write_atomically
 from longtail.uploads import encode_upload
 
 AVATAR_SIZE_PX = 384

@@ -13,10 +13,10 @@ from longtail.dictionary.models import DictionaryEntry, DictionaryImport, Exampl
 from longtail.dictionary.senses import choose_senses
 from longtail.dictionary.tsv import read_rows
 from longtail.extensions import db
-from longtail.geodata.process_pool import ProcessPool
-from longtail.geodata.storage import compute_file_digest
+from longtail.media_files import compute_file_digest
 from longtail.phrasebook import words
 from longtail.phrasebook.schemas import PhraseLanguage
+from longtail.process_pool import ProcessPool
 
 DICTIONARY_FILE_NAME = "volubilis.tsv.gz"
 FREQUENCIES_FILE_NAME = "thai_word_frequencies.tsv.gz"

@@ -1,1 +1,1 @@
-"""What tiles and routing share: projection, the basemap reader, storage and process pools."""
+"""What tiles and routing share: the projection and the basemap reader."""

@@ -21,7 +21,7 @@ from shapely.geometry.base import BaseGeometry
 
 from longtail.content_files import ContentError
 from longtail.geodata.mercator import Bounds, Tile
-from longtail.geodata.storage import compute_digest
+from longtail.media_files import compute_digest
 
 LAYER_NAMES = ("earth", "water", "landuse", "roads", "buildings", "places", "pois")
 # Polygons overlap their neighbours by this share of a tile, so that no hairline shows between them.

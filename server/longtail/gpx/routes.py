@@ -4,9 +4,9 @@ from flask import Response, request
 from longtail.accounts.sessions import token_auth
 from longtail.errors import ApiError
 from longtail.extensions import db, limiter
-from longtail.geodata.process_pool import ProcessPool
 from longtail.gpx.parser import MAX_BYTE_COUNT, MAX_MEGABYTES, GpxError, convert_gpx_to_json
 from longtail.gpx.schemas import MAX_POINT_COUNT, GpxRoute, GpxUpload
+from longtail.process_pool import ProcessPool
 from longtail.uploads import MULTIPART_OVERHEAD_BYTE_COUNT
 
 blueprint = APIBlueprint("gpx", __name__)

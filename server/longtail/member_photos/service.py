@@ -10,8 +10,8 @@ from longtail.config import API_PREFIX, get_settings
 from longtail.database import get_utc_now
 from longtail.errors import ApiError
 from longtail.extensions import db
-from longtail.geodata.storage import write_atomically
 from longtail.images import encode_variants
+from longtail.media_files import write_atomically
 from longtail.member_photos import schemas
 from longtail.member_photos.models import MemberPhoto
 from longtail.member_records import find_record

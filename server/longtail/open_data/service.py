@@ -7,8 +7,8 @@ from longtail.content_paths import find_path
 from longtail.directory.service import import_directory
 from longtail.geodata.basemap import Basemap
 from longtail.geodata.mercator import project_bbox
-from longtail.geodata.process_pool import ProcessPool
 from longtail.photos.service import import_photo_files
+from longtail.process_pool import ProcessPool
 from longtail.regions.models import Region
 from longtail.routing.exclusions import load_excluded_area
 from longtail.routing.storage import get_graph_directory, set_graph_digest, store_graphs

@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 
 from longtail.config import get_settings
 from longtail.extensions import db
-from longtail.geodata.storage import delete_unused_files
+from longtail.media_files import delete_unused_files
 from longtail.packs.manifest import Manifest, build_manifest
 from longtail.packs.models import MapPack, PackArchive
 

@@ -8,7 +8,7 @@ from pathlib import Path
 
 from longtail.extensions import db
 from longtail.geodata.mercator import Bounds, list_tiles
-from longtail.geodata.storage import compute_digest
+from longtail.media_files import compute_digest
 from longtail.packs.models import MapPack, PackKind
 from longtail.photos.service import list_photos
 from longtail.photos.variants import get_variant_path

@@ -4,8 +4,8 @@ import hashlib
 from pathlib import Path
 
 from longtail.config import get_settings
-from longtail.geodata.storage import write_atomically
 from longtail.images import encode_variants
+from longtail.media_files import write_atomically
 
 DIGEST_LENGTH = 20
 # Ordered from large to small: each variant is resized from the previous one.

@@ -3,7 +3,7 @@ import gzip
 from sqlalchemy import delete, select
 
 from longtail.extensions import db
-from longtail.geodata.storage import compute_digest
+from longtail.media_files import compute_digest
 from longtail.phrasebook.models import PhrasebookSnapshot
 from longtail.phrasebook.schemas import Phrasebook
 

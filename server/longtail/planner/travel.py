@@ -9,7 +9,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from longtail.config import get_settings
-from longtail.geodata.storage import compute_digest, delete_unused_files, write_atomically
+from longtail.media_files import compute_digest, delete_unused_files, write_atomically
 from longtail.places.models import Place
 from longtail.regions.models import Area, Region
 from longtail.routing.schemas import Position

@@ -7,7 +7,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from longtail.extensions import db
-from longtail.geodata.process_pool import ProcessPool
+from longtail.process_pool import ProcessPool
 from longtail.regions.models import Region
 from longtail.regions.service import list_live_regions
 from longtail.routing import directions

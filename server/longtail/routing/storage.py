@@ -9,7 +9,7 @@ from sqlalchemy import delete, select
 from longtail.config import get_settings
 from longtail.extensions import db
 from longtail.geodata.basemap import Basemap
-from longtail.geodata.storage import (
+from longtail.media_files import (
     compute_digest,
     compute_file_digest,
     delete_unused_files,

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from pathlib import Path
 
 from longtail.geodata.mercator import Tile
-from longtail.geodata.storage import write_atomically
+from longtail.media_files import write_atomically
 from longtail.tiles.palette import Style
 from longtail.tiles.renderer import RenderInputs, load_renderer
 

@@ -13,7 +13,7 @@ import shapely
 from shapely.geometry.base import BaseGeometry
 
 from longtail.geodata.mercator import Bounds, Geometries
-from longtail.geodata.storage import write_atomically
+from longtail.media_files import write_atomically
 
 MIN_ZOOM = 8
 MAX_ZOOM = 17

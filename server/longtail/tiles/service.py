@@ -6,8 +6,8 @@ from sqlalchemy import select
 from longtail.config import get_settings
 from longtail.extensions import db
 from longtail.geodata.mercator import Tile, get_tile_ranges, list_tiles
-from longtail.geodata.process_pool import ProcessPool
-from longtail.geodata.storage import compute_digest, delete_unused_files
+from longtail.media_files import compute_digest, delete_unused_files
+from longtail.process_pool import ProcessPool
 from longtail.regions.models import Region, RegionStatus
 from longtail.tiles.cache import TileSet, prune_cache
 from longtail.tiles.features import MAX_ZOOM, MIN_ZOOM

@@ -9,7 +9,7 @@ from longtail.config import get_settings
 from longtail.extensions import db
 from longtail.geodata.basemap import Basemap
 from longtail.geodata.mercator import project_bbox
-from longtail.geodata.storage import compute_digest, compute_file_digest
+from longtail.media_files import compute_digest, compute_file_digest
 from longtail.places.service import list_curated_places
 from longtail.regions.models import Region
 from longtail.regions.service import list_areas

@@ -1,4 +1,4 @@
-"""Derived map files under MEDIA_DIRECTORY, named by a digest of their inputs."""
+"""Digests, atomic writes and cleanup of the files under MEDIA_DIRECTORY."""
 
 import hashlib
 import time
