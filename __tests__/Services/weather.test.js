@@ -37,7 +37,7 @@ test('hours after the fetch, the hourly forecast stands for now', () => {
   expect(findConditions(FORECAST, toMs('14:30')).temperatureC).toBe(33);
 });
 
-test('forecast that has run out says nothing about now', () => {
+test('expired forecast gives no current conditions', () => {
   expect(findConditions(FORECAST, toMs('15:00'))).toBeNull();
 });
 

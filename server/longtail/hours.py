@@ -54,7 +54,7 @@ class Hours(ApiSchema):
     closures: list[Closure] = Field(default=[], description="Dates on which no interval starts.")
 
 
-def tidy_spelling(expression: str) -> str:
+def normalize_spelling(expression: str) -> str:
     expression = " ".join(expression.split()).strip(";, ")
     for pattern, replacement in SPELLING_CORRECTIONS:
         expression = re.sub(pattern, replacement, expression, flags=re.IGNORECASE)
@@ -121,7 +121,7 @@ def find_closures(
 @lru_cache(maxsize=4096)
 def normalize_hours(expression: str, today: date) -> Hours:
     """Evaluate `expression` from the day before `today`, whose hours can pass midnight."""
-    expression = tidy_spelling(expression)
+    expression = normalize_spelling(expression)
     if not validate(expression):
         raise HoursError(f"{expression!r} is not valid opening_hours syntax")
     if INDEFINITE_TIME.search(expression):

@@ -16,7 +16,7 @@ const METRES_PER_PRIORITY_POINT = 3000;
 const REPEATED_CATEGORY_PENALTY = 1.5;
 const NEARBY_COUNT = 8;
 const NEARBY_RADIUS_M = 5000;
-// These have no door to close, so daylight stands in for unknown hours.
+// With unknown hours, these categories count as open from sunrise to sunset.
 const OPEN_AIR_CATEGORIES = ['beach', 'viewpoint'];
 
 function isAvailable(place, time, timeOfDay) {

@@ -37,7 +37,7 @@ MAX_BASIC_COST = 1
 MAX_ALTERNATIVE_COUNT = 3
 POSITION_COST = 2
 # A sense within this cost of the best one is common enough to be the one that a sentence means.
-RIVAL_COST_MARGIN = 3
+AMBIGUITY_COST_MARGIN = 3
 # A costlier sense is often literary or figurative, as "heated" for angry. A noun seldom is.
 MAX_NOUN_COST = 7
 MAX_OTHER_COST = 4
@@ -167,8 +167,10 @@ def choose_sense(candidates: list[Candidate], language: PhraseLanguage, term: st
         return best.sense
     if best.cost > (MAX_NOUN_COST if best.sense.word_class == "n" else MAX_OTHER_COST):
         return None
-    rivals = [item.sense for item in candidates if item.cost <= best.cost + RIVAL_COST_MARGIN]
-    return best.sense if all(have_same_meaning(best.sense, rival) for rival in rivals) else None
+    max_cost = best.cost + AMBIGUITY_COST_MARGIN
+    candidate_senses = [item.sense for item in candidates if item.cost <= max_cost]
+    is_unambiguous = all(have_same_meaning(best.sense, sense) for sense in candidate_senses)
+    return best.sense if is_unambiguous else None
 
 
 def read_common_senses() -> dict[TermKey, Sense]:

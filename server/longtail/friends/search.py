@@ -26,7 +26,7 @@ def search_members(query: str, searcher: Profile) -> list[Member]:
         Profile.deletion_requested_at.is_(None),
     )
     exact_matches = findable_ids.where(func.lower(Profile.display_name) == func.lower(name))
-    # Materialised, or the limit would make PostgreSQL hope for early matches in a table scan.
+    # Materialised, because with the LIMIT PostgreSQL would choose a sequential scan.
     partial_matches = (
         findable_ids.where(build_substring_condition(Profile.display_name, name))
         .cte()

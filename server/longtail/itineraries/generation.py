@@ -1,4 +1,4 @@
-"""The life of a generation: a row with a deadline, which one worker at a time leases."""
+"""The lifecycle of a generation: a row with a deadline, which one worker at a time leases."""
 
 from collections.abc import Sequence
 from datetime import time, timedelta

@@ -67,7 +67,7 @@ class Neighbourhood:
         fill_routes(neighbour, visits_by_route, random, is_penalty_first=is_penalty_first)
         return neighbour
 
-    def polish_solution(self, solution: Solution) -> Solution:
+    def apply_local_search(self, solution: Solution) -> Solution:
         """Replace single visits until no greedy replacement raises the score."""
         is_improved = True
         while is_improved:
@@ -108,4 +108,4 @@ def solve_problem(problem: Problem, seed: int, progress_steps: Iterable[float]) 
             current = candidate
             if current.score > best.score:
                 best = current
-    return neighbourhood.polish_solution(best)
+    return neighbourhood.apply_local_search(best)

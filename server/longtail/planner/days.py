@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 from opening_hours import OpeningHours, State
 
 from longtail.events.service import list_alcohol_ban_dates
-from longtail.hours import Interval, evaluate_intervals, tidy_spelling
+from longtail.hours import Interval, evaluate_intervals, normalize_spelling
 from longtail.places.models import Place
 from longtail.planner.trip import TripDay
 from longtail.regions.models import Region
@@ -38,4 +38,4 @@ def evaluate_opening_intervals(
     """Return the intervals of each open date, or None for unknown hours."""
     if place.opening_hours is None:
         return None
-    return evaluate_intervals(tidy_spelling(place.opening_hours), dates)
+    return evaluate_intervals(normalize_spelling(place.opening_hours), dates)

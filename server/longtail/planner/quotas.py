@@ -87,7 +87,7 @@ def list_sight_quotas(option: StopOption, request: TripRequest) -> Iterator[Keye
     if option.slot is Slot.EVENING:
         yield (Slot.EVENING, day_index), EVENING_QUOTA
     if option.slot in (Slot.SUNSET, Slot.DAY_TRIP):
-        # Nobody hurries from the pier to a viewpoint.
+        # A day has at most one of a boat trip and a sunset stop.
         yield (Slot.SUNSET, day_index), Quota()
     if option.slot is Slot.DAY_TRIP:
         yield from list_boat_quotas(option, request)

@@ -63,6 +63,7 @@ def create_review(review_id: UUID, review_input: schemas.ReviewInput, owner: Pro
     if db.session.get(TARGET_MODELS[target_type], target_id) is None:
         raise ApiError(422, "review_target_unknown")
     target_column = TARGET_COLUMNS[target_type]
+    # Reviews of the other target type give None, so the length counts all of `owner`'s reviews.
     reviewed_ids = db.session.scalars(select(target_column).filter_by(user_id=owner.id)).all()
     if target_id in reviewed_ids:
         is_place = target_type is ReviewTargetType.PLACE

@@ -106,7 +106,7 @@ class ExactIndex:
             candidates = [item for item in candidates if item.has_detached_negation]
 
         def compute_cost(item: IndexedText) -> tuple[bool, bool, bool]:
-            # Thai is written without question marks, so their absence says nothing.
+            # Thai is written without question marks, so their absence does not mark a statement.
             is_mood_known = self.language is not PhraseLanguage.THAI or is_question(text)
             is_same_mood = is_question(text) == is_question(item.entry.texts["en"])
             return (

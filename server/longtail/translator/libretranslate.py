@@ -9,7 +9,7 @@ from longtail.downloads import USER_AGENT
 from longtail.phrasebook.schemas import PhraseLanguage
 from longtail.schemas import ApiSchema, MultilineText
 
-# Leaves time for the dictionary within the app's request timeout of 15 s.
+# Leaves time for the dictionary within the app's translation timeout of 8 s.
 TIMEOUT_S = 6.0
 
 

@@ -48,7 +48,7 @@ def test_declined_request_leaves_no_notification(member_client, other_member_cli
     assert list_items(member_client, "/notifications") == list_states(other_member_client) == []
 
 
-def test_block_ends_the_friendship_without_showing_to_the_other(member_client, other_member_client):
+def test_block_ends_the_friendship_and_is_hidden_from_the_other(member_client, other_member_client):
     make_friends(member_client, other_member_client)
 
     block_member(member_client, other_member_client)

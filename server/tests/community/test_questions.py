@@ -59,7 +59,7 @@ def test_answer_notifies_the_member_who_asked(member_client, other_member_client
     assert (notification["type"], notification["refId"]) == ("answer", question_id)
 
 
-def test_deleted_question_takes_its_notification_along(member_client, other_member_client):
+def test_deleting_a_question_deletes_its_notification(member_client, other_member_client):
     question_id = ask_question(member_client)
     post_answer(other_member_client, question_id)
 

@@ -84,7 +84,7 @@ def test_put_after_deletion_is_gone(member_client):
     assert member_client.put(URL, json=build_ready()).status_code == 410
 
 
-def test_deletion_that_overtakes_the_first_put_wins(member_client):
+def test_delete_before_the_first_put_prevents_creation(member_client):
     member_client.delete(URL)
 
     assert member_client.put(URL, json=build_ready()).status_code == 410

@@ -66,7 +66,7 @@ def test_failed_refresh_keeps_the_rates(client, fetch_sources):
     assert get_rates(client) == {"USD": 0.028}
 
 
-def test_removed_source_takes_its_rates_along(client, content, fetch_sources):
+def test_removing_a_source_deletes_its_rates(client, content, fetch_sources):
     fetch_sources(build_body({"USD": 0.028}), build_body({"RUB": 2.3}))
 
     content.run_command("feeds", "remove", "rates", "--region=phuket", "--source=2")

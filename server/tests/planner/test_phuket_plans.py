@@ -59,7 +59,7 @@ def test_same_generation_id_gives_the_same_plan(member_client):
     assert list_place_ids(plans[0]) == list_place_ids(plans[1])
 
 
-def test_each_chosen_interest_shows_up(member_client, shipped_catalog):
+def test_each_chosen_interest_has_a_stop(member_client, shipped_catalog):
     request = build_request(day_count=3, interests=["spas", "nature", "islands", "nightlife"])
 
     places = list_places(request_plan(member_client, request), shipped_catalog)

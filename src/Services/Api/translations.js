@@ -1,4 +1,4 @@
-// Someone is waiting for the answer, and the phrasebook on the phone is the fallback.
+// Shorter than REQUEST_TIMEOUT_MS, because the local phrasebook is the fallback.
 const TRANSLATION_TIMEOUT_MS = 8000;
 
 /**

@@ -31,7 +31,7 @@ export function findStopLocation(itinerary, stopId) {
 }
 
 /** Drops the planner's time, so that the stop follows its predecessor again. */
-function releaseTime(stop) {
+function clearPlannedTime(stop) {
   const isKept = stop.isTimeFixed || stop.slot === 'day_trip';
   return isKept ? stop : {...stop, startTime: null};
 }
@@ -40,7 +40,7 @@ function replaceStops(itinerary, dayIndex, stops) {
   return {
     ...itinerary,
     days: itinerary.days.map((day, index) =>
-      index === dayIndex ? {stops: stops.map(releaseTime)} : day,
+      index === dayIndex ? {stops: stops.map(clearPlannedTime)} : day,
     ),
   };
 }
@@ -154,7 +154,7 @@ export function countStopsBeyond(itinerary, dates) {
 /** Stops keep their day's index; those of the days that no longer exist are removed. */
 export function changeDates(itinerary, dates) {
   const days = Array.from({length: countDays(dates)}, (_, dayIndex) => ({
-    stops: (itinerary.days[dayIndex]?.stops ?? []).map(releaseTime),
+    stops: (itinerary.days[dayIndex]?.stops ?? []).map(clearPlannedTime),
   }));
   return {...itinerary, ...dates, days};
 }
