@@ -63,6 +63,7 @@ test('offline, the forecast stays while radar and cams need a signal', async ({
 });
 
 test('radar plays its frames over the map', async ({app, page}) => {
+  await page.emulateMedia({reducedMotion: 'no-preference'});
   const {radar} = await launchWithWeather(app);
   await app.getCard('Weather and sea').click();
   const thirdFramePrefix = radar.frames[2].tileUrl.split('{z}')[0];
