@@ -86,7 +86,7 @@ export function WeatherHeader({isLoading}) {
                 }),
                 weather.forecast.credit,
               )
-            : !isLoading && t('weather.noForecast')
+            : t(isLoading ? 'common.loading' : 'weather.noForecast')
         }
         trailing={!isNarrow && areaButton}>
         {isNarrow && areaButton}
