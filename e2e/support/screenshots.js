@@ -34,10 +34,10 @@ const VARIANTS = [
 ].map(variant => ({...DEFAULT_VARIANT, ...variant}));
 
 async function applyVariant(app, {viewport, colorScheme, language, fontScale}) {
-  await app.page.setViewportSize(viewport);
   await app.page.emulateMedia({colorScheme});
   // The scheme changes at the next frame, and react-native-web misses it during another update.
   await app.page.evaluate(() => new Promise(requestAnimationFrame));
+  await app.page.setViewportSize(viewport);
   await app.updateDevice({fontScale});
   await app.setLanguage(language);
 }
