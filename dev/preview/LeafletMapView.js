@@ -63,11 +63,14 @@ function MapMarker({map, marker}) {
       interactive: isButton,
       keyboard: isButton,
     })
-      .on(
-        'add',
-        ({target}) =>
-          label && target.getElement().setAttribute('aria-label', label),
-      )
+      .on('add', ({target}) => {
+        if (label) {
+          Object.assign(target.getElement(), {
+            role: isButton ? 'button' : 'img',
+            ariaLabel: label,
+          });
+        }
+      })
       .on('click', () => markerRef.current.onPress());
   }
 

@@ -32,13 +32,15 @@ export const selectPlanContext = createSelector(
   }),
 );
 
-/** The ready itineraries that have not ended, by start date. */
+/** The current region's ready itineraries that have not ended, by start date. */
 export const selectOpenItineraries = createSelector(
-  [selectItineraries, state => selectLocalTime(state).day],
-  (itineraries, today) =>
+  [selectItineraries, selectRegion, state => selectLocalTime(state).day],
+  (itineraries, region, today) =>
     itineraries.filter(
-      ({status, endDate}) =>
-        status === 'ready' && parseIsoDate(endDate) >= today,
+      ({regionId, status, endDate}) =>
+        regionId === region.id &&
+        status === 'ready' &&
+        parseIsoDate(endDate) >= today,
     ),
 );
 

@@ -1,13 +1,43 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useRecorder} from '../../Hooks/useRecorder';
 import {ROUTES} from '../../Services/routeNames';
-import {MIN_TARGET_SIZE} from '../../Theme/layout';
 import {Chip} from '../Common/Chip';
 import {Icon} from '../Common/Icon';
 import {IconButton} from '../Common/IconButton';
+
+const RECORDING_ICONS = {
+  none: {icon: 'radio-button-on', color: 'danger'},
+  recording: {icon: 'ellipse', color: 'danger'},
+  paused: {icon: 'pause', color: 'accentText'},
+  interrupted: {icon: 'pause', color: 'accentText'},
+};
+
+function RecordButton({recording, onPress}) {
+  const {t} = useLocale();
+  const isNarrow = useIsNarrowScreen();
+  const {icon, color} = RECORDING_ICONS[recording?.status ?? 'none'];
+  const label = recording
+    ? t(`recorder.statuses.${recording.status}`)
+    : t('recorder.title');
+
+  return isNarrow ? (
+    <IconButton variant="floating" label={label} onPress={onPress}>
+      <Icon name={icon} size={22} color={color} />
+    </IconButton>
+  ) : (
+    <Chip
+      icon={icon}
+      iconColor={color}
+      label={label}
+      onPress={onPress}
+      style={styles.chip}
+    />
+  );
+}
 
 /** The buttons over the map. Without `rideDetails`, `{activity, trailId}`, no recording can start. */
 export function GuidanceControls({rideDetails, voice, onLocate}) {
@@ -18,24 +48,13 @@ export function GuidanceControls({rideDetails, voice, onLocate}) {
   return (
     <>
       {(recording || rideDetails) && (
-        <Chip
-          icon={recording ? 'ellipse' : 'radio-button-on'}
-          iconColor={
-            recording && recording.status !== 'recording'
-              ? 'accentText'
-              : 'danger'
-          }
-          label={
-            recording
-              ? t(`recorder.statuses.${recording.status}`)
-              : t('recorder.title')
-          }
+        <RecordButton
+          recording={recording}
           onPress={() =>
             recording
               ? navigation.navigate(ROUTES.RECORDER)
               : start(rideDetails)
           }
-          style={styles.chip}
         />
       )}
       <View style={styles.spacer} />
@@ -66,6 +85,6 @@ export function GuidanceControls({rideDetails, voice, onLocate}) {
 }
 
 const styles = StyleSheet.create({
-  chip: {minHeight: MIN_TARGET_SIZE, flexShrink: 1},
+  chip: {flexShrink: 1},
   spacer: {flex: 1, pointerEvents: 'none'},
 });

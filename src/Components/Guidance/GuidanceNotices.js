@@ -1,7 +1,7 @@
 import {useHasMapTiles} from '../../Hooks/useHasMapTiles';
 import {useLocale} from '../../Hooks/useLocale';
 import {isAccurateFix} from '../../Services/Tracks/fixFilter';
-import {Notice} from '../Common/Notice';
+import {MapNotice} from '../Map/MapNotice';
 import {MissingMapNotice} from '../Map/MissingMapNotice';
 
 /** Says why the map is blank, or why guidance stands still. */
@@ -13,14 +13,14 @@ export function GuidanceNotices({point, fix, isWalk}) {
     <>
       {isWalk && <MissingMapNotice point={point} />}
       {!isWalk && !hasTiles && (
-        <Notice
+        <MapNotice
           icon="cloud-offline-outline"
           title={t('navigation.missingMap')}
           message={t('navigation.missingMapDetail')}
         />
       )}
       {fix && !isAccurateFix(fix) && (
-        <Notice
+        <MapNotice
           icon="mdi:crosshairs-question"
           title={t('recorder.signal.weak')}
           message={t('navigation.weakSignal')}

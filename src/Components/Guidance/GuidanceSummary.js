@@ -2,6 +2,7 @@ import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectLocalTime, selectSunTimes} from '../../Reducers/regionSelectors';
 import {formatClockTime} from '../../Services/formatting';
@@ -13,7 +14,7 @@ import {
   buildHeightMetric,
 } from '../../Services/Tracks/trackText';
 import {MetricRow} from '../Common/MetricRow';
-import {Notice} from '../Common/Notice';
+import {MapNotice} from '../Map/MapNotice';
 import {ElevationChart} from '../Trails/ElevationChart';
 
 const CHART_HEIGHT = 52;
@@ -44,6 +45,7 @@ export function GuidanceSummary({
 }) {
   const locale = useLocale();
   const {t} = locale;
+  const isNarrow = useIsNarrowScreen();
   const {minute} = useSelector(selectLocalTime);
   const {sunsetMinute} = useSelector(selectSunTimes);
   const remaining = {
@@ -80,7 +82,7 @@ export function GuidanceSummary({
         ]}
       />
       {minutes > 0 && minute + minutes > sunsetMinute ? (
-        <Notice
+        <MapNotice
           icon="moon-outline"
           title={t('navigation.afterSunset')}
           message={t('trails.sunset.detail', {
@@ -88,7 +90,8 @@ export function GuidanceSummary({
           })}
         />
       ) : (
-        hasProfile && <ProgressChart profile={profile} progressM={progressM} />
+        hasProfile &&
+        !isNarrow && <ProgressChart profile={profile} progressM={progressM} />
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {formatDistance} from '../../Services/formatting';
 import {getUpcomingTurns} from '../../Services/Navigation/turns';
@@ -75,6 +76,8 @@ export function TurnBanner(props) {
   const {status} = props.guidance;
   const {icon, title, message, footer} = describeGuidance(props, useLocale());
   const isOffRoute = status === 'offRoute';
+  const isNarrow = useIsNarrowScreen();
+  const compactStyle = isNarrow && styles.compact;
 
   return (
     <View
@@ -84,33 +87,37 @@ export function TurnBanner(props) {
       <View
         accessible
         role={isOffRoute ? 'alert' : undefined}
-        style={styles.main}>
+        style={[styles.main, compactStyle]}>
         <Icon
           name={icon}
-          size={48}
+          size={isNarrow ? 32 : 48}
           color={isOffRoute ? 'onHeader' : 'accent'}
         />
         <View style={styles.texts}>
           <Text
-            variant={status === 'onRoute' ? 'metricLarge' : 'metric'}
-            color="onHeader"
-            maxFontSizeMultiplier={1.3}>
+            variant={
+              status === 'onRoute' && !isNarrow ? 'metricLarge' : 'metric'
+            }
+            color="onHeader">
             {title}
           </Text>
           {/* The distances change each second, so only the instruction is announced. */}
           <Text
-            variant="subheading"
+            variant={isNarrow ? 'label' : 'subheading'}
             color="onHeader"
             aria-live={isOffRoute ? 'off' : 'polite'}
-            numberOfLines={2}>
+            numberOfLines={3}>
             {message}
           </Text>
         </View>
       </View>
       {footer && (
-        <View style={styles.footer}>
+        <View style={[styles.footer, compactStyle]}>
           <Icon name={footer.icon} color="onHeader" />
-          <Text variant="label" color="onHeader" style={styles.texts}>
+          <Text
+            variant={isNarrow ? 'micro' : 'label'}
+            color="onHeader"
+            style={styles.texts}>
             {footer.text}
           </Text>
         </View>
@@ -130,6 +137,12 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.md,
+  },
+  compact: {
+    minHeight: 0,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
   },
   texts: {flex: 1},
   footer: {

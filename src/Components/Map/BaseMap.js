@@ -40,6 +40,7 @@ function addCasing(
 /**
  * Our map: the server's tiles, or an installed pack's when the server is out of reach.
  *
+ * - `label` tells a screen reader what the map shows.
  * - `initialBounds`, `onBoundsChange(bounds)` and `ref.fitBounds(bounds)` use Services/Map/bounds.js.
  * - `markers` come from ./markers.js: `{id, lat, lng, width, height, anchorY?, zIndex?, label?, content, onPress?}`.
  * - `lines` are `{id, points, color?, width?, isDashed?}`, with a colour name of the theme.
@@ -48,6 +49,7 @@ function addCasing(
  */
 export function BaseMap({
   ref,
+  label,
   initialBounds,
   markers = [],
   lines = [],
@@ -82,6 +84,15 @@ export function BaseMap({
 
   return (
     <View style={[styles.map, {backgroundColor: mapColors.water}, style]}>
+      {/* A sibling, because an accessible parent would hide the markers from screen readers. */}
+      {label && (
+        <View
+          accessible
+          role="img"
+          aria-label={label}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <MapView
         ref={ref}
         initialBounds={initialBounds}

@@ -4,13 +4,18 @@ import {useTheme} from '../../Hooks/useTheme';
 import {RADII, SPACING} from '../../Theme/layout';
 import {Text} from '../Common/Text';
 
+/** Part of the map, so it keeps its size like the map's own labels. */
 export function MapAttribution({style}) {
   const {colors} = useTheme();
   const {t} = useLocale();
 
   return (
     <View style={[styles.pill, {backgroundColor: colors.surface}, style]}>
-      <Text variant="caption" color="textSecondary" style={styles.text}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        allowFontScaling={false}
+        style={styles.text}>
         {t('attributions.openStreetMap.title')}
       </Text>
     </View>
@@ -24,7 +29,7 @@ const styles = StyleSheet.create({
     bottom: SPACING.sm,
     paddingHorizontal: 6,
     borderRadius: RADII.pill,
-    opacity: 0.9,
+
     pointerEvents: 'none',
   },
   text: {fontSize: 10, lineHeight: 16},

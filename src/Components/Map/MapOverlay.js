@@ -1,13 +1,17 @@
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {SPACING} from '../../Theme/layout';
+import {SCREEN_MARGIN, SPACING} from '../../Theme/layout';
 
-/** Controls over the top of a full-screen map. Touches between them reach the map. */
-export function MapTopOverlay({children}) {
+/** One column of controls over a map, so that none covers another. Touches between them reach the map. */
+export function MapOverlay({bottomInset, children}) {
   const insets = useSafeAreaInsets();
 
   return (
-    <View style={[styles.overlay, {top: insets.top + SPACING.sm}]}>
+    <View
+      style={[
+        styles.overlay,
+        {top: insets.top + SPACING.sm, bottom: bottomInset},
+      ]}>
       {children}
     </View>
   );
@@ -16,6 +20,19 @@ export function MapTopOverlay({children}) {
 /** Lays out children of an overlay within the side margins. */
 export function MapOverlayInset({style, children}) {
   return <View style={[styles.inset, style]}>{children}</View>;
+}
+
+/** The part of an overlay that shrinks, and scrolls, when the overlay lacks room. */
+export function MapNotices({children}) {
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.notices}
+      contentContainerStyle={styles.noticeList}>
+      {children}
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -28,7 +45,9 @@ const styles = StyleSheet.create({
   },
   inset: {
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: SCREEN_MARGIN,
     pointerEvents: 'box-none',
   },
+  notices: {flexGrow: 0, marginHorizontal: SCREEN_MARGIN},
+  noticeList: {gap: SPACING.sm},
 });

@@ -1,57 +1,34 @@
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useTheme} from '../../Hooks/useTheme';
-import {RADII, SCREEN_MARGIN, SPACING} from '../../Theme/layout';
 import {BackButton} from '../Common/BackButton';
-import {Screen} from '../Common/Screen';
-import {BaseMap} from './BaseMap';
-import {MapOverlayInset, MapTopOverlay} from './MapOverlay';
+import {MapPanelLayout} from './MapPanelLayout';
 import {MissingMapNotice} from './MissingMapNotice';
 
-/** A full-screen map of `focusPoint` above a panel of `children`. `mapProps` go to BaseMap. */
-export function MapScreenLayout({focusPoint, mapProps, actions, children}) {
-  const {colors, isDark, shadows} = useTheme();
-  const insets = useSafeAreaInsets();
-
+/** A map of `focusPoint` with a back button and `actions`. Other props go to MapPanelLayout. */
+export function MapScreenLayout({
+  focusPoint,
+  mapProps,
+  actions,
+  ...layoutProps
+}) {
   return (
-    <Screen statusBarStyle={isDark ? 'light-content' : 'dark-content'}>
-      <BaseMap
-        showsUserLocation
-        attributionStyle={styles.attribution}
-        {...mapProps}
-      />
-      <MapTopOverlay>
-        <MapOverlayInset style={styles.buttons}>
+    <MapPanelLayout
+      mapProps={{showsUserLocation: true, ...mapProps}}
+      top={
+        <View style={styles.buttons}>
           <BackButton variant="floating" />
           {actions}
-        </MapOverlayInset>
-        <MapOverlayInset>
-          <MissingMapNotice point={focusPoint} />
-        </MapOverlayInset>
-      </MapTopOverlay>
-      <View
-        style={[
-          styles.panel,
-          shadows.floating,
-          {
-            backgroundColor: colors.surface,
-            paddingBottom: Math.max(insets.bottom, SPACING.lg),
-          },
-        ]}>
-        {children}
-      </View>
-    </Screen>
+        </View>
+      }
+      notices={<MissingMapNotice point={focusPoint} />}
+      {...layoutProps}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  attribution: {left: SCREEN_MARGIN, bottom: RADII.sheet + SPACING.sm},
-  buttons: {flexDirection: 'row', justifyContent: 'space-between'},
-  panel: {
-    gap: SPACING.md,
-    marginTop: -RADII.sheet,
-    padding: SCREEN_MARGIN,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
+  buttons: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
   },
 });

@@ -10,6 +10,7 @@ import {IconTile} from '../Common/IconTile';
 import {ListRow} from '../Common/ListRow';
 import {SearchField} from '../Common/SearchField';
 import {MAP_LAYERS, buildPin} from './mapLayers';
+import {MapNotices, MapOverlayInset} from './MapOverlay';
 
 // As many rows as fit above the keyboard on a small phone.
 const MAX_RESULT_COUNT = 4;
@@ -38,8 +39,11 @@ function ResultRow({result: {type, record}, onPress}) {
   );
 }
 
-/** Calls `onSelect` with the chosen search document: an area, or a record of a map layer. */
-export function MapSearch({trailing, onSelect}) {
+/**
+ * Calls `onSelect` with the chosen search document: an area, or a record of a map layer.
+ * The results replace `children`, the rest of the map's overlay.
+ */
+export function MapSearch({trailing, onSelect, children}) {
   const {t} = useLocale();
   const [query, setQuery] = useState('');
   const results = useSearchResults(query)?.filter(
@@ -55,28 +59,36 @@ export function MapSearch({trailing, onSelect}) {
 
   return (
     <>
-      <SearchField
-        placeholder={t('map.searchPlaceholder')}
-        value={query}
-        onChangeText={setQuery}
-        onSubmitEditing={() => results?.[0] && selectResult(results[0])}
-        trailing={trailing}
-      />
-      <RowGroup>
-        {results?.slice(0, MAX_RESULT_COUNT).map(result => (
-          <ResultRow
-            key={`${result.type}:${result.record.id}`}
-            result={result}
-            onPress={() => selectResult(result)}
-          />
-        ))}
-        {results?.length === 0 && (
-          <ListRow
-            icon="search-outline"
-            title={t('search.emptyTitle', {query: query.trim()})}
-          />
-        )}
-      </RowGroup>
+      <MapOverlayInset>
+        <SearchField
+          placeholder={t('map.searchPlaceholder')}
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={() => results?.[0] && selectResult(results[0])}
+          trailing={trailing}
+        />
+      </MapOverlayInset>
+      {query.trim() === '' ? (
+        children
+      ) : (
+        <MapNotices>
+          <RowGroup>
+            {results?.slice(0, MAX_RESULT_COUNT).map(result => (
+              <ResultRow
+                key={`${result.type}:${result.record.id}`}
+                result={result}
+                onPress={() => selectResult(result)}
+              />
+            ))}
+            {results?.length === 0 && (
+              <ListRow
+                icon="search-outline"
+                title={t('search.emptyTitle', {query: query.trim()})}
+              />
+            )}
+          </RowGroup>
+        </MapNotices>
+      )}
     </>
   );
 }

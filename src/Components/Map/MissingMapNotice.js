@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useHasMapTiles} from '../../Hooks/useHasMapTiles';
 import {useLocale} from '../../Hooks/useLocale';
 import {ROUTES} from '../../Services/routeNames';
-import {Notice} from '../Common/Notice';
+import {MapNotice} from './MapNotice';
 
 /** Explains a blank map: there is no signal and no pack for `point`. */
 export function MissingMapNotice({point}) {
@@ -13,7 +13,7 @@ export function MissingMapNotice({point}) {
   }
 
   return (
-    <Notice
+    <MapNotice
       icon="cloud-offline-outline"
       title={t('map.missingTitle')}
       message={t('map.missingMessage')}

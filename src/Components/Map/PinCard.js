@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {RADII, SPACING} from '../../Theme/layout';
@@ -23,18 +24,21 @@ export function PinCard({
 }) {
   const {shadows} = useTheme();
   const {t} = useLocale();
+  const isNarrow = useIsNarrowScreen();
   const [isDirectionsVisible, setIsDirectionsVisible] = useState(false);
   const {name, lat, lng, icon, color, isBoatOnly} = pin;
 
   return (
     <Card testID="pin-card" style={[styles.card, shadows.floating]}>
       <Touchable onPress={onPress} style={styles.summary}>
-        <Artwork
-          photo={photo}
-          illustration={illustration}
-          style={styles.image}
-        />
-        <View style={styles.texts}>
+        {!isNarrow && (
+          <Artwork
+            photo={photo}
+            illustration={illustration}
+            style={styles.image}
+          />
+        )}
+        <View style={[styles.texts, isNarrow && styles.textsAlone]}>
           <View style={styles.category}>
             <Icon name={icon} size={14} color={color} />
             <Text variant="micro" color={color}>
@@ -44,7 +48,7 @@ export function PinCard({
           <Text variant="subheading" numberOfLines={2}>
             {name}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {details}
           </Text>
           {children}
@@ -76,5 +80,6 @@ const styles = StyleSheet.create({
   summary: {flex: 1, flexDirection: 'row', gap: SPACING.md},
   image: {width: 96, minHeight: 96, borderRadius: RADII.thumbnail},
   texts: {flex: 1, alignItems: 'flex-start', justifyContent: 'center', gap: 2},
+  textsAlone: {padding: SPACING.xs},
   category: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
 });

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {cancelPackDownload, downloadPack} from '../../Reducers/packsSlice';
 import {formatSize} from '../../Services/Packs/formatSize';
@@ -37,6 +38,7 @@ export function PackCard({pack, onDelete}) {
   const locale = useLocale();
   const {t} = locale;
   const dispatch = useDispatch();
+  const isNarrow = useIsNarrowScreen();
   const {tone, icon, button} = PRESENTATIONS[pack.state];
   const isBase = pack.kind === 'base';
   const size = formatSize(pack.sizeBytes, locale);
@@ -45,13 +47,15 @@ export function PackCard({pack, onDelete}) {
   return (
     <Card testID={`pack-${pack.id}`} style={styles.card}>
       <View style={styles.summary}>
-        <Artwork
-          illustration={pickIllustration(
-            isBase ? 'beach' : 'jungle_trail',
-            pack.id,
-          )}
-          style={styles.image}
-        />
+        {!isNarrow && (
+          <Artwork
+            illustration={pickIllustration(
+              isBase ? 'beach' : 'jungle_trail',
+              pack.id,
+            )}
+            style={styles.image}
+          />
+        )}
         <View style={styles.texts}>
           <Text variant="subheading">{pack.name}</Text>
           <Text variant="caption" color="textSecondary">

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {BUDGETS} from '../../Services/Plan/choices';
@@ -11,6 +12,7 @@ import {FormField} from './FormField';
 function BudgetOption({budget, isSelected, onPress}) {
   const {t} = useLocale();
   const {colors} = useTheme();
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <Touchable
@@ -19,6 +21,7 @@ function BudgetOption({budget, isSelected, onPress}) {
       onPress={onPress}
       style={[
         styles.option,
+        isNarrow && styles.wideOption,
         isSelected
           ? {backgroundColor: colors.primarySubtle, borderColor: colors.primary}
           : {backgroundColor: colors.surface, borderColor: colors.border},
@@ -41,7 +44,10 @@ export function BudgetField({value, onChange}) {
 
   return (
     <FormField title={t('plan.form.budget')} hint={t('plan.form.budgetHint')}>
-      <View role="radiogroup" style={styles.row}>
+      <View
+        role="radiogroup"
+        aria-label={t('plan.form.budget')}
+        style={styles.row}>
         {BUDGETS.map(budget => (
           <BudgetOption
             key={budget}
@@ -56,15 +62,26 @@ export function BudgetField({value, onChange}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: SPACING.sm},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     minHeight: 72,
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACING.xs,
     borderWidth: 1.5,
     borderRadius: RADII.thumbnail,
+  },
+  wideOption: {
+    flexBasis: '100%',
+    minHeight: 52,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
   },
   name: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
 });

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {formatClockTime, joinDetails} from '../../Services/formatting';
 import {getDisplayName} from '../../Services/names';
@@ -17,47 +18,62 @@ import {Touchable} from '../Common/Touchable';
 import {DirectionsSheet} from '../Map/DirectionsSheet';
 import {StopWarnings} from './StopCard';
 
-/** The selected stop of the day map. `onStep` receives -1 or 1. */
-export function DayMapPanel({entry, number, onStep}) {
+/** The selected stop of the day map. */
+export function DayMapStop({entry, number}) {
   const locale = useLocale();
-  const {t, language} = locale;
+  const {language} = locale;
   const navigation = useNavigation();
-  const [isDirectionsVisible, setIsDirectionsVisible] = useState(false);
+  const isNarrow = useIsNarrowScreen();
   const {place, leg, startMinute} = entry;
+
+  const name = getDisplayName(place, language);
+
+  return (
+    <Touchable
+      aria-live="polite"
+      onPress={() =>
+        navigation.navigate(ROUTES.PLACE_DETAIL, {placeId: place.id})
+      }
+      style={styles.row}>
+      {!isNarrow && (
+        <Artwork
+          photo={place.photos?.[0]}
+          illustration={pickPlaceIllustration(place)}
+          style={styles.image}
+        />
+      )}
+      <View style={styles.fill}>
+        <Text variant="subheading" numberOfLines={2}>
+          {`${number}. ${name}`}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {joinDetails(
+            formatClockTime(startMinute),
+            describeStop(entry, locale),
+          )}
+        </Text>
+        {leg && (
+          <Text variant="caption" color="textSecondary">
+            {describeLeg(leg, {isFromStay: number === 1, locale})}
+          </Text>
+        )}
+        <StopWarnings entry={entry} />
+      </View>
+    </Touchable>
+  );
+}
+
+/** Steps through the day's stops, and gives directions to `place`. `onStep` receives -1 or 1. */
+export function DayMapControls({place, onStep}) {
+  const {t, language} = useLocale();
+  const isNarrow = useIsNarrowScreen();
+  const [isDirectionsVisible, setIsDirectionsVisible] = useState(false);
   const {lat, lng, isBoatOnly} = place;
   const {icon, color} = CATEGORY_THEMES[place.category];
   const name = getDisplayName(place, language);
 
   return (
     <>
-      <Touchable
-        onPress={() =>
-          navigation.navigate(ROUTES.PLACE_DETAIL, {placeId: place.id})
-        }
-        style={styles.row}>
-        <Artwork
-          photo={place.photos?.[0]}
-          illustration={pickPlaceIllustration(place)}
-          style={styles.image}
-        />
-        <View style={styles.fill}>
-          <Text variant="subheading" numberOfLines={1}>
-            {`${number}. ${name}`}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {joinDetails(
-              formatClockTime(startMinute),
-              describeStop(entry, locale),
-            )}
-          </Text>
-          {leg && (
-            <Text variant="caption" color="textSecondary">
-              {describeLeg(leg, {isFromStay: number === 1, locale})}
-            </Text>
-          )}
-          <StopWarnings entry={entry} />
-        </View>
-      </Touchable>
       <View style={styles.row}>
         <IconButton
           icon="chevron-back"
@@ -66,7 +82,7 @@ export function DayMapPanel({entry, number, onStep}) {
         />
         <Button
           isSmall
-          icon="navigate-outline"
+          icon={isNarrow ? null : 'navigate-outline'}
           label={t('places.directions')}
           onPress={() => setIsDirectionsVisible(true)}
           style={styles.fill}

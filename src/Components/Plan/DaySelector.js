@@ -1,58 +1,103 @@
-import {useEffect, useRef} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {useEffect, useRef, useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useLocale} from '../../Hooks/useLocale';
+import {useTheme} from '../../Hooks/useTheme';
 import {formatDay} from '../../Services/formatting';
 import {getTripDay} from '../../Services/Plan/tripDates';
-import {RADII} from '../../Theme/layout';
-import {SegmentedControl} from '../Common/SegmentedControl';
+import {MIN_TARGET_SIZE, RADII, SPACING} from '../../Theme/layout';
+import {Text} from '../Common/Text';
+import {Touchable} from '../Common/Touchable';
 
-const MAX_FIXED_DAY_COUNT = 4;
-const SCROLLING_DAY_WIDTH = 80;
+const TRACK_PADDING = 2;
+const VARIANTS = {
+  header: {
+    track: 'headerControl',
+    thumb: 'onHeader',
+    selectedText: 'headerStart',
+    text: 'onHeader',
+  },
+  plain: {
+    track: 'surfaceMuted',
+    thumb: 'primaryStrong',
+    selectedText: 'onPrimary',
+    text: 'textSecondary',
+  },
+};
 
-export function DaySelector({itinerary, dayIndex, onChange, variant}) {
+/** The days of a trip as tabs on one line, which scrolls when they lack room. */
+export function DaySelector({
+  itinerary,
+  dayIndex,
+  onChange,
+  variant = 'plain',
+}) {
   const {language} = useLocale();
+  const {colors} = useTheme();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
-  const options = itinerary.days.map((_, index) => {
-    const day = getTripDay(itinerary, index);
-    const parts = ['shortWeekday', 'dayOfMonth'].map(formatName =>
-      formatDay(day, language, formatName),
-    );
-    return {value: index, label: parts.join(' ')};
-  });
-  const control = (
-    <SegmentedControl
-      variant={variant}
-      options={options}
-      value={dayIndex}
-      onChange={onChange}
-    />
-  );
+  const [contentWidth, setContentWidth] = useState(0);
+  const {track, thumb, selectedText, text} = VARIANTS[variant];
+  const tabWidth = contentWidth / itinerary.days.length;
+  const formatTab = index =>
+    ['shortWeekday', 'dayOfMonth']
+      .map(formatName =>
+        formatDay(getTripDay(itinerary, index), language, formatName),
+      )
+      .join(' ');
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({
-      x: (dayIndex - 1.5) * SCROLLING_DAY_WIDTH,
+    // The previous day stays in view.
+    scrollRef.current.scrollTo({
+      x: Math.max(dayIndex - 1, 0) * tabWidth,
       animated: !isMotionReduced,
     });
-  }, [dayIndex, isMotionReduced]);
+  }, [dayIndex, isMotionReduced, tabWidth]);
 
-  if (options.length <= MAX_FIXED_DAY_COUNT) {
-    return control;
-  }
   return (
     <ScrollView
       ref={scrollRef}
+      role="tablist"
       horizontal
+      alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
-      style={styles.scroll}>
-      <View style={{width: options.length * SCROLLING_DAY_WIDTH}}>
-        {control}
-      </View>
+      onContentSizeChange={setContentWidth}
+      style={[styles.track, {backgroundColor: colors[track]}]}
+      contentContainerStyle={styles.tabs}>
+      {itinerary.days.map((_, index) => {
+        const isSelected = index === dayIndex;
+        return (
+          <Touchable
+            key={index}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(index)}
+            style={[
+              styles.tab,
+              isSelected && {backgroundColor: colors[thumb]},
+            ]}>
+            <Text
+              variant="label"
+              color={isSelected ? selectedText : text}
+              align="center">
+              {formatTab(index)}
+            </Text>
+          </Touchable>
+        );
+      })}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  scroll: {flexGrow: 0, borderRadius: RADII.sheet},
+  track: {flexGrow: 0, flexShrink: 0, borderRadius: RADII.sheet},
+  tabs: {flexGrow: 1, padding: TRACK_PADDING},
+  tab: {
+    flexGrow: 1,
+    minWidth: 76,
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.sheet - TRACK_PADDING,
+  },
 });

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import Sortable from 'react-native-sortables';
 import {useSelector} from 'react-redux';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useStopName} from '../../Hooks/useStopName';
 import {selectAreasById} from '../../Reducers/regionSelectors';
@@ -57,6 +58,7 @@ export function StopCard({entry, timeline, itinerary, onOpenMenu}) {
   const {stop, place, warnings} = entry;
   const area = useSelector(selectAreasById).get(place?.areaId);
   const name = useStopName(stop);
+  const layout = useIsNarrowScreen() ? stackedStyles : rowStyles;
 
   return (
     <Card testID="stop">
@@ -65,16 +67,16 @@ export function StopCard({entry, timeline, itinerary, onOpenMenu}) {
           onPress={() =>
             navigation.navigate(ROUTES.PLACE_DETAIL, {placeId: stop.placeId})
           }
-          style={styles.summary}>
+          style={layout.summary}>
           <Artwork
             photo={place?.photos?.[0]}
             illustration={
               place ? pickPlaceIllustration(place) : WITHDRAWN_ILLUSTRATION
             }
-            style={styles.image}
+            style={layout.image}
           />
-          <View style={styles.texts}>
-            <Text testID="stop-name" variant="subheading" numberOfLines={2}>
+          <View style={layout.texts}>
+            <Text testID="stop-name" variant="subheading" numberOfLines={3}>
               {name}
             </Text>
             {place && (
@@ -96,7 +98,7 @@ export function StopCard({entry, timeline, itinerary, onOpenMenu}) {
             )}
           </View>
         </Touchable>
-        <View style={styles.controls}>
+        <View style={layout.controls}>
           {/* Screen readers reorder through the menu. */}
           <Sortable.Handle>
             <View aria-hidden testID="drag-handle" style={styles.handle}>
@@ -131,9 +133,7 @@ export function StopCard({entry, timeline, itinerary, onOpenMenu}) {
   );
 }
 
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row'},
-  fill: {flex: 1},
+const rowStyles = StyleSheet.create({
   summary: {
     flex: 1,
     flexDirection: 'row',
@@ -150,6 +150,23 @@ const styles = StyleSheet.create({
   },
   texts: {flex: 1, justifyContent: 'center', gap: 1},
   controls: {justifyContent: 'space-between'},
+});
+
+/** The texts take the card's whole width, under the image and the controls. */
+const stackedStyles = StyleSheet.create({
+  summary: {flex: 1, gap: SPACING.xs, padding: SPACING.sm},
+  image: {
+    height: 56,
+    marginRight: 2 * MIN_TARGET_SIZE - SPACING.sm,
+    borderRadius: RADII.thumbnail,
+  },
+  texts: {gap: 1, paddingHorizontal: SPACING.xs},
+  controls: {position: 'absolute', top: 14, right: 0, flexDirection: 'row'},
+});
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
+  fill: {flex: 1},
   handle: {
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,

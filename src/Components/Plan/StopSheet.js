@@ -71,7 +71,10 @@ export function StopSheet({itinerary, stop, isVisible, onClose}) {
   }
 
   return (
-    <Sheet isVisible={isVisible} title={name} onClose={onClose}>
+    <Sheet
+      isVisible={isVisible}
+      title={isChoosingDay ? t('plan.stop.moveDay') : name}
+      onClose={onClose}>
       {isChoosingDay ? (
         <View>
           <DayRows

@@ -3,7 +3,11 @@ import {useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
 import {useOfflineStatus} from '../../Hooks/useOfflineStatus';
 import {selectTripContents} from '../../Reducers/planSelectors';
-import {selectLocalTime, selectRegion} from '../../Reducers/regionSelectors';
+import {
+  selectLocalTime,
+  selectRegion,
+  selectRegions,
+} from '../../Reducers/regionSelectors';
 import {joinDetails} from '../../Services/formatting';
 import {formatTripDates, getTripTitle} from '../../Services/Plan/planText';
 import {findDayIndex} from '../../Services/Plan/tripDates';
@@ -18,15 +22,21 @@ import {OfflineBadge} from './OfflineCard';
 
 const STATUS_TONES = {draft: 'neutral', generating: 'info', failed: 'danger'};
 
+const countStops = ({days}) =>
+  days.reduce((sum, day) => sum + day.stops.length, 0);
+
 export function TripCard({itinerary}) {
   const locale = useLocale();
   const {t, language} = locale;
   const navigation = useNavigation();
-  const region = useSelector(selectRegion);
+  const currentRegion = useSelector(selectRegion);
+  const region =
+    useSelector(selectRegions).find(({id}) => id === itinerary.regionId) ??
+    currentRegion;
   const today = useSelector(state => selectLocalTime(state).day);
   const {places} = useSelector(state => selectTripContents(state, itinerary));
   const offlineStatus = useOfflineStatus(itinerary);
-  const {id, status} = itinerary;
+  const {status} = itinerary;
   const isReady = status === 'ready';
   const todayIndex = isReady ? findDayIndex(itinerary, today) : null;
   const [cover] = [...places].sort(
@@ -38,14 +48,18 @@ export function TripCard({itinerary}) {
       title={getTripTitle(itinerary, region, locale)}
       subtitle={formatTripDates(itinerary, language)}
       details={joinDetails(
-        isReady && t('plan.stopCount', {count: places.length}),
+        isReady && t('plan.stopCount', {count: countStops(itinerary)}),
         t(`plan.budgets.${itinerary.budget}.label`),
       )}
       photo={cover?.photos?.[0]}
       illustration={
-        cover ? pickPlaceIllustration(cover) : pickIllustration('island', id)
+        cover
+          ? pickPlaceIllustration(cover)
+          : pickIllustration('island', itinerary.id)
       }
-      onPress={() => navigation.navigate(ROUTES.ITINERARY, {itineraryId: id})}>
+      onPress={() =>
+        navigation.navigate(ROUTES.ITINERARY, {itineraryId: itinerary.id})
+      }>
       {!isReady && (
         <Badge
           label={t(`plan.statuses.${status}`)}
@@ -58,7 +72,10 @@ export function TripCard({itinerary}) {
           tone="warning"
         />
       )}
-      {isReady && <OfflineBadge state={offlineStatus.state} />}
+      {/* The packs of another region are not listed, so its offline state is unknown. */}
+      {isReady && region.id === currentRegion.id && (
+        <OfflineBadge state={offlineStatus.state} />
+      )}
     </RowCard>
   );
 }

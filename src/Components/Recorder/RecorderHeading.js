@@ -48,7 +48,7 @@ export function RecorderHeading({details, fix, onChangeDetails}) {
         onPress={() => setIsSheetVisible(true)}
         style={[styles.row, styles.activity]}>
         <Icon name={ACTIVITY_ICONS[details.activity]} color="trail" />
-        <Text variant="label" numberOfLines={1} style={styles.title}>
+        <Text variant="label" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
         <Icon name="chevron-down" size={16} color="textSecondary" />
@@ -72,7 +72,7 @@ export function RecorderHeading({details, fix, onChangeDetails}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  heading: {marginVertical: -SPACING.sm},
-  activity: {flex: 1, minHeight: MIN_TARGET_SIZE},
+  heading: {flexWrap: 'wrap', rowGap: 0, marginBottom: -SPACING.sm},
+  activity: {flexGrow: 1, flexBasis: '50%', minHeight: MIN_TARGET_SIZE},
   title: {flexShrink: 1},
 });

@@ -28,7 +28,7 @@ export function RecorderMetrics({recording, fix}) {
         <Text
           variant="metricLarge"
           align="center"
-          maxFontSizeMultiplier={1.3}
+
           style={styles.stopwatch}>
           {formatStopwatch(seconds)}
         </Text>

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {useLocale} from '../../Hooks/useLocale';
@@ -8,59 +9,86 @@ import {chooseGpxFile, selectGpxImport} from '../../Reducers/trackFilesSlice';
 import {describeFailure} from '../../Services/formatting';
 import {ROUTES} from '../../Services/routeNames';
 import {describeDistanceAndGain} from '../../Services/Tracks/trackText';
+import {SPACING} from '../../Theme/layout';
 import {ActionBar} from '../Common/ActionBar';
-import {RowGroup} from '../Common/Card';
+import {Card} from '../Common/Card';
 import {Notice} from '../Common/Notice';
 import {ScreenScroll} from '../Common/Screen';
+import {ScreenList} from '../Common/ScreenList';
 import {StateView} from '../Common/StateView';
 import {FactRow} from '../Detail/FactRow';
 
-export function ImportedRouteList() {
+function ImportFailure({failure, style}) {
   const locale = useLocale();
   const {t} = locale;
-  const dispatch = useDispatch();
+  if (!failure) {
+    return null;
+  }
+
+  return (
+    <Notice
+      tone="danger"
+      icon="alert-circle-outline"
+      title={t('gpx.failed')}
+      message={
+        failure.code === 'gpxTooLarge'
+          ? t('gpx.tooLarge')
+          : describeFailure(failure, locale)
+      }
+      style={style}
+    />
+  );
+}
+
+function ImportedRouteRow({route}) {
+  const locale = useLocale();
   const navigation = useNavigation();
+
+  return (
+    <Card>
+      <FactRow
+        icon="mdi:map-marker-path"
+        title={route.name}
+        subtitle={describeDistanceAndGain(route, locale)}
+        onPress={() =>
+          navigation.navigate(ROUTES.IMPORTED_ROUTE, {routeId: route.id})
+        }
+      />
+    </Card>
+  );
+}
+
+export function ImportedRouteList() {
+  const {t} = useLocale();
+  const dispatch = useDispatch();
   const requireSignIn = useRequireSignIn();
   const routes = useSelector(selectImportedRoutes);
   const {isUploading, failure} = useSelector(selectGpxImport);
 
   return (
     <>
-      <ScreenScroll>
-        {failure && (
-          <Notice
-            tone="danger"
-            icon="alert-circle-outline"
-            title={t('gpx.failed')}
-            message={
-              failure.code === 'gpxTooLarge'
-                ? t('gpx.tooLarge')
-                : describeFailure(failure, locale)
-            }
-          />
-        )}
-        {routes.length === 0 && (
+      {routes.length === 0 ? (
+        <ScreenScroll>
+          <ImportFailure failure={failure} />
           <StateView
             illustration={{scene: 'viewpoint', palette: 'morning'}}
             icon="document-attach-outline"
             title={t('gpx.emptyTitle')}
             message={t('gpx.emptyMessage')}
           />
-        )}
-        <RowGroup>
-          {routes.map(route => (
-            <FactRow
-              key={route.id}
-              icon="mdi:map-marker-path"
-              title={route.name}
-              subtitle={describeDistanceAndGain(route, locale)}
-              onPress={() =>
-                navigation.navigate(ROUTES.IMPORTED_ROUTE, {routeId: route.id})
-              }
-            />
-          ))}
-        </RowGroup>
-      </ScreenScroll>
+        </ScreenScroll>
+      ) : (
+        <ScreenList
+          scrollResetKey={failure}
+          data={routes}
+          keyExtractor={route => route.id}
+          renderItem={({item}) => <ImportedRouteRow route={item} />}
+          ListHeaderComponent={
+            <ImportFailure failure={failure} style={styles.failure} />
+          }
+        />
+      )}
+
       <ActionBar
         primaryAction={{
           label: t('gpx.import'),
@@ -75,3 +103,5 @@ export function ImportedRouteList() {
     </>
   );
 }
+
+const styles = StyleSheet.create({failure: {marginBottom: SPACING.md}});

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectRegion} from '../../Reducers/regionSelectors';
 import {ROUTES} from '../../Services/routeNames';
@@ -21,6 +22,10 @@ export function RideRow({ride}) {
   const locale = useLocale();
   const navigation = useNavigation();
   const {timeZone} = useSelector(selectRegion);
+  const isNarrow = useIsNarrowScreen();
+  const duration = (
+    <Text variant="subheading">{formatStopwatch(ride.durationS)}</Text>
+  );
 
   return (
     <Card
@@ -28,9 +33,10 @@ export function RideRow({ride}) {
       style={styles.card}>
       <IconTile icon={ACTIVITY_ICONS[ride.activity]} color="trail" />
       <View style={styles.texts}>
-        <Text variant="subheading" numberOfLines={2}>
+        <Text variant="subheading" numberOfLines={3}>
           {ride.name}
         </Text>
+        {isNarrow && duration}
         <Text variant="caption" color="textSecondary">
           {formatRideDate(ride, timeZone, locale.language)}
         </Text>
@@ -39,7 +45,7 @@ export function RideRow({ride}) {
         </Text>
         <RideBadges ride={ride} />
       </View>
-      <Text variant="subheading">{formatStopwatch(ride.durationS)}</Text>
+      {!isNarrow && duration}
     </Card>
   );
 }

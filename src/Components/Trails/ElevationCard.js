@@ -90,7 +90,7 @@ export function ElevationCard({profile, cursorM, onMoveCursor}) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text variant="subheading">
+        <Text variant="subheading" role="heading">
           {t('trails.profile.title')}{' '}
           <Text variant="caption" color="textSecondary">
             {t('trails.profile.unit')}
@@ -112,6 +112,9 @@ export function ElevationCard({profile, cursorM, onMoveCursor}) {
             lowest: formatHeight(axis.lowestM, locale),
             highest: formatHeight(axis.highestM, locale),
           })}
+          aria-valuemin={0}
+          aria-valuemax={Math.round(lengthM)}
+          aria-valuenow={Math.round(shownM)}
           aria-valuetext={cursorText}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}

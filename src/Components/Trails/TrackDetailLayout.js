@@ -22,6 +22,7 @@ const MAP_PADDING = {top: 0.42, right: 0.1, bottom: 0.24, left: 0.1};
  * then `details` within the margins. Other props go to DetailLayout.
  */
 export function TrackDetailLayout({
+  title,
   points,
   lineColor = 'route',
   heading,
@@ -46,7 +47,11 @@ export function TrackDetailLayout({
   const hasProfile = profile.length > 1 && profile.at(-1).distanceM > 0;
 
   const map = (
-    <View aria-hidden style={styles.map}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('map.labels.track', {name: title})}
+      style={styles.map}>
       <BaseMap
         isInteractive={false}
         initialBounds={bounds}
@@ -76,6 +81,7 @@ export function TrackDetailLayout({
 
   return (
     <DetailLayout
+      title={title}
       cover={map}
       intro={
         <>

@@ -87,17 +87,20 @@ export function TrailFilters({filters, matchCount, onChange}) {
               variant="secondary"
               label={t('filters.clear')}
               onPress={() => onChange(EMPTY_TRAIL_FILTERS)}
+              style={styles.action}
             />
             <Button
               label={t('trails.show', {count: matchCount})}
               onPress={closeSheet}
-              style={styles.showButton}
+              style={styles.action}
             />
           </View>
         }>
         {Object.keys(optionsByKey).map(key => (
           <View key={key} style={styles.group}>
-            <Text variant="label">{t(`trails.filterGroups.${key}`)}</Text>
+            <Text variant="label" role="heading">
+              {t(`trails.filterGroups.${key}`)}
+            </Text>
             <ChipGroup>{renderChips(key)}</ChipGroup>
           </View>
         ))}
@@ -109,6 +112,6 @@ export function TrailFilters({filters, matchCount, onChange}) {
 const styles = StyleSheet.create({
   bar: {paddingTop: SPACING.lg},
   group: {gap: SPACING.sm},
-  actions: {flexDirection: 'row', gap: SPACING.sm},
-  showButton: {flex: 1},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  action: {flexGrow: 1, flexShrink: 1},
 });

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {useAreaName} from '../../Hooks/useAreaName';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {joinDetails} from '../../Services/formatting';
 import {RADII, SPACING} from '../../Theme/layout';
@@ -14,6 +15,7 @@ import {DifficultyBadge} from './DifficultyBadge';
 
 export function TrailHeading({trail}) {
   const {t} = useLocale();
+  const isNarrow = useIsNarrowScreen();
   const areaName = useAreaName(trail.areaId);
 
   return (
@@ -37,10 +39,12 @@ export function TrailHeading({trail}) {
           </View>
         </DetailHeading>
       </View>
-      <Artwork
-        illustration={pickSceneIllustration(trail)}
-        style={styles.image}
-      />
+      {!isNarrow && (
+        <Artwork
+          illustration={pickSceneIllustration(trail)}
+          style={styles.image}
+        />
+      )}
     </View>
   );
 }

@@ -19,6 +19,7 @@ export function LocationMapScreen({route}) {
     <MapScreenLayout
       focusPoint={location}
       mapProps={{
+        label: t('map.labels.overview', {name: location.name}),
         initialBounds: getBoundsAround(location, SPAN_M),
         markers: [
           buildPinMarker({id: 'location', ...location}, {isSelected: true}),

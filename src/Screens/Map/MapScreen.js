@@ -11,13 +11,19 @@ import {ClusteredMap} from '../../Components/Map/ClusteredMap';
 import {ALL_LAYERS, LayerChips} from '../../Components/Map/LayerChips';
 import {LocateButton} from '../../Components/Map/LocateButton';
 import {MAP_LAYERS, buildPin} from '../../Components/Map/mapLayers';
-import {MapOverlayInset, MapTopOverlay} from '../../Components/Map/MapOverlay';
+import {
+  MapNotices,
+  MapOverlay,
+  MapOverlayInset,
+} from '../../Components/Map/MapOverlay';
 import {MapSearch} from '../../Components/Map/MapSearch';
 import {MissingMapNotice} from '../../Components/Map/MissingMapNotice';
 import {useMapPins} from '../../Components/Map/useMapPins';
 import {FilterSheet} from '../../Components/Places/FilterSheet';
 import {LocationPrompt} from '../../Components/Sections/LocationPrompt';
 import {useFilteredPlaces} from '../../Hooks/useFilteredPlaces';
+import {useHasMapTiles} from '../../Hooks/useHasMapTiles';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {selectAreas, selectRegion} from '../../Reducers/regionSelectors';
@@ -28,6 +34,7 @@ import {
   getBoundsAround,
   getOverviewBounds,
 } from '../../Services/Map/bounds';
+import {getDisplayName} from '../../Services/names';
 import {EMPTY_FILTERS, countActiveFilters} from '../../Services/placeFilters';
 import {ROUTES} from '../../Services/routeNames';
 import {SPACING} from '../../Theme/layout';
@@ -47,6 +54,9 @@ function RegionMap({navigation}) {
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
   const [selectedPin, setSelectedPin] = useState(null);
+  const [isPromptDismissed, setIsPromptDismissed] = useState(false);
+  const isNarrow = useIsNarrowScreen();
+  const hasTiles = useHasMapTiles(region);
   const {matches} = useFilteredPlaces(filters);
   const {pins, savedPins} = useMapPins(visibleLayers, matches);
   const filterCount = countActiveFilters(filters);
@@ -61,6 +71,12 @@ function RegionMap({navigation}) {
     }
   }
 
+  /** `pin` is null for a press on the map itself. The locate button can still ask for the permission. */
+  function selectPin(pin) {
+    setSelectedPin(pin);
+    setIsPromptDismissed(true);
+  }
+
   function showSearchResult({type, record}) {
     setSelectedPin(type === 'area' ? null : buildPin(type, record, language));
     showPoint(record, type === 'area' ? SPANS_M.area : SPANS_M.pin);
@@ -70,62 +86,60 @@ function RegionMap({navigation}) {
     <>
       <ClusteredMap
         mapRef={mapRef}
+        label={t('map.labels.region', {name: getDisplayName(region, language)})}
         initialBounds={getOverviewBounds(region, areas)}
         pins={pins}
         savedPins={savedPins}
         selectedPin={selectedPin}
-        onSelectPin={setSelectedPin}
+        onSelectPin={selectPin}
         attributionStyle={{
           left: SPACING.xl,
           bottom: bottom - ATTRIBUTION_CLEARANCE + SPACING.sm,
         }}
       />
-      <MapOverlayInset
-        style={[styles.bottomOverlay, {bottom: bottom + SPACING.sm}]}>
-        <View style={styles.buttons}>
-          <IconButton
-            variant="floating"
-            icon="download-outline"
-            label={t('packs.title')}
-            onPress={() => navigation.navigate(ROUTES.OFFLINE_PACKS)}
-          />
-          <LocateButton
-            onLocate={position => showPoint(position, SPANS_M.position)}
-          />
-        </View>
-        {selectedPin ? (
-          <SelectedCard pin={selectedPin} />
-        ) : (
-          <LocationPrompt message={t('map.locationBenefit')} />
-        )}
-      </MapOverlayInset>
-      <MapTopOverlay>
-        <MapOverlayInset>
-          <MapSearch
-            onSelect={showSearchResult}
-            trailing={
-              <IconButton
-                icon="options-outline"
-                label={t('filters.title')}
-                onPress={() => setIsFilterSheetVisible(true)}
-              />
-            }
-          />
-        </MapOverlayInset>
-        <LayerChips visibleLayers={visibleLayers} onChange={setVisibleLayers}>
-          {filterCount > 0 && (
-            <Chip
-              label={joinDetails(t('filters.title'), filterCount)}
-              trailingIcon="close"
-              isSelected
-              onPress={() => setFilters(EMPTY_FILTERS)}
+
+      <MapOverlay bottomInset={bottom + SPACING.sm}>
+        <MapSearch
+          onSelect={showSearchResult}
+          trailing={
+            <IconButton
+              icon="options-outline"
+              label={t('filters.title')}
+              onPress={() => setIsFilterSheetVisible(true)}
             />
-          )}
-        </LayerChips>
-        <MapOverlayInset>
-          <MissingMapNotice point={selectedPin ?? region} />
-        </MapOverlayInset>
-      </MapTopOverlay>
+          }>
+          <LayerChips visibleLayers={visibleLayers} onChange={setVisibleLayers}>
+            {filterCount > 0 && (
+              <Chip
+                label={joinDetails(t('filters.title'), filterCount)}
+                trailingIcon="close"
+                isSelected
+                onPress={() => setFilters(EMPTY_FILTERS)}
+              />
+            )}
+          </LayerChips>
+          <MapNotices>
+            <MissingMapNotice point={selectedPin ?? region} />
+            {!selectedPin && hasTiles && !isPromptDismissed && (
+              <LocationPrompt message={t('map.locationBenefit')} />
+            )}
+          </MapNotices>
+          <MapOverlayInset style={styles.bottom}>
+            <View style={[styles.buttons, isNarrow && styles.buttonRow]}>
+              <IconButton
+                variant="floating"
+                icon="download-outline"
+                label={t('packs.title')}
+                onPress={() => navigation.navigate(ROUTES.OFFLINE_PACKS)}
+              />
+              <LocateButton
+                onLocate={position => showPoint(position, SPANS_M.position)}
+              />
+            </View>
+            {selectedPin && <SelectedCard pin={selectedPin} />}
+          </MapOverlayInset>
+        </MapSearch>
+      </MapOverlay>
       <FilterSheet
         isVisible={isFilterSheetVisible}
         filters={filters}
@@ -157,6 +171,7 @@ export function MapScreen({navigation}) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  bottomOverlay: {position: 'absolute', left: 0, right: 0},
+  bottom: {marginTop: 'auto'},
   buttons: {alignSelf: 'flex-end', gap: SPACING.sm},
+  buttonRow: {flexDirection: 'row'},
 });

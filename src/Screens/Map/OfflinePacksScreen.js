@@ -3,6 +3,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {RowCardsSkeleton} from '../../Components/Cards/RowCard';
 import {ConfirmSheet} from '../../Components/Common/ConfirmSheet';
 import {Notice} from '../../Components/Common/Notice';
+import {PullToRefresh} from '../../Components/Common/PullToRefresh';
 import {Screen, ScreenScroll} from '../../Components/Common/Screen';
 import {ScreenHeader} from '../../Components/Common/ScreenHeader';
 import {ErrorView, StateView} from '../../Components/Common/StateView';
@@ -66,7 +67,7 @@ export function OfflinePacksScreen() {
       {packs.length === 0 ? (
         <NoPacks />
       ) : (
-        <ScreenScroll>
+        <ScreenScroll refreshControl={<PullToRefresh />}>
           {!isOnline && (
             <Notice
               icon="cloud-offline-outline"

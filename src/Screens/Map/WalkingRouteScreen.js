@@ -43,6 +43,7 @@ export function WalkingRouteScreen({navigation, route: {params}}) {
       focusPoint={destination}
       mapProps={{
         ref: mapRef,
+        label: t('map.labels.walk', {name: destination.name}),
         initialBounds: bounds,
         markers: [
           buildPinMarker(
@@ -61,8 +62,23 @@ export function WalkingRouteScreen({navigation, route: {params}}) {
           label={t('directions.overview')}
           onPress={showWholeRoute}
         />
+      }
+      footer={
+        route?.distanceM > 0 && (
+          <Button
+            icon="navigate-outline"
+            label={t('navigation.start')}
+            onPress={() =>
+              navigation.navigate(ROUTES.NAVIGATION, {
+                name: destination.name,
+                points: route.line,
+                activity: 'walk',
+              })
+            }
+          />
+        )
       }>
-      <Text variant="heading" role="heading" numberOfLines={2}>
+      <Text variant="heading" role="heading">
         {t('directions.title', {name: destination.name})}
       </Text>
       {!position && (
@@ -74,19 +90,7 @@ export function WalkingRouteScreen({navigation, route: {params}}) {
         </Skeleton>
       )}
       {route && <WalkSummary route={route} estimateReason={estimateReason} />}
-      {route?.distanceM > 0 && (
-        <Button
-          icon="navigate-outline"
-          label={t('navigation.start')}
-          onPress={() =>
-            navigation.navigate(ROUTES.NAVIGATION, {
-              name: destination.name,
-              points: route.line,
-              activity: 'walk',
-            })
-          }
-        />
-      )}
+
       <Button
         variant="secondary"
         icon="open-outline"

@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 import {Text} from '../../Components/Common/Text';
 import {MapScreenLayout} from '../../Components/Map/MapScreenLayout';
 import {buildPinMarker} from '../../Components/Map/markers';
-import {DayMapPanel} from '../../Components/Plan/DayMapPanel';
+import {DayMapControls, DayMapStop} from '../../Components/Plan/DayMapPanel';
 import {DaySelector} from '../../Components/Plan/DaySelector';
 import {ItineraryGate} from '../../Components/Plan/ItineraryGate';
 import {useLocale} from '../../Hooks/useLocale';
@@ -82,10 +82,19 @@ function DayMap({itinerary, initialDayIndex}) {
       focusPoint={selected?.place ?? region}
       mapProps={{
         ref: mapRef,
+        label: t('map.labels.day', {day: dayIndex + 1}),
         initialBounds: [west, south, east, north],
         markers,
         lines: listLines(entries),
-      }}>
+      }}
+      footer={
+        selected && (
+          <DayMapControls
+            place={selected.place}
+            onStep={step => selectVisit(visits.indexOf(selected) + step)}
+          />
+        )
+      }>
       {itinerary.days.length > 1 && (
         <DaySelector
           itinerary={itinerary}
@@ -96,11 +105,7 @@ function DayMap({itinerary, initialDayIndex}) {
         />
       )}
       {selected ? (
-        <DayMapPanel
-          entry={selected}
-          number={entries.indexOf(selected) + 1}
-          onStep={step => selectVisit(visits.indexOf(selected) + step)}
-        />
+        <DayMapStop entry={selected} number={entries.indexOf(selected) + 1} />
       ) : (
         <Text color="textSecondary" align="center">
           {t('plan.emptyDayTitle')}

@@ -4,8 +4,8 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {Badge} from '../../Components/Common/Badge';
 import {IconButton} from '../../Components/Common/IconButton';
-import {Notice} from '../../Components/Common/Notice';
-import {TrackingLayout} from '../../Components/Guidance/TrackingLayout';
+import {MapNotice} from '../../Components/Map/MapNotice';
+import {MapPanelLayout} from '../../Components/Map/MapPanelLayout';
 import {MissingMapNotice} from '../../Components/Map/MissingMapNotice';
 import {RecorderControls} from '../../Components/Recorder/RecorderControls';
 import {RecorderHeading} from '../../Components/Recorder/RecorderHeading';
@@ -55,38 +55,41 @@ export function RecorderScreen({navigation, route: {params}}) {
   }
 
   return (
-    <TrackingLayout
+    <MapPanelLayout
       mapProps={{
+        label: t('map.labels.recorder'),
         ...camera.mapProps,
         ...buildRecorderLayers({track: recording && track, trail, fix}),
       }}
       top={
+        <View style={styles.buttons}>
+          <IconButton
+            variant="floating"
+            icon="chevron-down"
+            label={t('common.close')}
+            onPress={navigation.goBack}
+          />
+          {recording && (
+            <Badge
+              tone={isRunning ? 'danger' : 'warning'}
+              icon={isRunning ? 'ellipse' : 'pause'}
+              label={t(`recorder.statuses.${recording.status}`)}
+              style={styles.status}
+            />
+          )}
+          <IconButton
+            variant="floating"
+            icon="locate-outline"
+            label={t('navigation.follow')}
+            onPress={camera.follow}
+          />
+        </View>
+      }
+      notices={
         <>
-          <View style={styles.buttons}>
-            <IconButton
-              variant="floating"
-              icon="chevron-down"
-              label={t('common.close')}
-              onPress={navigation.goBack}
-            />
-            {recording && (
-              <Badge
-                tone={isRunning ? 'danger' : 'warning'}
-                icon={isRunning ? 'ellipse' : 'pause'}
-                label={t(`recorder.statuses.${recording.status}`)}
-                style={styles.status}
-              />
-            )}
-            <IconButton
-              variant="floating"
-              icon="locate-outline"
-              label={t('navigation.follow')}
-              onPress={camera.follow}
-            />
-          </View>
           <LocationPrompt message={t('recorder.locationBenefit')} />
           {recording?.status === 'interrupted' && (
-            <Notice
+            <MapNotice
               tone="success"
               icon="shield-checkmark-outline"
               title={t('recorder.notices.interrupted')}
@@ -95,6 +98,9 @@ export function RecorderScreen({navigation, route: {params}}) {
           )}
           <MissingMapNotice point={fix ?? region} />
         </>
+      }
+      footer={
+        <RecorderControls details={details} onChangeDetails={changeDetails} />
       }>
       <RecorderHeading
         details={details}
@@ -102,8 +108,7 @@ export function RecorderScreen({navigation, route: {params}}) {
         onChangeDetails={changeDetails}
       />
       <RecorderMetrics recording={recording} fix={fix} />
-      <RecorderControls details={details} onChangeDetails={changeDetails} />
-    </TrackingLayout>
+    </MapPanelLayout>
   );
 }
 

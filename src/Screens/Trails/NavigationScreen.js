@@ -1,14 +1,13 @@
 import {useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {Button} from '../../Components/Common/Button';
+import {GuidanceActions} from '../../Components/Guidance/GuidanceActions';
 import {GuidanceControls} from '../../Components/Guidance/GuidanceControls';
 import {buildGuidanceLayers} from '../../Components/Guidance/guidanceLayers';
 import {GuidanceNotices} from '../../Components/Guidance/GuidanceNotices';
 import {GuidanceSummary} from '../../Components/Guidance/GuidanceSummary';
-import {TrackingLayout} from '../../Components/Guidance/TrackingLayout';
 import {TurnBanner} from '../../Components/Guidance/TurnBanner';
+import {MapPanelLayout} from '../../Components/Map/MapPanelLayout';
 import {LocationPrompt} from '../../Components/Sections/LocationPrompt';
 import {useFollowCamera} from '../../Hooks/useFollowCamera';
 import {useGuidance} from '../../Hooks/useGuidance';
@@ -18,7 +17,6 @@ import {useSpokenGuidance} from '../../Hooks/useSpokenGuidance';
 import {selectLocationPermission} from '../../Reducers/deviceSlice';
 import {getBoundsOfPoints} from '../../Services/Map/bounds';
 import {ROUTES} from '../../Services/routeNames';
-import {SPACING} from '../../Theme/layout';
 
 // Leaves room for the banner above and the buttons below.
 const MAP_PADDING = {top: 0.9, right: 0.15, bottom: 0.45, left: 0.15};
@@ -77,23 +75,25 @@ export function NavigationScreen({navigation, route: {params}}) {
   }
 
   return (
-    <TrackingLayout
+    <MapPanelLayout
       mapProps={{
+        label: t('map.labels.navigation', {name}),
         ...camera.mapProps,
         ...buildGuidanceLayers(route, guidance, fix, t('navigation.finish')),
       }}
       top={
+        hasPermission && (
+          <TurnBanner
+            route={route}
+            guidance={guidance}
+            name={name}
+            isWalk={isWalk}
+          />
+        )
+      }
+      notices={
         <>
-          {hasPermission ? (
-            <TurnBanner
-              route={route}
-              guidance={guidance}
-              name={name}
-              isWalk={isWalk}
-            />
-          ) : (
-            <LocationPrompt message={t('navigation.locationBenefit')} />
-          )}
+          <LocationPrompt message={t('navigation.locationBenefit')} />
           <GuidanceNotices point={fix ?? points[0]} fix={fix} isWalk={isWalk} />
         </>
       }
@@ -103,26 +103,18 @@ export function NavigationScreen({navigation, route: {params}}) {
           voice={voice}
           onLocate={camera.follow}
         />
+      }
+      footer={
+        <GuidanceActions
+          mainAction={getMainAction()}
+          onEnd={navigation.goBack}
+        />
       }>
       <GuidanceSummary
         route={route}
         progressM={guidance.progressM}
         activity={activity}
       />
-      <View style={styles.actions}>
-        <Button
-          variant="danger"
-          icon="close"
-          label={t('navigation.end')}
-          onPress={navigation.goBack}
-        />
-        <Button {...getMainAction()} style={styles.mainAction} />
-      </View>
-    </TrackingLayout>
+    </MapPanelLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', gap: SPACING.sm},
-  mainAction: {flex: 1},
-});

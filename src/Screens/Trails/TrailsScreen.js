@@ -52,7 +52,7 @@ export function TrailsScreen({navigation}) {
           onChange={setFilters}
         />
         {trails.length === 0 ? (
-          <ScreenScroll>
+          <ScreenScroll refreshControl={<PullToRefresh />}>
             <NoListings
               title={t('trails.emptyTitle')}
               scene="jungle_trail"
