@@ -5,6 +5,7 @@ import {
   saveItinerary,
   selectItinerary,
 } from '../../src/Reducers/itinerariesSlice';
+import {selectOpenItineraries} from '../../src/Reducers/planSelectors';
 import {requestRoads, selectRoadsByKey} from '../../src/Reducers/roadsSlice';
 import {selectSyncEntries} from '../../src/Reducers/syncQueueSlice';
 import {getRoadKey} from '../../src/Services/Plan/legs';
@@ -44,6 +45,19 @@ function rejectWrites({server}, status, code) {
 
 const countListRequests = ({server}) =>
   server.requests.filter(({path}) => path === '/itineraries').length;
+
+test('trip in another region is not offered for this region’s places', async () => {
+  const app = await launchMember(createPhone());
+  const dates = {startDate: '2099-01-11', endDate: '2099-01-11'};
+  const localTrip = {...plan, ...dates};
+
+  app.dispatch(saveItinerary(localTrip));
+  app.dispatch(
+    saveItinerary({...localTrip, id: 'trang-trip', regionId: 'trang'}),
+  );
+
+  expect(app.select(selectOpenItineraries).map(trip => trip.id)).toEqual([id]);
+});
 
 test('polling resumes after a restart', async () => {
   const phone = createPhone();

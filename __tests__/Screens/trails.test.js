@@ -77,6 +77,15 @@ test('without a pack or a signal, navigation warns and still guides', async () =
   expect(screen.getByText('Turn right')).toBeVisible();
 });
 
+test('warning about the missing map can be dismissed', async () => {
+  const {phone, press} = await startNavigation();
+  await act(async () => phone.device.update({isAirplaneMode: true}));
+
+  await press('Got it');
+
+  expect(screen.queryByText(/^Download this trail’s map/)).toBeNull();
+});
+
 test('arrival after sunset is warned about', async () => {
   await startNavigation({dateTime: '2027-01-13T18:15'});
 

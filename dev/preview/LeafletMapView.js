@@ -103,6 +103,7 @@ export function createLeafletMapView({device, fileSystem}) {
     isInteractive,
     isAnimated,
     onBoundsChange,
+    onPan,
     onPress,
   }) {
     const containerRef = useRef(null);
@@ -117,6 +118,7 @@ export function createLeafletMapView({device, fileSystem}) {
     }));
 
     const handlePress = useEffectEvent(() => onPress?.());
+    const handlePan = useEffectEvent(() => onPan?.());
     const handleMove = useEffectEvent(({target}) => {
       if (target.getSize().x > 0) {
         onBoundsChange(
@@ -139,6 +141,7 @@ export function createLeafletMapView({device, fileSystem}) {
         doubleClickZoom: isInteractive,
       })
         .on('moveend', handleMove)
+        .on('dragstart', handlePan)
         .on('click', handlePress)
         .fitBounds(toLeafletBounds(initialBounds)),
     );

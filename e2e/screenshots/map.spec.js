@@ -67,7 +67,9 @@ test('offline maps', async ({app, page}) => {
 });
 
 test('map and offline maps before the first load', async ({app, page}) => {
-  await page.route('**/regions/phuket/{catalog,packs}', route => route.abort());
+  await page.route('**/regions/phuket/{catalog,packs}*', route =>
+    route.abort(),
+  );
   await app.launch();
   await app.openTab('Map');
   await app.getButton('Try again').waitFor();

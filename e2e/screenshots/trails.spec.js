@@ -30,11 +30,7 @@ test('trail list and detail', async ({app, page}) => {
   await captureScreen(app, 'trails-list');
   await app.press('Filters');
   await captureScreen(app, 'trails-filters');
-  await page.getByRole('checkbox', {name: 'Expert'}).click();
-  await page.getByRole('checkbox', {name: 'Under 3 km'}).click();
-  await app.press('Show 0 trails');
-  await captureScreen(app, 'trails-list-empty');
-  await app.press('Clear filters');
+  await app.press(/^Show \d+ trails$/);
   await app.getCard('Big Buddha trail').click();
   await captureMap(app, 'trails-detail');
   await app.press(/^Add a tip/);

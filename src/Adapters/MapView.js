@@ -75,6 +75,7 @@ export function MapView({
   isAnimated,
   isDark,
   onBoundsChange,
+  onPan,
   onPress,
 }) {
   const mapRef = useRef(null);
@@ -108,6 +109,7 @@ export function MapView({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onRegionChangeComplete={region => onBoundsChange(toBounds(region))}
+      onPanDrag={onPan}
       onPress={({nativeEvent}) =>
         nativeEvent.action !== 'marker-press' && onPress?.()
       }>

@@ -19,7 +19,7 @@ function getFollowBounds({lat, lng}) {
 }
 
 /**
- * Keeps the map that takes `mapProps` on `fix`, until `showBounds` and again after `follow`.
+ * Keeps the map that takes `mapProps` on `fix`, until a pan or `showBounds`, and again after `follow`.
  * The map opens on the last known position, or else on `fallbackBounds`.
  */
 export function useFollowCamera(fix, fallbackBounds) {
@@ -53,7 +53,9 @@ export function useFollowCamera(fix, fallbackBounds) {
     mapProps: {
       ref: mapRef,
       initialBounds: position ? getFollowBounds(position) : fallbackBounds,
+      onPan: () => setIsFollowing(false),
     },
+    isFollowing,
     follow() {
       setIsFollowing(true);
       if (fix) {

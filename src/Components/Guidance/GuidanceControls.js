@@ -8,6 +8,7 @@ import {ROUTES} from '../../Services/routeNames';
 import {Chip} from '../Common/Chip';
 import {Icon} from '../Common/Icon';
 import {IconButton} from '../Common/IconButton';
+import {FollowButton} from '../Map/FollowButton';
 
 const RECORDING_ICONS = {
   none: {icon: 'radio-button-on', color: 'danger'},
@@ -40,7 +41,7 @@ function RecordButton({recording, onPress}) {
 }
 
 /** The buttons over the map. Without `rideDetails`, `{activity, trailId}`, no recording can start. */
-export function GuidanceControls({rideDetails, voice, onLocate}) {
+export function GuidanceControls({rideDetails, voice, camera}) {
   const {t} = useLocale();
   const navigation = useNavigation();
   const {recording, start} = useRecorder();
@@ -74,12 +75,7 @@ export function GuidanceControls({rideDetails, voice, onLocate}) {
         onPress={() => navigation.navigate(ROUTES.EMERGENCY)}>
         <Icon name="medkit" size={22} color="danger" />
       </IconButton>
-      <IconButton
-        variant="floating"
-        icon="locate-outline"
-        label={t('navigation.follow')}
-        onPress={onLocate}
-      />
+      <FollowButton camera={camera} />
     </>
   );
 }

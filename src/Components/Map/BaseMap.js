@@ -42,6 +42,7 @@ function addCasing(
  *
  * - `label` tells a screen reader what the map shows.
  * - `initialBounds`, `onBoundsChange(bounds)` and `ref.fitBounds(bounds)` use Services/Map/bounds.js.
+ * - `onPan` is called when the user drags the map.
  * - `markers` come from ./markers.js: `{id, lat, lng, width, height, anchorY?, zIndex?, label?, content, onPress?}`.
  * - `lines` are `{id, points, color?, width?, isDashed?}`, with a colour name of the theme.
  * - `overlayTileUrl` is a `{z}/{x}/{y}` template drawn over the map.
@@ -59,6 +60,8 @@ export function BaseMap({
   attributionStyle,
   style,
   onBoundsChange,
+  onLayout,
+  onPan,
   onPress,
 }) {
   const {MapView, apiUrl} = useAdapters();
@@ -83,7 +86,9 @@ export function BaseMap({
   }
 
   return (
-    <View style={[styles.map, {backgroundColor: mapColors.water}, style]}>
+    <View
+      onLayout={onLayout}
+      style={[styles.map, {backgroundColor: mapColors.water}, style]}>
       {/* A sibling, because an accessible parent would hide the markers from screen readers. */}
       {label && (
         <View
@@ -113,6 +118,7 @@ export function BaseMap({
         isAnimated={!isMotionReduced}
         isDark={isDark && !pack}
         onBoundsChange={handleBoundsChange}
+        onPan={onPan}
         onPress={onPress}
       />
       <MapAttribution style={attributionStyle} />

@@ -13,7 +13,7 @@ export function MapAttribution({style}) {
     <View style={[styles.pill, {backgroundColor: colors.surface}, style]}>
       <Text
         variant="caption"
-        color="textSecondary"
+
         allowFontScaling={false}
         style={styles.text}>
         {t('attributions.openStreetMap.title')}

@@ -1,8 +1,10 @@
 import {StyleSheet, View} from 'react-native';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {cancelPackDownload, downloadPack} from '../../Reducers/packsSlice';
+import {selectAreas} from '../../Reducers/regionSelectors';
+import {containsPoint} from '../../Services/Map/bounds';
 import {formatSize} from '../../Services/Packs/formatSize';
 import {pickIllustration} from '../../Theme/illustrations';
 import {RADII, SPACING} from '../../Theme/layout';
@@ -41,6 +43,9 @@ export function PackCard({pack, onDelete}) {
   const isNarrow = useIsNarrowScreen();
   const {tone, icon, button} = PRESENTATIONS[pack.state];
   const isBase = pack.kind === 'base';
+  const area = useSelector(selectAreas).find(item =>
+    containsPoint(pack.bbox, item),
+  );
   const size = formatSize(pack.sizeBytes, locale);
   const isTransferring = button === CANCEL;
 
@@ -50,7 +55,7 @@ export function PackCard({pack, onDelete}) {
         {!isNarrow && (
           <Artwork
             illustration={pickIllustration(
-              isBase ? 'beach' : 'jungle_trail',
+              isBase ? 'island' : (area?.scene ?? 'jungle_trail'),
               pack.id,
             )}
             style={styles.image}

@@ -6,12 +6,17 @@ import {
   joinDetails,
 } from '../../Services/formatting';
 import {isConflict} from '../../Services/Plan/warnings';
-import {pickPlaceIllustration} from '../../Theme/illustrations';
 import {RowCard} from '../Cards/RowCard';
 import {Badge} from '../Common/Badge';
 
 /** A place that could join the day. `entry` is its timeline entry if it did. */
-export function CandidateRow({entry, origin, isPlanned, onPress}) {
+export function CandidateRow({
+  entry,
+  origin,
+  illustration,
+  isPlanned,
+  onPress,
+}) {
   const {t} = useLocale();
   const {place, startMinute, warnings} = entry;
   const summary = usePlaceSummary(place, origin);
@@ -27,7 +32,7 @@ export function CandidateRow({entry, origin, isPlanned, onPress}) {
         summary.distance,
       )}
       photo={place.photos?.[0]}
-      illustration={pickPlaceIllustration(place)}
+      illustration={illustration}
       onPress={onPress}>
       {conflict ? (
         <Badge

@@ -9,7 +9,7 @@ import {describeLeg, describeStop} from '../../Services/Plan/planText';
 import {ROUTES} from '../../Services/routeNames';
 import {CATEGORY_THEMES} from '../../Theme/categoryTheme';
 import {pickPlaceIllustration} from '../../Theme/illustrations';
-import {RADII, SPACING} from '../../Theme/layout';
+import {MIN_TARGET_SIZE, RADII, SPACING} from '../../Theme/layout';
 import {Artwork} from '../Common/Artwork';
 import {Button} from '../Common/Button';
 import {IconButton} from '../Common/IconButton';
@@ -103,7 +103,12 @@ export function DayMapControls({place, onStep}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  row: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
   image: {width: 72, height: 72, borderRadius: RADII.thumbnail},
   fill: {flex: 1},
 });

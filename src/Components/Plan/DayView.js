@@ -52,7 +52,8 @@ function CostCard({entries}) {
   );
 }
 
-export function DayView({itinerary, dayIndex}) {
+/** `actions` are buttons beside the day's heading. */
+export function DayView({itinerary, dayIndex, actions}) {
   const locale = useLocale();
   const {t} = locale;
   const dispatch = useDispatch();
@@ -95,6 +96,7 @@ export function DayView({itinerary, dayIndex}) {
           </Text>
           <OfflineBadge state={offlineStatus.state} />
         </View>
+        {actions}
         {!isDayFull(itinerary, dayIndex) && (
           <IconButton
             icon="add"

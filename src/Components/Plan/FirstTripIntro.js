@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {RADII, SPACING} from '../../Theme/layout';
@@ -6,7 +7,9 @@ import {Artwork} from '../Common/Artwork';
 import {Text} from '../Common/Text';
 
 const CENTRE_WIDTH = 160;
+const CENTRE_HEIGHT = 208;
 const SIDE_WIDTH = 120;
+const NARROW_SCALE = 0.6;
 
 function Postcard({scene, palette, style}) {
   const {colors} = useTheme();
@@ -21,10 +24,11 @@ function Postcard({scene, palette, style}) {
 
 export function FirstTripIntro() {
   const {t} = useLocale();
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <View style={styles.container}>
-      <View style={styles.postcards}>
+      <View style={isNarrow ? styles.smallPostcards : styles.postcards}>
         <Postcard
           scene="old_town"
           palette="midday"
@@ -37,7 +41,10 @@ export function FirstTripIntro() {
         />
         <Postcard scene="island" palette="morning" style={styles.centre} />
       </View>
-      <Text variant="title" role="heading" align="center">
+      <Text
+        variant={isNarrow ? 'heading' : 'title'}
+        role="heading"
+        align="center">
         {t('plan.emptyTitle')}
       </Text>
       <Text color="textSecondary" align="center">
@@ -50,6 +57,11 @@ export function FirstTripIntro() {
 const styles = StyleSheet.create({
   container: {gap: SPACING.sm},
   postcards: {alignItems: 'center', marginVertical: SPACING.lg},
+  smallPostcards: {
+    alignItems: 'center',
+    marginVertical: (-CENTRE_HEIGHT * (1 - NARROW_SCALE)) / 2,
+    transform: [{scale: NARROW_SCALE}],
+  },
   postcard: {
     borderWidth: 5,
     borderBottomLeftRadius: RADII.card,
@@ -57,7 +69,7 @@ const styles = StyleSheet.create({
   },
   centre: {
     width: CENTRE_WIDTH,
-    height: 208,
+    height: CENTRE_HEIGHT,
     borderTopLeftRadius: CENTRE_WIDTH / 2,
     borderTopRightRadius: CENTRE_WIDTH / 2,
   },

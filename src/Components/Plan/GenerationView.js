@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {useGenerationProgress} from '../../Hooks/useGenerationProgress';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {saveItinerary} from '../../Reducers/itinerariesSlice';
@@ -18,6 +19,10 @@ import {Text} from '../Common/Text';
 
 function ChoiceBadges({itinerary}) {
   const {t, language} = useLocale();
+  // They would push the buttons out of view.
+  if (useIsNarrowScreen()) {
+    return null;
+  }
 
   return (
     <View style={styles.row}>

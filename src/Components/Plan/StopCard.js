@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import Sortable from 'react-native-sortables';
 import {useSelector} from 'react-redux';
 import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
@@ -20,12 +20,16 @@ import {Text} from '../Common/Text';
 import {Touchable} from '../Common/Touchable';
 
 const IMAGE_SIZE = 72;
+const REMARK_LINE_HEIGHT = 18;
 const WITHDRAWN_ILLUSTRATION = {scene: 'island', palette: 'dusk'};
 
 function StopRemark({icon, color, text}) {
+  const {fontScale} = useWindowDimensions();
+
   return (
     <View style={styles.remark}>
-      <View style={styles.remarkIcon}>
+      <View
+        style={[styles.remarkIcon, {height: REMARK_LINE_HEIGHT * fontScale}]}>
         <Icon name={icon} size={14} color={color} />
       </View>
       <Text variant="caption" color={color} style={styles.fill}>
@@ -175,5 +179,5 @@ const styles = StyleSheet.create({
   },
   footer: {gap: 2, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm},
   remark: {flexDirection: 'row', gap: SPACING.xs},
-  remarkIcon: {paddingTop: 2},
+  remarkIcon: {justifyContent: 'center'},
 });

@@ -85,5 +85,5 @@ export function RecorderControls({details, onChangeDetails}) {
 }
 
 const styles = StyleSheet.create({
-  controls: {flexDirection: 'row', justifyContent: 'center'},
+  controls: {flexDirection: 'row'},
 });

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {useIsLargeText} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectTrail} from '../../Reducers/trailSelectors';
 import {joinDetails} from '../../Services/formatting';
@@ -30,6 +31,7 @@ export function RecorderHeading({details, fix, onChangeDetails}) {
   const {t} = useLocale();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const trail = useSelector(state => selectTrail(state, details.trailId));
+  const isLargeText = useIsLargeText();
   const signal = rateSignal(fix);
   const title = joinDetails(
     t(`trails.activities.${details.activity}`),
@@ -48,7 +50,10 @@ export function RecorderHeading({details, fix, onChangeDetails}) {
         onPress={() => setIsSheetVisible(true)}
         style={[styles.row, styles.activity]}>
         <Icon name={ACTIVITY_ICONS[details.activity]} color="trail" />
-        <Text variant="label" numberOfLines={2} style={styles.title}>
+        <Text
+          variant="label"
+          numberOfLines={isLargeText ? 1 : 2}
+          style={styles.title}>
           {title}
         </Text>
         <Icon name="chevron-down" size={16} color="textSecondary" />

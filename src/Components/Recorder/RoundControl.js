@@ -57,7 +57,7 @@ export function RoundControl({
 }
 
 const styles = StyleSheet.create({
-  control: {flexShrink: 1, minWidth: 92, alignItems: 'center', gap: SPACING.xs},
+  control: {flex: 1, alignItems: 'center', gap: SPACING.xs},
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

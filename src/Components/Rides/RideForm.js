@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLeaveAfterSave} from '../../Hooks/useLeaveAfterSave';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectTrail} from '../../Reducers/trailSelectors';
@@ -36,6 +37,8 @@ export function RideForm({title, ride, onSave, onDelete}) {
   const isChanged = ['name', 'activity', 'trailId'].some(
     key => draft[key] !== ride[key],
   );
+  const isNarrow = useIsNarrowScreen();
+  const metrics = <MetricRow metrics={listRideMetrics(ride, locale)} />;
   const closeSheet = () => setVisibleSheet(null);
 
   function handleSave() {
@@ -49,9 +52,7 @@ export function RideForm({title, ride, onSave, onDelete}) {
     <Screen>
       <ScreenHeader title={title} />
       <ScreenScroll>
-        <Card style={styles.summary}>
-          <MetricRow metrics={listRideMetrics(ride, locale)} />
-        </Card>
+        {isNarrow ? metrics : <Card style={styles.summary}>{metrics}</Card>}
         <TextField
           label={t('rides.name')}
           value={draft.name}

@@ -6,7 +6,7 @@ import {useLocale} from '../../Hooks/useLocale';
 import {selectLocationPermission} from '../../Reducers/deviceSlice';
 import {ROUTES} from '../../Services/routeNames';
 import {ActionBar} from '../Common/ActionBar';
-import {LocationPrompt} from '../Sections/LocationPrompt';
+import {MapLocationPrompt} from '../Map/MapNotice';
 
 /** `navigationParams` are NavigationScreen's. With location denied, the bar links to the settings. */
 export function NavigateBar({navigationParams, secondaryAction}) {
@@ -17,7 +17,7 @@ export function NavigateBar({navigationParams, secondaryAction}) {
   return (
     <>
       {isBlocked && (
-        <LocationPrompt
+        <MapLocationPrompt
           message={t('navigation.locationBenefit')}
           style={styles.prompt}
         />

@@ -11,6 +11,7 @@ import {ClusteredMap} from '../../Components/Map/ClusteredMap';
 import {ALL_LAYERS, LayerChips} from '../../Components/Map/LayerChips';
 import {LocateButton} from '../../Components/Map/LocateButton';
 import {MAP_LAYERS, buildPin} from '../../Components/Map/mapLayers';
+import {MapLocationPrompt} from '../../Components/Map/MapNotice';
 import {
   MapNotices,
   MapOverlay,
@@ -20,7 +21,6 @@ import {MapSearch} from '../../Components/Map/MapSearch';
 import {MissingMapNotice} from '../../Components/Map/MissingMapNotice';
 import {useMapPins} from '../../Components/Map/useMapPins';
 import {FilterSheet} from '../../Components/Places/FilterSheet';
-import {LocationPrompt} from '../../Components/Sections/LocationPrompt';
 import {useFilteredPlaces} from '../../Hooks/useFilteredPlaces';
 import {useHasMapTiles} from '../../Hooks/useHasMapTiles';
 import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
@@ -94,11 +94,11 @@ function RegionMap({navigation}) {
         onSelectPin={selectPin}
         attributionStyle={{
           left: SPACING.xl,
-          bottom: bottom - ATTRIBUTION_CLEARANCE + SPACING.sm,
+          bottom,
         }}
       />
 
-      <MapOverlay bottomInset={bottom + SPACING.sm}>
+      <MapOverlay bottomInset={bottom + ATTRIBUTION_CLEARANCE}>
         <MapSearch
           onSelect={showSearchResult}
           trailing={
@@ -121,7 +121,7 @@ function RegionMap({navigation}) {
           <MapNotices>
             <MissingMapNotice point={selectedPin ?? region} />
             {!selectedPin && hasTiles && !isPromptDismissed && (
-              <LocationPrompt message={t('map.locationBenefit')} />
+              <MapLocationPrompt message={t('map.locationBenefit')} />
             )}
           </MapNotices>
           <MapOverlayInset style={styles.bottom}>

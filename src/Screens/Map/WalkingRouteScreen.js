@@ -45,6 +45,8 @@ export function WalkingRouteScreen({navigation, route: {params}}) {
         ref: mapRef,
         label: t('map.labels.walk', {name: destination.name}),
         initialBounds: bounds,
+        // The panel grows with the route's notices, and would cover its end.
+        onLayout: showWholeRoute,
         markers: [
           buildPinMarker(
             {id: 'destination', ...destination},
@@ -92,6 +94,7 @@ export function WalkingRouteScreen({navigation, route: {params}}) {
       {route && <WalkSummary route={route} estimateReason={estimateReason} />}
 
       <Button
+        isSmall
         variant="secondary"
         icon="open-outline"
         label={t('directions.mapApp')}

@@ -84,6 +84,7 @@ function DayMap({itinerary, initialDayIndex}) {
         ref: mapRef,
         label: t('map.labels.day', {day: dayIndex + 1}),
         initialBounds: [west, south, east, north],
+        onLayout: () => mapRef.current.fitBounds([west, south, east, north]),
         markers,
         lines: listLines(entries),
       }}

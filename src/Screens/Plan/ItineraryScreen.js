@@ -10,6 +10,7 @@ import {DayView} from '../../Components/Plan/DayView';
 import {GenerationView} from '../../Components/Plan/GenerationView';
 import {ItineraryGate} from '../../Components/Plan/ItineraryGate';
 import {TripSheet} from '../../Components/Plan/TripSheet';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectLocalTime, selectRegion} from '../../Reducers/regionSelectors';
 import {hideToast} from '../../Reducers/toastSlice';
@@ -25,10 +26,26 @@ function ItineraryView({itinerary, navigation}) {
   const today = useSelector(state => selectLocalTime(state).day);
   const [chosenDayIndex, setChosenDayIndex] = useState(null);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const isNarrow = useIsNarrowScreen();
   const isReady = itinerary.status === 'ready';
   const dayIndex = Math.min(
     chosenDayIndex ?? findDayIndex(itinerary, today) ?? 0,
     countDays(itinerary) - 1,
+  );
+
+  // On a narrow screen it moves to the day's heading, to leave room for the trip's title.
+  const mapButton = isReady && (
+    <IconButton
+      variant={isNarrow ? 'subtle' : 'header'}
+      icon="map-outline"
+      label={t('plan.dayMap')}
+      onPress={() =>
+        navigation.navigate(ROUTES.DAY_MAP, {
+          itineraryId: itinerary.id,
+          dayIndex,
+        })
+      }
+    />
   );
 
   function openMenu() {
@@ -44,19 +61,7 @@ function ItineraryView({itinerary, navigation}) {
         subtitle={formatTripDates(itinerary, language)}
         trailing={
           <>
-            {isReady && (
-              <IconButton
-                variant="header"
-                icon="map-outline"
-                label={t('plan.dayMap')}
-                onPress={() =>
-                  navigation.navigate(ROUTES.DAY_MAP, {
-                    itineraryId: itinerary.id,
-                    dayIndex,
-                  })
-                }
-              />
-            )}
+            {!isNarrow && mapButton}
             <IconButton
               variant="header"
               icon="ellipsis-horizontal"
@@ -76,7 +81,12 @@ function ItineraryView({itinerary, navigation}) {
       </ScreenHeader>
       {isReady ? (
         <CatalogGate skeleton={<RowCardsSkeleton />}>
-          <DayView key={dayIndex} itinerary={itinerary} dayIndex={dayIndex} />
+          <DayView
+            key={dayIndex}
+            itinerary={itinerary}
+            dayIndex={dayIndex}
+            actions={isNarrow && mapButton}
+          />
         </CatalogGate>
       ) : (
         <GenerationView itinerary={itinerary} />

@@ -31,6 +31,7 @@ import {
 } from '../../Services/Plan/edits';
 import {buildTimeline} from '../../Services/Plan/timeline';
 import {getTripDay} from '../../Services/Plan/tripDates';
+import {pickPlaceIllustrations} from '../../Theme/illustrations';
 import {SPACING} from '../../Theme/layout';
 
 function StopSearch({itinerary: storedItinerary, dayIndex, stopId, onDone}) {
@@ -80,7 +81,10 @@ function StopSearch({itinerary: storedItinerary, dayIndex, stopId, onDone}) {
     onDone();
   }
 
-  function renderPlace({item: place}) {
+  const places = listPlaces();
+  const illustrations = pickPlaceIllustrations(places ?? []);
+
+  function renderPlace({item: place, index}) {
     const {entries} = buildTimeline(
       applyPlace(place),
       location?.dayIndex ?? dayIndex,
@@ -92,13 +96,13 @@ function StopSearch({itinerary: storedItinerary, dayIndex, stopId, onDone}) {
           entry => !stops.some(stop => stop.id === entry.stop.id),
         )}
         origin={origin}
+        illustration={illustrations[index]}
         isPlanned={plannedIds.has(place.id)}
         onPress={() => choosePlace(place)}
       />
     );
   }
 
-  const places = listPlaces();
   return (
     <Screen>
       <ScreenHeader

@@ -4,14 +4,14 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {Badge} from '../../Components/Common/Badge';
 import {IconButton} from '../../Components/Common/IconButton';
-import {MapNotice} from '../../Components/Map/MapNotice';
+import {FollowButton} from '../../Components/Map/FollowButton';
+import {MapLocationPrompt, MapNotice} from '../../Components/Map/MapNotice';
 import {MapPanelLayout} from '../../Components/Map/MapPanelLayout';
 import {MissingMapNotice} from '../../Components/Map/MissingMapNotice';
 import {RecorderControls} from '../../Components/Recorder/RecorderControls';
 import {RecorderHeading} from '../../Components/Recorder/RecorderHeading';
 import {buildRecorderLayers} from '../../Components/Recorder/recorderLayers';
 import {RecorderMetrics} from '../../Components/Recorder/RecorderMetrics';
-import {LocationPrompt} from '../../Components/Sections/LocationPrompt';
 import {useFix} from '../../Hooks/useFix';
 import {useFollowCamera} from '../../Hooks/useFollowCamera';
 import {useLocale} from '../../Hooks/useLocale';
@@ -77,17 +77,12 @@ export function RecorderScreen({navigation, route: {params}}) {
               style={styles.status}
             />
           )}
-          <IconButton
-            variant="floating"
-            icon="locate-outline"
-            label={t('navigation.follow')}
-            onPress={camera.follow}
-          />
+          <FollowButton camera={camera} />
         </View>
       }
       notices={
         <>
-          <LocationPrompt message={t('recorder.locationBenefit')} />
+          <MapLocationPrompt message={t('recorder.locationBenefit')} />
           {recording?.status === 'interrupted' && (
             <MapNotice
               tone="success"

@@ -7,8 +7,8 @@ import {buildGuidanceLayers} from '../../Components/Guidance/guidanceLayers';
 import {GuidanceNotices} from '../../Components/Guidance/GuidanceNotices';
 import {GuidanceSummary} from '../../Components/Guidance/GuidanceSummary';
 import {TurnBanner} from '../../Components/Guidance/TurnBanner';
+import {MapLocationPrompt} from '../../Components/Map/MapNotice';
 import {MapPanelLayout} from '../../Components/Map/MapPanelLayout';
-import {LocationPrompt} from '../../Components/Sections/LocationPrompt';
 import {useFollowCamera} from '../../Hooks/useFollowCamera';
 import {useGuidance} from '../../Hooks/useGuidance';
 import {useLocale} from '../../Hooks/useLocale';
@@ -93,7 +93,7 @@ export function NavigationScreen({navigation, route: {params}}) {
       }
       notices={
         <>
-          <LocationPrompt message={t('navigation.locationBenefit')} />
+          <MapLocationPrompt message={t('navigation.locationBenefit')} />
           <GuidanceNotices point={fix ?? points[0]} fix={fix} isWalk={isWalk} />
         </>
       }
@@ -101,7 +101,7 @@ export function NavigationScreen({navigation, route: {params}}) {
         <GuidanceControls
           rideDetails={hasPermission && !isWalk && {activity, trailId}}
           voice={voice}
-          onLocate={camera.follow}
+          camera={camera}
         />
       }
       footer={
