@@ -77,10 +77,6 @@ export function TurnBanner(props) {
   const {icon, title, message, footer} = describeGuidance(props, useLocale());
   const isOffRoute = status === 'offRoute';
   const isNarrow = useIsNarrowScreen();
-  const [turnVariant, statusVariant] = isNarrow
-    ? ['metric', 'heading']
-    : ['metricLarge', 'metric'];
-  const titleVariant = status === 'onRoute' ? turnVariant : statusVariant;
   const compactStyle = isNarrow && styles.compact;
 
   return (
@@ -98,7 +94,11 @@ export function TurnBanner(props) {
           color={isOffRoute ? 'onHeader' : 'accent'}
         />
         <View style={styles.texts}>
-          <Text variant={titleVariant} color="onHeader">
+          <Text
+            variant={
+              status === 'onRoute' && !isNarrow ? 'metricLarge' : 'metric'
+            }
+            color="onHeader">
             {title}
           </Text>
           {/* The distances change each second, so only the instruction is announced. */}

@@ -93,7 +93,6 @@ export function GenerationView({itinerary}) {
 
   return (
     <ScreenScroll>
-      <SyncNotice />
       <StateView
         illustration={{scene: 'island', palette: isDraft ? 'midday' : 'dusk'}}
         icon={isDraft ? 'create-outline' : 'alert-circle-outline'}
@@ -117,6 +116,7 @@ export function GenerationView({itinerary}) {
         label={t('plan.generation.change')}
         onPress={() => navigation.navigate(ROUTES.TRIP_FORM, {itineraryId: id})}
       />
+      <SyncNotice />
     </ScreenScroll>
   );
 }

@@ -33,10 +33,8 @@ export function RecorderHeading({details, fix, onChangeDetails}) {
   const trail = useSelector(state => selectTrail(state, details.trailId));
   const isLargeText = useIsLargeText();
   const signal = rateSignal(fix);
-  const title = joinDetails(
-    t(`trails.activities.${details.activity}`),
-    trail?.name,
-  );
+  const activityLabel = t(`trails.activities.${details.activity}`);
+  const title = joinDetails(activityLabel, trail?.name);
 
   function selectActivity(activity) {
     onChangeDetails({activity});
@@ -50,11 +48,8 @@ export function RecorderHeading({details, fix, onChangeDetails}) {
         onPress={() => setIsSheetVisible(true)}
         style={[styles.row, styles.activity]}>
         <Icon name={ACTIVITY_ICONS[details.activity]} color="trail" />
-        <Text
-          variant="label"
-          numberOfLines={isLargeText ? 1 : 2}
-          style={styles.title}>
-          {title}
+        <Text variant="label" numberOfLines={2} style={styles.title}>
+          {isLargeText ? activityLabel : title}
         </Text>
         <Icon name="chevron-down" size={16} color="textSecondary" />
       </Touchable>

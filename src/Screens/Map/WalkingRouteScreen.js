@@ -17,7 +17,7 @@ import {ROUTES} from '../../Services/routeNames';
 import {RADII} from '../../Theme/layout';
 
 // Leaves room for the buttons above and the panel's rounded edge below.
-const ROUTE_PADDING = {top: 0.4, right: 0.15, bottom: 0.2, left: 0.15};
+const ROUTE_PADDING = {top: 0.65, right: 0.15, bottom: 0.35, left: 0.15};
 
 /** Route params: `destination`, as DirectionsSheet takes it. The route follows the phone's position. */
 export function WalkingRouteScreen({navigation, route: {params}}) {

@@ -13,8 +13,8 @@ import {getBoundsOfPoints, getOverviewBounds} from '../../Services/Map/bounds';
 import {getDisplayName} from '../../Services/names';
 import {CATEGORY_THEMES} from '../../Theme/categoryTheme';
 
-// Leaves room for the back button above.
-const MAP_PADDING = {top: 0.3, right: 0.12, bottom: 0.15, left: 0.12};
+// Leaves room for the back button above and the panel's rounded edge below.
+const MAP_PADDING = {top: 0.4, right: 0.12, bottom: 0.25, left: 0.12};
 
 /** A leg whose road is not known is a dashed straight line; a boat crossing has none. */
 function listLines(entries) {
