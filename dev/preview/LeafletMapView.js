@@ -63,11 +63,14 @@ function MapMarker({map, marker}) {
       interactive: isButton,
       keyboard: isButton,
     })
-      .on(
-        'add',
-        ({target}) =>
-          label && target.getElement().setAttribute('aria-label', label),
-      )
+      .on('add', ({target}) => {
+        if (label) {
+          Object.assign(target.getElement(), {
+            role: isButton ? 'button' : 'img',
+            ariaLabel: label,
+          });
+        }
+      })
       .on('click', () => markerRef.current.onPress());
   }
 
@@ -100,6 +103,7 @@ export function createLeafletMapView({device, fileSystem}) {
     isInteractive,
     isAnimated,
     onBoundsChange,
+    onPan,
     onPress,
   }) {
     const containerRef = useRef(null);
@@ -114,6 +118,7 @@ export function createLeafletMapView({device, fileSystem}) {
     }));
 
     const handlePress = useEffectEvent(() => onPress?.());
+    const handlePan = useEffectEvent(() => onPan?.());
     const handleMove = useEffectEvent(({target}) => {
       if (target.getSize().x > 0) {
         onBoundsChange(
@@ -136,6 +141,7 @@ export function createLeafletMapView({device, fileSystem}) {
         doubleClickZoom: isInteractive,
       })
         .on('moveend', handleMove)
+        .on('dragstart', handlePan)
         .on('click', handlePress)
         .fitBounds(toLeafletBounds(initialBounds)),
     );

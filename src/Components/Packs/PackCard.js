@@ -1,7 +1,10 @@
 import {StyleSheet, View} from 'react-native';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {cancelPackDownload, downloadPack} from '../../Reducers/packsSlice';
+import {selectAreas} from '../../Reducers/regionSelectors';
+import {containsPoint} from '../../Services/Map/bounds';
 import {formatSize} from '../../Services/Packs/formatSize';
 import {pickIllustration} from '../../Theme/illustrations';
 import {RADII, SPACING} from '../../Theme/layout';
@@ -37,21 +40,27 @@ export function PackCard({pack, onDelete}) {
   const locale = useLocale();
   const {t} = locale;
   const dispatch = useDispatch();
+  const isNarrow = useIsNarrowScreen();
   const {tone, icon, button} = PRESENTATIONS[pack.state];
   const isBase = pack.kind === 'base';
+  const area = useSelector(selectAreas).find(item =>
+    containsPoint(pack.bbox, item),
+  );
   const size = formatSize(pack.sizeBytes, locale);
   const isTransferring = button === CANCEL;
 
   return (
     <Card testID={`pack-${pack.id}`} style={styles.card}>
       <View style={styles.summary}>
-        <Artwork
-          illustration={pickIllustration(
-            isBase ? 'beach' : 'jungle_trail',
-            pack.id,
-          )}
-          style={styles.image}
-        />
+        {!isNarrow && (
+          <Artwork
+            illustration={pickIllustration(
+              isBase ? 'island' : (area?.scene ?? 'jungle_trail'),
+              pack.id,
+            )}
+            style={styles.image}
+          />
+        )}
         <View style={styles.texts}>
           <Text variant="subheading">{pack.name}</Text>
           <Text variant="caption" color="textSecondary">

@@ -17,7 +17,7 @@ import {ROUTES} from '../../Services/routeNames';
 import {RADII} from '../../Theme/layout';
 
 // Leaves room for the buttons above and the panel's rounded edge below.
-const ROUTE_PADDING = {top: 0.4, right: 0.15, bottom: 0.2, left: 0.15};
+const ROUTE_PADDING = {top: 0.65, right: 0.15, bottom: 0.35, left: 0.15};
 
 /** Route params: `destination`, as DirectionsSheet takes it. The route follows the phone's position. */
 export function WalkingRouteScreen({navigation, route: {params}}) {
@@ -43,7 +43,10 @@ export function WalkingRouteScreen({navigation, route: {params}}) {
       focusPoint={destination}
       mapProps={{
         ref: mapRef,
+        label: t('map.labels.walk', {name: destination.name}),
         initialBounds: bounds,
+        // The panel grows with the route's notices, and would cover its end.
+        onLayout: showWholeRoute,
         markers: [
           buildPinMarker(
             {id: 'destination', ...destination},
@@ -61,8 +64,23 @@ export function WalkingRouteScreen({navigation, route: {params}}) {
           label={t('directions.overview')}
           onPress={showWholeRoute}
         />
+      }
+      footer={
+        route?.distanceM > 0 && (
+          <Button
+            icon="navigate-outline"
+            label={t('navigation.start')}
+            onPress={() =>
+              navigation.navigate(ROUTES.NAVIGATION, {
+                name: destination.name,
+                points: route.line,
+                activity: 'walk',
+              })
+            }
+          />
+        )
       }>
-      <Text variant="heading" role="heading" numberOfLines={2}>
+      <Text variant="heading" role="heading">
         {t('directions.title', {name: destination.name})}
       </Text>
       {!position && (
@@ -74,20 +92,9 @@ export function WalkingRouteScreen({navigation, route: {params}}) {
         </Skeleton>
       )}
       {route && <WalkSummary route={route} estimateReason={estimateReason} />}
-      {route?.distanceM > 0 && (
-        <Button
-          icon="navigate-outline"
-          label={t('navigation.start')}
-          onPress={() =>
-            navigation.navigate(ROUTES.NAVIGATION, {
-              name: destination.name,
-              points: route.line,
-              activity: 'walk',
-            })
-          }
-        />
-      )}
+
       <Button
+        isSmall
         variant="secondary"
         icon="open-outline"
         label={t('directions.mapApp')}
