@@ -8,7 +8,7 @@ from flask import Flask
 from kombu import Queue
 from kombu.transport.sqlalchemy import Transport
 from sqlalchemy import text
-from sqlalchemy.exc import OperationalError, PendingRollbackError
+from sqlalchemy.exc import DatabaseError, PendingRollbackError
 
 from longtail.config import Settings, get_settings
 from longtail.extensions import db
@@ -50,8 +50,9 @@ def build_broker_config(settings: Settings) -> dict[str, Any]:
         }
     # This transport passes broker_transport_options to SQLAlchemy, which rejects the option.
     Transport.polling_interval = POLLING_INTERVAL_S
-    # A connection that drops during a poll raises the second error, which would stop the worker.
-    Transport.connection_errors = (OperationalError, PendingRollbackError)  # type: ignore[assignment]
+    # Unlisted, these stop the worker: a connection that drops during a poll, and a table or queue
+    # that another process creates at the same moment.
+    Transport.connection_errors = (DatabaseError, PendingRollbackError)  # type: ignore[assignment]
     return {
         "broker_url": f"sqla+{settings.sqlalchemy_url.render_as_string(hide_password=False)}",
         "broker_transport_options": {"pool_pre_ping": True},
