@@ -30,6 +30,8 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!${ES_MODULE_DEPENDENCIES.join('|')})`,
   ],
+  // The default leaves one core idle, which on two cores halves the speed.
+  maxWorkers: '100%',
   // The first render of a cold run transforms React Native's lazily required modules.
   testTimeout: 120000,
 };

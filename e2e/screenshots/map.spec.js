@@ -36,6 +36,8 @@ test('directions', async ({app}) => {
   await app.getCard('Walk there').click();
   await app.getText('On foot').waitFor();
   await captureMap(app, 'map-walking-route');
+  await app.press('Navigate');
+  await captureMap(app, 'map-walking-navigation');
 });
 
 test('walking route without location', async ({app}) => {

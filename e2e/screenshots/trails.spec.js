@@ -91,6 +91,9 @@ test('recorder and rides', async ({app, page}) => {
   await app.press('Finish');
   await captureScreen(app, 'recorder-too-short');
   await app.press('Keep it');
+  await app.press(/^Activity: /);
+  await captureScreen(app, 'recorder-activity');
+  await page.getByRole('dialog').getByRole('button', {name: 'Close'}).click();
   await app.press('Link trail');
   await captureScreen(app, 'recorder-link-trail');
   await page.getByRole('radio', {name: /Big Buddha trail/}).click();
@@ -107,6 +110,9 @@ test('recorder and rides', async ({app, page}) => {
   await captureScreen(app, 'ride-save');
   await app.press('Save ride');
   await captureMap(app, 'ride-detail');
+  await app.press('Edit ride');
+  await captureScreen(app, 'ride-edit');
+  await app.press('Back');
   await app.press('Back');
   await app.openFromMore('My rides');
   await captureScreen(app, 'ride-list');

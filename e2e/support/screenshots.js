@@ -33,10 +33,18 @@ const VARIANTS = [
   {},
 ].map(variant => ({...DEFAULT_VARIANT, ...variant}));
 
+function waitForPaint(page) {
+  return page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+}
+
 async function applyVariant(app, {viewport, colorScheme, language, fontScale}) {
+  // The app misses a change of scheme that shares a frame with a resize or a render.
+  await waitForPaint(app.page);
   await app.page.emulateMedia({colorScheme});
-  // The scheme changes at the next frame, and react-native-web misses it during another update.
-  await app.page.evaluate(() => new Promise(requestAnimationFrame));
+  await waitForPaint(app.page);
   await app.page.setViewportSize(viewport);
   await app.updateDevice({fontScale});
   await app.setLanguage(language);
