@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {useIsLargeText} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectTrail} from '../../Reducers/trailSelectors';
 import {joinDetails} from '../../Services/formatting';
@@ -30,11 +31,10 @@ export function RecorderHeading({details, fix, onChangeDetails}) {
   const {t} = useLocale();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const trail = useSelector(state => selectTrail(state, details.trailId));
+  const isLargeText = useIsLargeText();
   const signal = rateSignal(fix);
-  const title = joinDetails(
-    t(`trails.activities.${details.activity}`),
-    trail?.name,
-  );
+  const activityLabel = t(`trails.activities.${details.activity}`);
+  const title = joinDetails(activityLabel, trail?.name);
 
   function selectActivity(activity) {
     onChangeDetails({activity});
@@ -48,8 +48,8 @@ export function RecorderHeading({details, fix, onChangeDetails}) {
         onPress={() => setIsSheetVisible(true)}
         style={[styles.row, styles.activity]}>
         <Icon name={ACTIVITY_ICONS[details.activity]} color="trail" />
-        <Text variant="label" numberOfLines={1} style={styles.title}>
-          {title}
+        <Text variant="label" numberOfLines={2} style={styles.title}>
+          {isLargeText ? activityLabel : title}
         </Text>
         <Icon name="chevron-down" size={16} color="textSecondary" />
       </Touchable>
@@ -72,7 +72,7 @@ export function RecorderHeading({details, fix, onChangeDetails}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  heading: {marginVertical: -SPACING.sm},
-  activity: {flex: 1, minHeight: MIN_TARGET_SIZE},
+  heading: {flexWrap: 'wrap', rowGap: 0, marginBottom: -SPACING.sm},
+  activity: {flexGrow: 1, flexBasis: '50%', minHeight: MIN_TARGET_SIZE},
   title: {flexShrink: 1},
 });
