@@ -77,7 +77,7 @@ export const chatsSlice = createSlice({
           (memberId && chat.peer?.id === memberId) ||
           (eventId && chat.eventId === eventId),
       ),
-    selectThread: (state, chatId) => state.threadsByChatId[chatId],
+    selectChatThread: (state, chatId) => state.threadsByChatId[chatId],
     selectDraft: (state, chatId) => state.draftsByChatId[chatId] ?? '',
     selectUnreadChatCount: state =>
       state.chats?.filter(chat => chat.unreadCount > 0).length ?? 0,
@@ -97,6 +97,6 @@ export const {
   selectChats,
   selectChatsFailure,
   selectDraft,
-  selectThread,
+  selectChatThread,
   selectUnreadChatCount,
 } = chatsSlice.selectors;

@@ -2,7 +2,7 @@ import {createAction, createSelector, createSlice} from '@reduxjs/toolkit';
 import {
   confirmMessage,
   receiveNewestMessages,
-  selectThread,
+  selectChatThread,
 } from './chatsSlice';
 import {selectSyncEntries} from './syncQueueSlice';
 
@@ -64,7 +64,7 @@ export const selectUnsentCount = state =>
 
 /** A chat's unsent and stored messages, newest first. */
 export const selectMessages = createSelector(
-  [selectOutbox, selectThread, (state, chatId) => chatId],
+  [selectOutbox, selectChatThread, (state, chatId) => chatId],
   (outbox, thread, chatId) => [
     ...outbox.filter(message => message.chatId === chatId).reverse(),
     ...(thread?.items ?? []),

@@ -16,7 +16,7 @@ import {
   receiveNewestMessages,
   receiveOlderMessages,
   refreshChats,
-  selectThread,
+  selectChatThread,
 } from '../Reducers/chatsSlice';
 import {refreshContent, selectIsForeground} from '../Reducers/deviceSlice';
 import {
@@ -69,7 +69,7 @@ function* loadRequestedChat({payload: {chatId, memberId, eventId}}) {
 }
 
 function* markThreadRead(chatId) {
-  const newestMessage = (yield select(selectThread, chatId))?.items[0];
+  const newestMessage = (yield select(selectChatThread, chatId))?.items[0];
   const isVisible =
     (yield select(selectIsForeground)) &&
     chatId === (yield select(selectOpenChatId));
@@ -103,7 +103,7 @@ function* followThread({payload: chatId}) {
 }
 
 function* loadHistory({payload: chatId}) {
-  const cursor = (yield select(selectThread, chatId))?.nextCursor;
+  const cursor = (yield select(selectChatThread, chatId))?.nextCursor;
   if (!cursor) {
     return;
   }

@@ -82,15 +82,15 @@ test('walking parallel 200 m away warns and makes no progress', () => {
 });
 
 test('way back points at the route', () => {
-  const {wayBack} = followCorners(
+  const {rejoinPoint} = followCorners(
     STRAIGHT_ROUTE,
     [0, 0],
     [0, 500],
     [140, 500],
   ).at(-1);
 
-  expect(wayBack.distanceM).toBeCloseTo(140, 0);
-  expect(wayBack.bearingDeg).toBeCloseTo(270, 0);
+  expect(rejoinPoint.distanceM).toBeCloseTo(140, 0);
+  expect(rejoinPoint.bearingDeg).toBeCloseTo(270, 0);
 });
 
 test.each([

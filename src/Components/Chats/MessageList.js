@@ -4,7 +4,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {useInstantFormatter} from '../../Hooks/useInstantFormatter';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
-import {selectThread} from '../../Reducers/chatsSlice';
+import {selectChatThread} from '../../Reducers/chatsSlice';
 import {
   loadOlderMessages,
   selectOpenChatFailure,
@@ -25,7 +25,7 @@ export function MessageList({chat}) {
   const formatTime = useInstantFormatter();
   const ownId = useSelector(selectProfile).id;
   const messages = useSelector(state => selectMessages(state, chat.id));
-  const thread = useSelector(state => selectThread(state, chat.id));
+  const thread = useSelector(state => selectChatThread(state, chat.id));
   const failure = useSelector(selectOpenChatFailure);
   const [reportedMessage, setReportedMessage] = useState(null);
 

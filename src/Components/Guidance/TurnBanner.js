@@ -30,7 +30,7 @@ function describeTurns({turns}, progressM, locale) {
 
 function describeGuidance({route, guidance, name, isWalk}, locale) {
   const {t} = locale;
-  const {status, progressM, wayBack} = guidance;
+  const {status, progressM, rejoinPoint} = guidance;
   switch (status) {
     case 'onRoute':
       return describeTurns(route, progressM, locale);
@@ -39,13 +39,13 @@ function describeGuidance({route, guidance, name, isWalk}, locale) {
         icon: 'warning-outline',
         title: t(isWalk ? 'navigation.offRoute' : 'navigation.offTrail'),
         message: t('navigation.routeDistance', {
-          distance: formatDistance(wayBack.distanceM, locale),
+          distance: formatDistance(rejoinPoint.distanceM, locale),
         }),
         footer: {
           icon: 'compass-outline',
           text: t('navigation.head', {
             direction: t(
-              `navigation.compass.${getCompassPoint(wayBack.bearingDeg)}`,
+              `navigation.compass.${getCompassPoint(rejoinPoint.bearingDeg)}`,
             ),
           }),
         },

@@ -11,7 +11,7 @@ const ROUTE_WIDTH = 6;
 /** Returns BaseMap's `lines` and `markers`: the route behind and ahead, and the way back to it. */
 export function buildGuidanceLayers(route, guidance, fix, finishLabel) {
   const {drawnLine} = route;
-  const {status, progressM, headingDeg, wayBack} = guidance;
+  const {status, progressM, headingDeg, rejoinPoint} = guidance;
   const splitIndex = findIndexAt(drawnLine, progressM) + 1;
   const splitPoint = interpolatePosition(route.line, progressM);
   const [nextTurn] = getUpcomingTurns(route.turns, progressM);
@@ -29,10 +29,10 @@ export function buildGuidanceLayers(route, guidance, fix, finishLabel) {
         points: [splitPoint, ...drawnLine.slice(splitIndex)],
         width: ROUTE_WIDTH,
       },
-      wayBack &&
+      rejoinPoint &&
         fix && {
-          id: 'wayBack',
-          points: [fix, wayBack],
+          id: 'rejoinPoint',
+          points: [fix, rejoinPoint],
           color: 'danger',
           width: 4,
           isDashed: true,
@@ -43,7 +43,7 @@ export function buildGuidanceLayers(route, guidance, fix, finishLabel) {
       status === 'onRoute' &&
         nextTurn.kind !== 'finish' &&
         buildRingMarker('turn', nextTurn),
-      wayBack && buildRingMarker('rejoin', wayBack),
+      rejoinPoint && buildRingMarker('rejoin', rejoinPoint),
       fix && buildHeadingMarker(fix, headingDeg),
     ].filter(Boolean),
   };

@@ -55,13 +55,13 @@ export function NavigationScreen({navigation, route: {params}}) {
             onPress: navigation.goBack,
           };
     }
-    if (guidance.wayBack) {
+    if (guidance.rejoinPoint) {
       const bounds = getBoundsOfPoints(
-        [guidance.position, guidance.wayBack],
+        [guidance.position, guidance.rejoinPoint],
         MAP_PADDING,
       );
       return {
-        label: t('navigation.showWayBack'),
+        label: t('navigation.showRejoinPoint'),
         icon: 'return-up-back',
         onPress: () => camera.showBounds(bounds),
       };

@@ -20,13 +20,13 @@ export const INITIAL_GUIDANCE = {
   status: 'locating',
   progressM: 0,
   furthestM: 0,
-  strayFixCount: 0,
+  offRouteFixCount: 0,
   position: null,
   headingDeg: null,
   // Where the heading was last measured from.
   headingOrigin: null,
   // While off the route: `{lat, lng, distanceM, bearingDeg}` of the point at which to rejoin it.
-  wayBack: null,
+  rejoinPoint: null,
 };
 
 function updateHeading({headingDeg, headingOrigin}, position) {
@@ -62,8 +62,8 @@ function acceptMatch(route, guidance, {progressM, offsetM}, furthestM) {
     status: hasArrived ? 'arrived' : status,
     progressM: hasArrived ? route.lengthM : progressM,
     furthestM,
-    strayFixCount: 0,
-    wayBack: null,
+    offRouteFixCount: 0,
+    rejoinPoint: null,
   };
 }
 
@@ -80,7 +80,7 @@ function followRoute(route, guidance, match) {
   return acceptMatch(route, guidance, match, guidance.furthestM);
 }
 
-function findWayBack(route, guidance) {
+function findRejoinPoint(route, guidance) {
   const {position} = guidance;
   const match = searchRoute(route, {...guidance, headingDeg: null}, Infinity);
   const target = interpolatePosition(route.line, match?.progressM ?? 0);
@@ -116,8 +116,8 @@ export function advanceGuidance(route, previous, fix) {
     }
   }
 
-  const strayFixCount = previous.strayFixCount + 1;
-  const isConfirmed = strayFixCount >= CONFIRMING_FIX_COUNT;
+  const offRouteFixCount = previous.offRouteFixCount + 1;
+  const isConfirmed = offRouteFixCount >= CONFIRMING_FIX_COUNT;
   if (isConfirmed || !isFollowing) {
     const maxOffsetM = status === 'offRoute' ? BACK_ON_ROUTE_M : OFF_ROUTE_M;
     const match = searchRoute(route, guidance, maxOffsetM);
@@ -129,8 +129,8 @@ export function advanceGuidance(route, previous, fix) {
     ? {
         ...guidance,
         status: 'offRoute',
-        strayFixCount,
-        wayBack: findWayBack(route, guidance),
+        offRouteFixCount,
+        rejoinPoint: findRejoinPoint(route, guidance),
       }
-    : {...guidance, strayFixCount};
+    : {...guidance, offRouteFixCount};
 }
