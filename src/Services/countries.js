@@ -13,11 +13,17 @@ const NAMES_BY_LANGUAGE = {
   ru: russian.countries,
   de: german.countries,
 };
+// These countries are known by their shortest name, not their official one.
+const SHORT_NAME_CODES = ['CN', 'IR', 'MK', 'PS', 'RU', 'TW', 'TZ'];
 // Offered before anything is typed.
 const SUGGESTED_CODES = ['TH', 'AU', 'CN', 'DE', 'IN', 'RU', 'GB', 'US'];
 
 export function getCountryName(code, language) {
-  return [NAMES_BY_LANGUAGE[language][code] ?? code].flat()[0];
+  const names = [NAMES_BY_LANGUAGE[language][code] ?? code].flat();
+  if (SHORT_NAME_CODES.includes(code)) {
+    names.sort((first, second) => first.length - second.length);
+  }
+  return names[0];
 }
 
 /** Returns the `{code, name}` of each country with a name, in any language, that contains `query`. */
