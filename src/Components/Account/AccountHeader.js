@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useRequireSignIn} from '../../Hooks/useRequireSignIn';
 import {selectProfile} from '../../Reducers/profileSlice';
@@ -15,6 +16,7 @@ export function AccountHeader() {
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
   const profile = useSelector(selectProfile);
+  const isNarrow = useIsNarrowScreen();
 
   if (!profile) {
     return (
@@ -34,9 +36,10 @@ export function AccountHeader() {
     <ScreenHeader
       leading={
         <Avatar
+          isAccent
           name={profile.displayName}
           source={profile.avatarUrl}
-          size={56}
+          size={isNarrow ? 40 : 56}
         />
       }
       title={profile.displayName}
@@ -45,7 +48,7 @@ export function AccountHeader() {
           ? t('more.from', {
               country: getCountryName(profile.homeCountry, language),
             })
-          : profile.email
+          : !isNarrow && profile.email
       }
       trailing={
         <IconButton

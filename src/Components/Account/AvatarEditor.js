@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
@@ -5,14 +6,21 @@ import {chooseAvatar, removeAvatar} from '../../Reducers/profileSlice';
 import {SPACING} from '../../Theme/layout';
 import {Avatar} from '../Common/Avatar';
 import {Button} from '../Common/Button';
+import {ConfirmSheet} from '../Common/ConfirmSheet';
 
 export function AvatarEditor({profile}) {
   const {t} = useLocale();
   const dispatch = useDispatch();
+  const [isConfirmVisible, setIsConfirmVisible] = useState(false);
 
   return (
     <View style={styles.editor}>
-      <Avatar name={profile.displayName} source={profile.avatarUrl} size={96} />
+      <Avatar
+        isAccent
+        name={profile.displayName}
+        source={profile.avatarUrl}
+        size={96}
+      />
       <View style={styles.buttons}>
         <Button
           variant="secondary"
@@ -26,10 +34,18 @@ export function AvatarEditor({profile}) {
             variant="link"
             isSmall
             label={t('profile.removePhoto')}
-            onPress={() => dispatch(removeAvatar())}
+            onPress={() => setIsConfirmVisible(true)}
           />
         )}
       </View>
+      <ConfirmSheet
+        isVisible={isConfirmVisible}
+        title={t('profile.removePhotoTitle')}
+        message={t('profile.removePhotoMessage')}
+        confirmLabel={t('profile.confirmRemovePhoto')}
+        onConfirm={() => dispatch(removeAvatar())}
+        onClose={() => setIsConfirmVisible(false)}
+      />
     </View>
   );
 }

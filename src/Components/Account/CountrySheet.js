@@ -27,7 +27,10 @@ function CountryChoices({selectedCode, onSelect}) {
         autoCorrect={false}
         onChangeText={setQuery}
       />
-      <View role="radiogroup" style={styles.choices}>
+      <View
+        role="radiogroup"
+        aria-label={t('profile.homeCountry')}
+        style={styles.choices}>
         {query === '' && (
           <RadioRow
             title={t('profile.noCountry')}

@@ -1,11 +1,10 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
-import {selectUnsentCount} from '../../Reducers/outboxSlice';
+import {useLocalOnlyData} from '../../Hooks/useLocalOnlyData';
 import {selectProfile} from '../../Reducers/profileSlice';
-import {selectHasUnsavedRide} from '../../Reducers/recordingSlice';
 import {requestCode, selectSignIn} from '../../Reducers/signInSlice';
-import {describeFailure} from '../../Services/formatting';
+import {describeFailure, joinDetails} from '../../Services/formatting';
 import {normalizeEmail} from '../../Services/signInInput';
 import {Button} from '../Common/Button';
 import {Notice} from '../Common/Notice';
@@ -21,8 +20,7 @@ export function EmailStep({title, onCancel}) {
   const {email, isPending, failure} = useSelector(selectSignIn);
   // While the sheet is visible, a stored profile means that its session has expired.
   const expiredProfile = useSelector(selectProfile);
-  const unsentCount = useSelector(selectUnsentCount);
-  const hasUnsavedRide = useSelector(selectHasUnsavedRide);
+  const localOnlyLabels = useLocalOnlyData();
   const [text, setText] = useState(email || (expiredProfile?.email ?? ''));
   const isSwitchingMember =
     expiredProfile && normalizeEmail(text) !== expiredProfile.email;
@@ -51,14 +49,10 @@ export function EmailStep({title, onCancel}) {
         onChangeText={setText}
         onSubmitEditing={submitEmail}
       />
-      {isSwitchingMember && (unsentCount > 0 || hasUnsavedRide) && (
+      {isSwitchingMember && localOnlyLabels.length > 0 && (
         <Notice
           icon="warning-outline"
-          title={
-            hasUnsavedRide
-              ? t('recorder.signOutTitle')
-              : t('account.unsent', {count: unsentCount})
-          }
+          title={joinDetails(...localOnlyLabels)}
           message={t('signIn.switchWarning', {email: expiredProfile.email})}
         />
       )}

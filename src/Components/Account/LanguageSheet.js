@@ -18,7 +18,7 @@ export function LanguageSheet({isVisible, onClose}) {
 
   return (
     <Sheet isVisible={isVisible} title={t('more.language')} onClose={onClose}>
-      <View role="radiogroup">
+      <View role="radiogroup" aria-label={t('more.language')}>
         {LANGUAGES.map(code => (
           <RadioRow
             key={code}

@@ -34,7 +34,7 @@ export function PrivacyRows() {
             disabled={isExporting}
             trailing={
               isExporting ? (
-                <ActivityIndicator color={colors.primary} />
+                <ActivityIndicator aria-hidden color={colors.primary} />
               ) : undefined
             }
             onPress={() => requireSignIn(() => dispatch(exportData()))}

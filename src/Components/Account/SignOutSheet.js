@@ -1,40 +1,47 @@
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
-import {selectUnsentCount} from '../../Reducers/outboxSlice';
-import {selectHasUnsavedRide} from '../../Reducers/recordingSlice';
+import {useLocalOnlyData} from '../../Hooks/useLocalOnlyData';
 import {signOut} from '../../Reducers/sessionSlice';
-import {ConfirmSheet} from '../Common/ConfirmSheet';
+import {Button} from '../Common/Button';
+import {Notice} from '../Common/Notice';
+import {Sheet} from '../Common/Sheet';
+import {Text} from '../Common/Text';
 
 export function SignOutSheet({isVisible, onClose}) {
   const {t} = useLocale();
   const dispatch = useDispatch();
-  const unsentCount = useSelector(selectUnsentCount);
-  const hasUnsavedRide = useSelector(selectHasUnsavedRide);
-  const rideTexts = hasUnsavedRide && {
-    title: t('recorder.signOutTitle'),
-    message: t('recorder.signOutWarning'),
-    confirmLabel: t('account.signOutAnyway'),
-  };
-  const texts =
-    unsentCount > 0
-      ? {
-          title: t('account.unsent', {count: unsentCount}),
-          message: t('account.unsentWarning'),
-          confirmLabel: t('account.signOutAnyway'),
-        }
-      : {
-          title: t('account.signOutTitle'),
-          message: t('account.signOutMessage'),
-          confirmLabel: t('account.signOut'),
-        };
+  const localOnlyLabels = useLocalOnlyData();
+  const isDataLost = localOnlyLabels.length > 0;
+
+  function confirmSignOut() {
+    onClose();
+    dispatch(signOut());
+  }
 
   return (
-    <ConfirmSheet
-      {...(rideTexts || texts)}
+    <Sheet
       isVisible={isVisible}
-      cancelLabel={t('account.staySignedIn')}
-      onConfirm={() => dispatch(signOut())}
-      onClose={onClose}
-    />
+      title={t('account.signOutTitle')}
+      onClose={onClose}>
+      <Text color="textSecondary">
+        {isDataLost
+          ? t('account.localOnlyWarning')
+          : t('account.signOutMessage')}
+      </Text>
+      {localOnlyLabels.map(label => (
+        <Notice key={label} icon="warning-outline" title={label} />
+      ))}
+      <Button
+        variant="danger"
+        label={isDataLost ? t('account.signOutAnyway') : t('account.signOut')}
+        onPress={confirmSignOut}
+      />
+      <Button
+        variant="link"
+        isSmall
+        label={t('account.staySignedIn')}
+        onPress={onClose}
+      />
+    </Sheet>
   );
 }

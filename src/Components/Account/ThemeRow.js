@@ -41,7 +41,7 @@ export function ThemeRow() {
         isVisible={isSheetVisible}
         title={t('theme.title')}
         onClose={() => setIsSheetVisible(false)}>
-        <View role="radiogroup">
+        <View role="radiogroup" aria-label={t('theme.title')}>
           {Object.entries(ICONS_BY_SETTING).map(([setting, icon]) => (
             <RadioRow
               key={setting}

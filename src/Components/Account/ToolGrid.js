@@ -1,110 +1,37 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText, useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
-import {ROUTES} from '../../Services/routeNames';
 import {SPACING} from '../../Theme/layout';
-import {Card} from '../Common/Card';
+import {Card, RowGroup} from '../Common/Card';
 import {IconTile} from '../Common/IconTile';
 import {Text} from '../Common/Text';
+import {ToolRow} from './ToolRow';
+import {FEATURED_TOOLS} from './tools';
 
-const TOOLS = [
-  {
-    route: ROUTES.TRANSLATE,
-    titleKey: 'translator.title',
-    icon: 'language-outline',
-    color: 'primary',
-  },
-  {
-    route: ROUTES.PHRASEBOOK,
-    titleKey: 'phrasebook.title',
-    icon: 'book-outline',
-    color: 'market',
-  },
-  {
-    route: ROUTES.LESSONS,
-    titleKey: 'lessons.title',
-    icon: 'school-outline',
-    color: 'temple',
-  },
-  {
-    route: ROUTES.TRAILS,
-    titleKey: 'trails.title',
-    icon: 'trail-sign-outline',
-    color: 'trail',
-  },
-  {
-    route: ROUTES.RECORDER,
-    titleKey: 'recorder.title',
-    icon: 'radio-button-on',
-    color: 'event',
-  },
-  {
-    route: ROUTES.CONVERTER,
-    titleKey: 'converter.title',
-    icon: 'swap-horizontal',
-    color: 'primary',
-  },
-  {
-    route: ROUTES.BUDGETS,
-    titleKey: 'budget.title',
-    icon: 'wallet-outline',
-    color: 'temple',
-  },
-  {
-    route: ROUTES.PRICE_GUIDE,
-    titleKey: 'prices.title',
-    icon: 'pricetags-outline',
-    color: 'market',
-  },
-  {
-    route: ROUTES.WEATHER,
-    titleKey: 'weather.shortTitle',
-    icon: 'partly-sunny-outline',
-    color: 'viewpoint',
-  },
-  {
-    route: ROUTES.EVENTS,
-    titleKey: 'events.title',
-    icon: 'mdi:calendar-star',
-    color: 'nightlife',
-  },
-  {
-    route: ROUTES.DAY_PASSES,
-    titleKey: 'dayPasses.title',
-    icon: 'mdi:pool',
-    color: 'dayPass',
-  },
-  {
-    route: ROUTES.BUSES,
-    titleKey: 'buses.title',
-    icon: 'bus-outline',
-    color: 'stay',
-  },
-  {
-    route: ROUTES.CAMS,
-    titleKey: 'cams.title',
-    icon: 'videocam-outline',
-    color: 'beach',
-  },
-  {
-    route: ROUTES.EMERGENCY,
-    titleKey: 'emergency.title',
-    icon: 'medkit-outline',
-    color: 'danger',
-  },
-];
-
+/** Three tiles a row, two on a small phone, and a list with large text. */
 export function ToolGrid() {
   const {t} = useLocale();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
 
+  if (isLargeText) {
+    return (
+      <RowGroup>
+        {FEATURED_TOOLS.map(tool => (
+          <ToolRow key={tool.route} tool={tool} />
+        ))}
+      </RowGroup>
+    );
+  }
   return (
     <View style={styles.grid}>
-      {TOOLS.map(({route, titleKey, icon, color}) => (
+      {FEATURED_TOOLS.map(({route, titleKey, icon, color}) => (
         <Card
           key={route}
           onPress={() => navigation.navigate(route)}
-          style={styles.tile}>
+          style={[styles.tile, isNarrow && styles.halfTile]}>
           <IconTile icon={icon} color={color} />
           <Text variant="label" align="center">
             {t(titleKey)}
@@ -125,4 +52,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.md,
   },
+  halfTile: {flexBasis: '40%'},
 });

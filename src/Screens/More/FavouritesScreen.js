@@ -12,7 +12,7 @@ import {StateView} from '../../Components/Common/StateView';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectFavourites} from '../../Reducers/favouritesSlice';
 import {ROUTES} from '../../Services/routeNames';
-import {SCREEN_MARGIN, SPACING} from '../../Theme/layout';
+import {SPACING} from '../../Theme/layout';
 
 export function FavouritesScreen({navigation}) {
   const {t} = useLocale();
@@ -21,9 +21,9 @@ export function FavouritesScreen({navigation}) {
   return (
     <Screen>
       <ScreenHeader title={t('favourites.title')} />
-      <SyncNotice style={styles.notice} />
       {favourites.length === 0 ? (
         <ScreenScroll refreshControl={<PullToRefresh />}>
+          <SyncNotice />
           <StateView
             illustration={{scene: 'viewpoint', palette: 'sunset'}}
             icon="heart"
@@ -39,6 +39,7 @@ export function FavouritesScreen({navigation}) {
       ) : (
         <CatalogGate skeleton={<RowCardsSkeleton />}>
           <ScreenList
+            ListHeaderComponent={<SyncNotice style={styles.notice} />}
             data={favourites}
             keyExtractor={({targetType, targetId}) =>
               `${targetType}:${targetId}`
@@ -53,5 +54,5 @@ export function FavouritesScreen({navigation}) {
 }
 
 const styles = StyleSheet.create({
-  notice: {marginHorizontal: SCREEN_MARGIN, marginTop: SPACING.md},
+  notice: {marginBottom: SPACING.md},
 });

@@ -2,28 +2,26 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {AccountHeader} from '../../Components/Account/AccountHeader';
 import {LanguageSheet} from '../../Components/Account/LanguageSheet';
+import {MemberRows} from '../../Components/Account/MemberRows';
 import {PrivacyRows} from '../../Components/Account/PrivacyRows';
 import {SignOutSheet} from '../../Components/Account/SignOutSheet';
 import {SyncNotice} from '../../Components/Account/SyncNotice';
 import {ThemeRow} from '../../Components/Account/ThemeRow';
+import {TitledRowGroup} from '../../Components/Account/TitledRowGroup';
 import {ToolGrid} from '../../Components/Account/ToolGrid';
-import {RowGroup} from '../../Components/Common/Card';
+import {ToolRow} from '../../Components/Account/ToolRow';
+import {TOOL_GROUPS} from '../../Components/Account/tools';
 import {ListRow} from '../../Components/Common/ListRow';
 import {Screen, ScreenScroll} from '../../Components/Common/Screen';
-import {OfflinePacksRow} from '../../Components/Packs/OfflinePacksRow';
 import {RecordingNotice} from '../../Components/Recorder/RecordingNotice';
 import {useLocale} from '../../Hooks/useLocale';
 import {LANGUAGE_NAMES} from '../../Localization/resources';
-import {selectFavourites} from '../../Reducers/favouritesSlice';
 import {selectProfile} from '../../Reducers/profileSlice';
-import {selectRides} from '../../Reducers/ridesSlice';
 import {ROUTES} from '../../Services/routeNames';
 
 export function MoreScreen({navigation}) {
   const {t, language} = useLocale();
   const profile = useSelector(selectProfile);
-  const favouriteCount = useSelector(selectFavourites).length;
-  const rideCount = useSelector(selectRides).length;
   const [visibleSheet, setVisibleSheet] = useState(null);
   const closeSheet = () => setVisibleSheet(null);
 
@@ -34,27 +32,15 @@ export function MoreScreen({navigation}) {
         <SyncNotice />
         <RecordingNotice />
         <ToolGrid />
-        <RowGroup>
-          <ListRow
-            icon="heart-outline"
-            title={t('favourites.title')}
-            value={favouriteCount}
-            onPress={() => navigation.navigate(ROUTES.FAVOURITES)}
-          />
-          <ListRow
-            icon="bicycle-outline"
-            title={t('rides.title')}
-            value={rideCount}
-            onPress={() => navigation.navigate(ROUTES.RIDES)}
-          />
-          <ListRow
-            icon="people-outline"
-            title={t('friends.title')}
-            onPress={() => navigation.navigate(ROUTES.FRIENDS)}
-          />
-          <OfflinePacksRow />
-        </RowGroup>
-        <RowGroup>
+        <MemberRows />
+        {TOOL_GROUPS.map(({titleKey, tools}) => (
+          <TitledRowGroup key={titleKey} title={t(titleKey)}>
+            {tools.map(tool => (
+              <ToolRow key={tool.route} tool={tool} />
+            ))}
+          </TitledRowGroup>
+        ))}
+        <TitledRowGroup title={t('more.settings')}>
           <ListRow
             icon="globe-outline"
             title={t('more.language')}
@@ -74,7 +60,7 @@ export function MoreScreen({navigation}) {
               onPress={() => setVisibleSheet('signOut')}
             />
           )}
-        </RowGroup>
+        </TitledRowGroup>
         <PrivacyRows />
       </ScreenScroll>
       <LanguageSheet
