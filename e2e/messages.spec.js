@@ -162,6 +162,7 @@ test('a guest signs in to join a meetup chat, and can leave it', async ({
 
   await app.press('Chat options');
   await app.press('Leave meetup chat');
+  await app.press('Leave');
 
   await expect(app.getCard('Join meetup chat')).toBeVisible();
 });

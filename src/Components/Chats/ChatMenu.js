@@ -5,6 +5,7 @@ import {useDispatch} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
 import {leaveMeetup} from '../../Reducers/chatsSlice';
 import {ROUTES} from '../../Services/routeNames';
+import {ConfirmSheet} from '../Common/ConfirmSheet';
 import {IconButton} from '../Common/IconButton';
 import {ListRow} from '../Common/ListRow';
 import {Sheet} from '../Common/Sheet';
@@ -14,15 +15,15 @@ export function ChatMenu({chat: {title, peer, eventId}}) {
   const {t} = useLocale();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const [isVisible, setIsVisible] = useState(false);
+  const [visibleSheet, setVisibleSheet] = useState(null);
+  const closeSheet = () => setVisibleSheet(null);
 
   function openScreen(name, params) {
-    setIsVisible(false);
+    closeSheet();
     navigation.navigate(name, params);
   }
 
   function leaveChat() {
-    setIsVisible(false);
     navigation.goBack();
     dispatch(leaveMeetup(eventId));
   }
@@ -33,12 +34,12 @@ export function ChatMenu({chat: {title, peer, eventId}}) {
         variant="header"
         icon="ellipsis-horizontal"
         label={t('chats.options')}
-        onPress={() => setIsVisible(true)}
+        onPress={() => setVisibleSheet('menu')}
       />
       <Sheet
-        isVisible={isVisible}
+        isVisible={visibleSheet === 'menu'}
         title={title}
-        onClose={() => setIsVisible(false)}>
+        onClose={closeSheet}>
         {peer ? (
           <ListRow
             icon="person-outline"
@@ -56,7 +57,7 @@ export function ChatMenu({chat: {title, peer, eventId}}) {
               isDestructive
               icon="exit-outline"
               title={t('chats.meetup.leave')}
-              onPress={leaveChat}
+              onPress={() => setVisibleSheet('leave')}
             />
           </View>
         )}
@@ -64,6 +65,14 @@ export function ChatMenu({chat: {title, peer, eventId}}) {
           {t('chats.reportHint')}
         </Text>
       </Sheet>
+      <ConfirmSheet
+        isVisible={visibleSheet === 'leave'}
+        title={t('chats.meetup.leaveTitle')}
+        message={t('chats.meetup.leaveMessage')}
+        confirmLabel={t('chats.meetup.confirmLeave')}
+        onConfirm={leaveChat}
+        onClose={closeSheet}
+      />
     </>
   );
 }

@@ -14,7 +14,7 @@ import {ListRow} from '../Common/ListRow';
 
 const WIDTH = 240;
 
-export function MessagePhoto({message: {photo, sender}, onLongPress}) {
+export function MessagePhoto({message: {photo, sender}, ...reportProps}) {
   const {t} = useLocale();
   const navigation = useNavigation();
   const photos = [{...photo, author: sender.displayName}];
@@ -24,14 +24,14 @@ export function MessagePhoto({message: {photo, sender}, onLongPress}) {
       onPress={() =>
         navigation.navigate(ROUTES.PHOTO_VIEWER, {photos, initialIndex: 0})
       }
-      onLongPress={onLongPress}
+      {...reportProps}
       style={styles.card}>
       <Artwork photo={photo} style={styles.photo} />
     </Card>
   );
 }
 
-function ListedPlace({place, onLongPress}) {
+function ListedPlace({place, ...reportProps}) {
   const navigation = useNavigation();
   const {name, categoryLabel, areaName} = usePlaceSummary(place);
   return (
@@ -39,7 +39,7 @@ function ListedPlace({place, onLongPress}) {
       onPress={() =>
         navigation.navigate(ROUTES.PLACE_DETAIL, {placeId: place.id})
       }
-      onLongPress={onLongPress}
+      {...reportProps}
       style={styles.card}>
       <Artwork
         photo={place.photos?.[0]}
@@ -51,11 +51,11 @@ function ListedPlace({place, onLongPress}) {
   );
 }
 
-export function MessagePlace({placeId, onLongPress}) {
+export function MessagePlace({placeId, ...reportProps}) {
   const {t} = useLocale();
   const place = useSelector(state => selectPlace(state, placeId));
   return place ? (
-    <ListedPlace place={place} onLongPress={onLongPress} />
+    <ListedPlace place={place} {...reportProps} />
   ) : (
     <Card style={styles.card}>
       <ListRow icon="location-outline" title={t('withdrawn.title')} />

@@ -44,16 +44,18 @@ export function MessageList({chat}) {
 
   function renderMessage({item: message, index}) {
     const isOwn = message.sender.id === ownId;
+    const previousMessage = messages[index + 1];
+    const hasTimestamp = isAfterPause(message, previousMessage);
     return (
       <MessageRow
         message={message}
         isOwn={isOwn}
         isNewest={index === 0}
         hasSender={chat.type === 'meetup' && !isOwn}
-        timestamp={
-          isAfterPause(message, messages[index + 1]) &&
-          formatTime(message.createdAt)
+        isContinuation={
+          !hasTimestamp && previousMessage?.sender.id === message.sender.id
         }
+        timestamp={hasTimestamp && formatTime(message.createdAt)}
         onReport={setReportedMessage}
       />
     );
@@ -72,9 +74,13 @@ export function MessageList({chat}) {
         onEndReachedThreshold={0.5}
         ListFooterComponent={
           hasOlderMessages && !failure ? (
-            <ActivityIndicator color={colors.primary} />
+            <ActivityIndicator
+              aria-label={t('common.loading')}
+              color={colors.primary}
+            />
           ) : null
         }
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

@@ -4,7 +4,7 @@ import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {ROUTES} from '../../Services/routeNames';
 import {MIN_TARGET_SIZE, RADII, SPACING} from '../../Theme/layout';
-import {Avatar} from '../Common/Avatar';
+import {Avatar, getAvatarColor} from '../Common/Avatar';
 import {Text} from '../Common/Text';
 import {Touchable} from '../Common/Touchable';
 import {DeliveryStatus} from './DeliveryStatus';
@@ -22,36 +22,42 @@ function SenderButton({sender}) {
   );
 }
 
-function Bubble({body, isOwn, onReport}) {
-  const {t} = useLocale();
+function Bubble({body, isOwn, ...reportProps}) {
   const {colors, shadows} = useTheme();
   return (
     <Pressable
-      onLongPress={onReport}
-      accessibilityActions={
-        isOwn ? [] : [{name: 'report', label: t('chats.report')}]
-      }
-      onAccessibilityAction={onReport}
-      style={[
+      {...reportProps}
+      style={({pressed}) => [
         styles.bubble,
         isOwn ? styles.ownBubble : [styles.otherBubble, shadows.card],
         {backgroundColor: isOwn ? colors.headerEnd : colors.surface},
+        pressed && !isOwn && styles.pressed,
       ]}>
       <Text color={isOwn ? 'onHeader' : 'textPrimary'}>{body}</Text>
     </Pressable>
   );
 }
 
-/** A long press on another member's message calls `onReport`. */
+/**
+ * A long press on another member's message calls `onReport`. `isContinuation` omits the sender,
+ * who also wrote the previous message.
+ */
 export function MessageRow({
   message,
   isOwn,
   isNewest,
   hasSender,
+  isContinuation,
   timestamp,
   onReport,
 }) {
-  const report = isOwn ? undefined : () => onReport(message);
+  const {t} = useLocale();
+  const report = () => onReport(message);
+  const reportProps = !isOwn && {
+    onLongPress: report,
+    accessibilityActions: [{name: 'report', label: t('chats.report')}],
+    onAccessibilityAction: report,
+  };
   return (
     <View style={styles.container}>
       {timestamp && (
@@ -64,21 +70,26 @@ export function MessageRow({
         </Text>
       )}
       <View style={[styles.row, isOwn && styles.ownRow]}>
-        {hasSender && <SenderButton sender={message.sender} />}
+        {hasSender && (
+          <View style={styles.senderColumn}>
+            {!isContinuation && <SenderButton sender={message.sender} />}
+          </View>
+        )}
         <View style={[styles.content, isOwn && styles.ownContent]}>
-          {hasSender && (
-            <Text variant="micro" color="primary" numberOfLines={1}>
+          {hasSender && !isContinuation && (
+            <Text
+              variant="micro"
+              color={getAvatarColor(message.sender.displayName)}
+              numberOfLines={1}>
               {message.sender.displayName}
             </Text>
           )}
-          {message.photo && (
-            <MessagePhoto message={message} onLongPress={report} />
-          )}
+          {message.photo && <MessagePhoto message={message} {...reportProps} />}
           {message.placeId && (
-            <MessagePlace placeId={message.placeId} onLongPress={report} />
+            <MessagePlace placeId={message.placeId} {...reportProps} />
           )}
           {message.body !== '' && (
-            <Bubble body={message.body} isOwn={isOwn} onReport={report} />
+            <Bubble body={message.body} isOwn={isOwn} {...reportProps} />
           )}
           {isOwn && (isNewest || message.status) && (
             <DeliveryStatus message={message} />
@@ -94,11 +105,8 @@ const styles = StyleSheet.create({
   timestamp: {paddingVertical: SPACING.sm},
   row: {flexDirection: 'row', alignItems: 'flex-end'},
   ownRow: {justifyContent: 'flex-end'},
-  sender: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    justifyContent: 'flex-end',
-  },
+  senderColumn: {width: MIN_TARGET_SIZE},
+  sender: {height: MIN_TARGET_SIZE, justifyContent: 'flex-end'},
   content: {maxWidth: '80%', alignItems: 'flex-start', gap: SPACING.xs},
   ownContent: {alignItems: 'flex-end'},
   bubble: {
@@ -109,6 +117,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: RADII.card,
   },
+  pressed: {opacity: 0.85},
   ownBubble: {borderBottomRightRadius: SPACING.xs},
   otherBubble: {borderBottomLeftRadius: SPACING.xs},
 });

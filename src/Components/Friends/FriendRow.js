@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {selectFriendshipState} from '../../Reducers/friendsSlice';
 import {SPACING} from '../../Theme/layout';
 import {Card} from '../Common/Card';
@@ -10,11 +11,12 @@ export function FriendRow({member}) {
   const hasTwoButtons =
     useSelector(state => selectFriendshipState(state, member.id)) ===
     'incoming';
-  const actions = <FriendshipActions member={member} isWide={hasTwoButtons} />;
+  const isStacked = useIsNarrowScreen() || hasTwoButtons;
+  const actions = <FriendshipActions member={member} isWide={isStacked} />;
   return (
     <Card style={styles.card}>
-      <MemberByline member={member} trailing={!hasTwoButtons && actions} />
-      {hasTwoButtons && actions}
+      <MemberByline member={member} trailing={!isStacked && actions} />
+      {isStacked && actions}
     </Card>
   );
 }

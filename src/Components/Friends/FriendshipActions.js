@@ -65,6 +65,6 @@ export function FriendshipActions({member, isWide = false}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: SPACING.sm},
-  wide: {flex: 1},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  wide: {minWidth: '45%', flexGrow: 1, flexShrink: 1},
 });

@@ -14,6 +14,7 @@ export function MemberResults({query}) {
   const {t} = useLocale();
   const dispatch = useDispatch();
   const {members, searchFailure} = useSelector(selectMemberSearch);
+  const repeatSearch = () => dispatch(searchMembers(query));
 
   useEffect(() => {
     dispatch(searchMembers(query));
@@ -23,11 +24,13 @@ export function MemberResults({query}) {
     <MemberListGate
       isLoaded={members !== null}
       failure={searchFailure}
-      onRetry={() => dispatch(searchMembers(query))}>
+      onRetry={repeatSearch}>
       <ScreenList
         data={members}
         keyExtractor={member => member.id}
         renderItem={({item}) => <FriendRow member={item} />}
+        refreshing={false}
+        onRefresh={repeatSearch}
         ListEmptyComponent={
           <StateView
             illustration={{scene: 'island', palette: 'midday'}}

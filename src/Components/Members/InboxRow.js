@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectNowMs} from '../../Reducers/deviceSlice';
 import {formatRelativeTime} from '../../Services/relativeTime';
@@ -18,13 +19,25 @@ export function InboxRow({
 }) {
   const locale = useLocale();
   const nowMs = useSelector(selectNowMs);
+  const isNarrow = useIsNarrowScreen();
+  const status = (
+    <View style={isNarrow ? styles.statusBelow : styles.status}>
+      {createdAt && (
+        <Text variant="caption" color="textSecondary" align="right">
+          {formatRelativeTime(createdAt, nowMs, locale)}
+        </Text>
+      )}
+      {unreadMark}
+    </View>
+  );
+
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card
+      onPress={onPress}
+      style={[styles.card, isNarrow && styles.stackedCard]}>
       {leading}
       <View style={styles.texts}>
-        <Text variant="label" numberOfLines={2}>
-          {title}
-        </Text>
+        <Text variant="label">{title}</Text>
         {Boolean(preview) && (
           <Text
             variant="caption"
@@ -33,15 +46,9 @@ export function InboxRow({
             {preview}
           </Text>
         )}
+        {isNarrow && status}
       </View>
-      <View style={styles.status}>
-        {createdAt && (
-          <Text variant="caption" color="textSecondary" align="right">
-            {formatRelativeTime(createdAt, nowMs, locale)}
-          </Text>
-        )}
-        {unreadMark}
-      </View>
+      {!isNarrow && status}
     </Card>
   );
 }
@@ -53,6 +60,14 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.md,
   },
+  stackedCard: {alignItems: 'flex-start'},
   texts: {flex: 1, gap: 2},
   status: {maxWidth: '30%', alignItems: 'flex-end', gap: SPACING.xs},
+  statusBelow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 });

@@ -28,7 +28,7 @@ export function MemberByline({member, createdAt, trailing}) {
         style={styles.member}>
         <Avatar name={member.displayName} source={member.avatarUrl} size={36} />
         <View style={styles.texts}>
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={2}>
             {member.displayName}
           </Text>
           <Text variant="caption" color="textSecondary">

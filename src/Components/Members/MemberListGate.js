@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
 import {useRequireSignIn} from '../../Hooks/useRequireSignIn';
-import {refreshContent} from '../../Reducers/deviceSlice';
+import {refreshContent, selectIsOnline} from '../../Reducers/deviceSlice';
 import {selectIsSignedIn} from '../../Reducers/sessionSlice';
 import {SCREEN_MARGIN, SPACING} from '../../Theme/layout';
 import {RowCardsSkeleton} from '../Cards/RowCard';
@@ -10,12 +10,22 @@ import {Notice} from '../Common/Notice';
 import {ScreenScroll} from '../Common/Screen';
 import {ErrorView, StateView} from '../Common/StateView';
 
-/** Shows `children` once a member's private records have loaded, and otherwise what to do next. */
-export function MemberListGate({isLoaded, failure, onRetry, children}) {
+/**
+ * Shows `children` once a member's private records have loaded, and otherwise what to do next.
+ * `offlineTitle` replaces the default notice above them while the phone has no signal.
+ */
+export function MemberListGate({
+  isLoaded,
+  failure,
+  onRetry,
+  offlineTitle,
+  children,
+}) {
   const {t} = useLocale();
   const dispatch = useDispatch();
   const requireSignIn = useRequireSignIn();
   const isSignedIn = useSelector(selectIsSignedIn);
+  const isOnline = useSelector(selectIsOnline);
   const refreshAll = () => dispatch(refreshContent());
   const retry = onRetry ?? refreshAll;
 
@@ -50,7 +60,14 @@ export function MemberListGate({isLoaded, failure, onRetry, children}) {
   }
   return (
     <>
-      {failure && (
+      {!isOnline && (
+        <Notice
+          icon="cloud-offline-outline"
+          title={offlineTitle ?? t('friends.offline')}
+          style={styles.notice}
+        />
+      )}
+      {isOnline && failure && (
         <Notice
           icon="cloud-offline-outline"
           title={t('friends.stale')}

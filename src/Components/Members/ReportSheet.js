@@ -54,7 +54,7 @@ export function ReportSheet({isVisible, target, onClose}) {
         />
       }>
       <Text color="textSecondary">{t('reports.intro')}</Text>
-      <View role="radiogroup">
+      <View role="radiogroup" aria-label={t('reports.title')}>
         {REASONS.map(value => (
           <RadioRow
             key={value}

@@ -4,8 +4,9 @@ import {useDispatch, useSelector} from 'react-redux';
 import {ChatMenu} from '../../Components/Chats/ChatMenu';
 import {Composer} from '../../Components/Chats/Composer';
 import {MessageList} from '../../Components/Chats/MessageList';
-import {Screen} from '../../Components/Common/Screen';
+import {Screen, ScreenScroll} from '../../Components/Common/Screen';
 import {ScreenHeader} from '../../Components/Common/ScreenHeader';
+import {StateView} from '../../Components/Common/StateView';
 import {MemberListGate} from '../../Components/Members/MemberListGate';
 import {useLocale} from '../../Hooks/useLocale';
 import {usePushPermission} from '../../Hooks/usePushPermission';
@@ -38,6 +39,22 @@ function Thread({chat}) {
   );
 }
 
+function UnavailableChat({onBack}) {
+  const {t} = useLocale();
+
+  return (
+    <ScreenScroll>
+      <StateView
+        illustration={{scene: 'island', palette: 'morning'}}
+        icon="chatbubbles-outline"
+        title={t('chats.unavailableTitle')}
+        message={t('chats.unavailableMessage')}
+        action={{label: t('withdrawn.action'), onPress: onBack}}
+      />
+    </ScreenScroll>
+  );
+}
+
 /** Route params: `chatId`, a friend's `memberId`, or the `eventId` of a meetup to join. */
 export function ChatScreen({navigation, route: {params}}) {
   const {t} = useLocale();
@@ -47,6 +64,7 @@ export function ChatScreen({navigation, route: {params}}) {
   const failure = useSelector(selectOpenChatFailure);
   const listFailure = useSelector(selectChatsFailure);
   const chatId = chat?.id;
+  const isUnavailable = isSignedIn && !chat && failure?.code === 'not_found';
 
   useEffect(() => {
     if (isSignedIn && !chatId) {
@@ -71,12 +89,17 @@ export function ChatScreen({navigation, route: {params}}) {
         subtitle={subtitle}
         trailing={chat && <ChatMenu chat={chat} />}
       />
-      <MemberListGate
-        isLoaded={Boolean(chat)}
-        failure={chat ? failure : (failure ?? listFailure)}
-        onRetry={chat ? undefined : () => dispatch(requestChat(params))}>
-        <Thread chat={chat} />
-      </MemberListGate>
+      {isUnavailable ? (
+        <UnavailableChat onBack={navigation.goBack} />
+      ) : (
+        <MemberListGate
+          offlineTitle={t('chats.offline')}
+          isLoaded={Boolean(chat)}
+          failure={chat ? failure : (failure ?? listFailure)}
+          onRetry={chat ? undefined : () => dispatch(requestChat(params))}>
+          <Thread chat={chat} />
+        </MemberListGate>
+      )}
     </Screen>
   );
 }
