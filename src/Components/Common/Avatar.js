@@ -14,7 +14,6 @@ const COLOR_NAMES = [
   'trail',
   'market',
   'stay',
-  'viewpoint',
   'spa',
 ];
 

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
+import {useIsLargeText} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectIsOnline} from '../../Reducers/deviceSlice';
 import {describeFailure} from '../../Services/formatting';
@@ -16,6 +17,8 @@ export function DraftForm({draft, submitLabel, onSubmit, children}) {
   const {t} = locale;
   const isOnline = useSelector(selectIsOnline);
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
+  // The notice does not scroll, so with large text a second sentence would cover the fields.
+  const noticeMessage = !useIsLargeText() && t('questions.draftKept');
 
   return (
     <>
@@ -34,7 +37,7 @@ export function DraftForm({draft, submitLabel, onSubmit, children}) {
         <Notice
           icon="cloud-offline-outline"
           title={t('questions.offline')}
-          message={t('questions.draftKept')}
+          message={noticeMessage}
           style={styles.notice}
         />
       )}
@@ -43,7 +46,7 @@ export function DraftForm({draft, submitLabel, onSubmit, children}) {
           tone="danger"
           icon="alert-circle-outline"
           title={describeFailure(draft.failure, locale)}
-          message={t('questions.draftKept')}
+          message={noticeMessage}
           style={styles.notice}
         />
       )}

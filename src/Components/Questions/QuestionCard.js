@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {formatInlineNoun} from '../../Services/formatting';
@@ -38,15 +39,17 @@ export function QuestionCard({question}) {
   const {t} = useLocale();
   const navigation = useNavigation();
   const {id, author, title, tags, answerCount, topAnswer} = question;
+  const isNarrow = useIsNarrowScreen();
+  const tagBadge = tags.length > 0 && (
+    <Badge label={t(`questions.tags.${tags[0]}`)} />
+  );
 
   return (
     <PostCard>
       <MemberByline
         member={author}
         createdAt={question.createdAt}
-        trailing={
-          tags.length > 0 && <Badge label={t(`questions.tags.${tags[0]}`)} />
-        }
+        trailing={!isNarrow && tagBadge}
       />
       <Touchable
         onPress={() => navigation.navigate(ROUTES.QUESTION, {questionId: id})}
@@ -73,6 +76,7 @@ export function QuestionCard({question}) {
                 : t('questions.noAnswers')}
             </Text>
           </View>
+          {isNarrow && tagBadge}
         </View>
       </Touchable>
     </PostCard>
@@ -84,5 +88,11 @@ const styles = StyleSheet.create({
   topAnswer: {gap: 2, padding: SPACING.md, borderRadius: RADII.thumbnail},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
   credit: {flex: 1},
-  counts: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.lg},
+  counts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.lg,
+    rowGap: SPACING.xs,
+  },
 });

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useQuestionFeed} from '../../Hooks/useQuestionFeed';
 import {QUESTION_TAGS} from '../../Services/questions';
@@ -9,6 +10,7 @@ import {SCREEN_MARGIN, SPACING} from '../../Theme/layout';
 import {Button} from '../Common/Button';
 import {ChipRow} from '../Common/Chip';
 import {ChoiceChips} from '../Common/ChoiceChips';
+import {IconButton} from '../Common/IconButton';
 import {SearchField} from '../Common/SearchField';
 import {StateView} from '../Common/StateView';
 import {PagedPostList} from '../Members/PagedPostList';
@@ -21,6 +23,8 @@ export function QuestionFeed() {
   const [tag, setTag] = useState(null);
   const query = searchText.trim();
   const {list, loadPage} = useQuestionFeed({query, tag});
+  const isNarrow = useIsNarrowScreen();
+  const openForm = () => navigation.navigate(ROUTES.QUESTION_FORM);
 
   return (
     <>
@@ -32,11 +36,16 @@ export function QuestionFeed() {
             onChangeText={setSearchText}
             style={styles.search}
           />
-          <Button
-            icon="add"
-            label={t('questions.ask')}
-            onPress={() => navigation.navigate(ROUTES.QUESTION_FORM)}
-          />
+          {isNarrow ? (
+            <IconButton
+              variant="primary"
+              icon="add"
+              label={t('questions.ask')}
+              onPress={openForm}
+            />
+          ) : (
+            <Button icon="add" label={t('questions.ask')} onPress={openForm} />
+          )}
         </View>
         <ChipRow>
           <ChoiceChips
@@ -66,6 +75,7 @@ export function QuestionFeed() {
                 : t('questions.emptyTitle')
             }
             message={t('questions.emptyMessage')}
+            action={{label: t('questions.askTitle'), onPress: openForm}}
           />
         }
       />
@@ -77,6 +87,7 @@ const styles = StyleSheet.create({
   filters: {gap: SPACING.sm, paddingTop: SPACING.md, paddingBottom: SPACING.xs},
   searchRow: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
   },

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {formatSourceDate, joinDetails} from '../../Services/formatting';
 import {SPACING} from '../../Theme/layout';
@@ -15,6 +16,8 @@ const PREVIEW_COUNT = 3;
 function ExternalReviewCard({review}) {
   const {language} = useLocale();
   const author = review.authorName ?? review.source;
+  const isNarrow = useIsNarrowScreen();
+  const stars = <Stars rating={review.rating} />;
 
   return (
     <PostCard>
@@ -28,8 +31,9 @@ function ExternalReviewCard({review}) {
             )}
           </Text>
         </View>
-        <Stars rating={review.rating} />
+        {!isNarrow && stars}
       </View>
+      {isNarrow && stars}
       <Text selectable>{review.text}</Text>
       <ReviewPhotos photos={review.photos} author={author} />
       {review.url && <SourceLink source={review} />}

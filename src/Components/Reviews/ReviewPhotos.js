@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {MAX_REVIEW_PHOTO_COUNT} from '../../Services/reviews';
@@ -42,6 +43,7 @@ export function ReviewPhotos({photos, author}) {
 export function ReviewPhotosField({photos, onAdd, onChange}) {
   const {colors} = useTheme();
   const {t} = useLocale();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.field}>
@@ -68,6 +70,7 @@ export function ReviewPhotosField({photos, onAdd, onChange}) {
         ))}
         {photos.length < MAX_REVIEW_PHOTO_COUNT && (
           <Touchable
+            aria-label={t('reviews.addPhoto')}
             onPress={onAdd}
             style={[
               styles.tile,
@@ -75,9 +78,11 @@ export function ReviewPhotosField({photos, onAdd, onChange}) {
               {backgroundColor: colors.primarySubtle},
             ]}>
             <Icon name="camera-outline" size={24} color="primaryStrong" />
-            <Text variant="micro" color="primaryStrong" align="center">
-              {t('reviews.addPhoto')}
-            </Text>
+            {!isLargeText && (
+              <Text variant="micro" color="primaryStrong" align="center">
+                {t('reviews.addPhoto')}
+              </Text>
+            )}
           </Touchable>
         )}
       </View>
@@ -89,7 +94,12 @@ const styles = StyleSheet.create({
   field: {gap: SPACING.sm},
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   tile: {width: TILE_SIZE, minHeight: TILE_SIZE, borderRadius: RADII.thumbnail},
-  add: {alignItems: 'center', justifyContent: 'center', gap: SPACING.xs},
+  add: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    padding: SPACING.sm,
+  },
   remove: {position: 'absolute', top: -4, right: -4, padding: 10},
   cross: {
     width: 24,

@@ -62,10 +62,13 @@ export function StarInput({rating, error, onChange}) {
           </Touchable>
         ))}
       </View>
-      <Text variant="label" color="textSecondary">
-        {t(`reviews.verdicts.${rating}`)}
-      </Text>
-      <FieldError message={error} />
+      {error ? (
+        <FieldError message={error} />
+      ) : (
+        <Text variant="label" color="textSecondary">
+          {t(`reviews.verdicts.${rating}`)}
+        </Text>
+      )}
     </View>
   );
 }
