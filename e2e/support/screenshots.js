@@ -33,9 +33,19 @@ const VARIANTS = [
   {},
 ].map(variant => ({...DEFAULT_VARIANT, ...variant}));
 
+function waitForPaint(page) {
+  return page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+}
+
 async function applyVariant(app, {viewport, colorScheme, language, fontScale}) {
-  await app.page.setViewportSize(viewport);
+  // The app misses a change of scheme that shares a frame with a resize or a render.
+  await waitForPaint(app.page);
   await app.page.emulateMedia({colorScheme});
+  await waitForPaint(app.page);
+  await app.page.setViewportSize(viewport);
   await app.updateDevice({fontScale});
   await app.setLanguage(language);
 }

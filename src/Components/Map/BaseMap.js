@@ -40,7 +40,9 @@ function addCasing(
 /**
  * Our map: the server's tiles, or an installed pack's when the server is out of reach.
  *
+ * - `label` tells a screen reader what the map shows.
  * - `initialBounds`, `onBoundsChange(bounds)` and `ref.fitBounds(bounds)` use Services/Map/bounds.js.
+ * - `onPan` is called when the user drags the map.
  * - `markers` come from ./markers.js: `{id, lat, lng, width, height, anchorY?, zIndex?, label?, content, onPress?}`.
  * - `lines` are `{id, points, color?, width?, isDashed?}`, with a colour name of the theme.
  * - `overlayTileUrl` is a `{z}/{x}/{y}` template drawn over the map.
@@ -48,6 +50,7 @@ function addCasing(
  */
 export function BaseMap({
   ref,
+  label,
   initialBounds,
   markers = [],
   lines = [],
@@ -57,6 +60,8 @@ export function BaseMap({
   attributionStyle,
   style,
   onBoundsChange,
+  onLayout,
+  onPan,
   onPress,
 }) {
   const {MapView, apiUrl} = useAdapters();
@@ -81,7 +86,18 @@ export function BaseMap({
   }
 
   return (
-    <View style={[styles.map, {backgroundColor: mapColors.water}, style]}>
+    <View
+      onLayout={onLayout}
+      style={[styles.map, {backgroundColor: mapColors.water}, style]}>
+      {/* A sibling, because an accessible parent would hide the markers from screen readers. */}
+      {label && (
+        <View
+          accessible
+          role="img"
+          aria-label={label}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <MapView
         ref={ref}
         initialBounds={initialBounds}
@@ -102,6 +118,7 @@ export function BaseMap({
         isAnimated={!isMotionReduced}
         isDark={isDark && !pack}
         onBoundsChange={handleBoundsChange}
+        onPan={onPan}
         onPress={onPress}
       />
       <MapAttribution style={attributionStyle} />

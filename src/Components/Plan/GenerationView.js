@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {useGenerationProgress} from '../../Hooks/useGenerationProgress';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {saveItinerary} from '../../Reducers/itinerariesSlice';
@@ -18,6 +19,10 @@ import {Text} from '../Common/Text';
 
 function ChoiceBadges({itinerary}) {
   const {t, language} = useLocale();
+  // They would push the buttons out of view.
+  if (useIsNarrowScreen()) {
+    return null;
+  }
 
   return (
     <View style={styles.row}>
@@ -88,7 +93,6 @@ export function GenerationView({itinerary}) {
 
   return (
     <ScreenScroll>
-      <SyncNotice />
       <StateView
         illustration={{scene: 'island', palette: isDraft ? 'midday' : 'dusk'}}
         icon={isDraft ? 'create-outline' : 'alert-circle-outline'}
@@ -112,6 +116,7 @@ export function GenerationView({itinerary}) {
         label={t('plan.generation.change')}
         onPress={() => navigation.navigate(ROUTES.TRIP_FORM, {itineraryId: id})}
       />
+      <SyncNotice />
     </ScreenScroll>
   );
 }

@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 import {Text} from '../../Components/Common/Text';
 import {MapScreenLayout} from '../../Components/Map/MapScreenLayout';
 import {buildPinMarker} from '../../Components/Map/markers';
-import {DayMapPanel} from '../../Components/Plan/DayMapPanel';
+import {DayMapControls, DayMapStop} from '../../Components/Plan/DayMapPanel';
 import {DaySelector} from '../../Components/Plan/DaySelector';
 import {ItineraryGate} from '../../Components/Plan/ItineraryGate';
 import {useLocale} from '../../Hooks/useLocale';
@@ -13,8 +13,8 @@ import {getBoundsOfPoints, getOverviewBounds} from '../../Services/Map/bounds';
 import {getDisplayName} from '../../Services/names';
 import {CATEGORY_THEMES} from '../../Theme/categoryTheme';
 
-// Leaves room for the back button above.
-const MAP_PADDING = {top: 0.3, right: 0.12, bottom: 0.15, left: 0.12};
+// Leaves room for the back button above and the panel's rounded edge below.
+const MAP_PADDING = {top: 0.4, right: 0.12, bottom: 0.25, left: 0.12};
 
 /** A leg whose road is not known is a dashed straight line; a boat crossing has none. */
 function listLines(entries) {
@@ -82,10 +82,20 @@ function DayMap({itinerary, initialDayIndex}) {
       focusPoint={selected?.place ?? region}
       mapProps={{
         ref: mapRef,
+        label: t('map.labels.day', {day: dayIndex + 1}),
         initialBounds: [west, south, east, north],
+        onLayout: () => mapRef.current.fitBounds([west, south, east, north]),
         markers,
         lines: listLines(entries),
-      }}>
+      }}
+      footer={
+        selected && (
+          <DayMapControls
+            place={selected.place}
+            onStep={step => selectVisit(visits.indexOf(selected) + step)}
+          />
+        )
+      }>
       {itinerary.days.length > 1 && (
         <DaySelector
           itinerary={itinerary}
@@ -96,11 +106,7 @@ function DayMap({itinerary, initialDayIndex}) {
         />
       )}
       {selected ? (
-        <DayMapPanel
-          entry={selected}
-          number={entries.indexOf(selected) + 1}
-          onStep={step => selectVisit(visits.indexOf(selected) + step)}
-        />
+        <DayMapStop entry={selected} number={entries.indexOf(selected) + 1} />
       ) : (
         <Text color="textSecondary" align="center">
           {t('plan.emptyDayTitle')}
