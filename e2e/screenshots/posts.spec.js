@@ -162,6 +162,6 @@ test('question failures', async ({app, page}) => {
   await page.route('**/api/v1/questions/*', route =>
     route.fulfill({status: 404, json: {code: 'not_found', message: ''}}),
   );
-  await app.press('Try again');
+  await app.press('Retry');
   await captureScreen(app, 'questions-removed');
 });

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {SPACING} from '../../Theme/layout';
 import {ScreenList} from '../Common/ScreenList';
 import {ErrorView} from '../Common/StateView';
@@ -19,6 +20,7 @@ export function PagedPostList({
 }) {
   const {items, nextCursor, isLoading, failure} = list;
   const [lastRequest, setLastRequest] = useState(null);
+  const isNarrow = useIsNarrowScreen();
   const hasPageFailed = failure && lastRequest === 'nextPage' && nextCursor;
 
   function refresh() {
@@ -37,14 +39,17 @@ export function PagedPostList({
     if (items) {
       return emptyView;
     }
-    return failure ? (
-      <ErrorView
+    if (!failure) {
+      return <PostsSkeleton count={3} />;
+    }
+    // Where space is short, ErrorView's illustration would push its button off the screen.
+    const FailureView = header || isNarrow ? LoadFailureNotice : ErrorView;
+    return (
+      <FailureView
         title={failureTitle}
         failure={failure}
         onRetry={() => loadPage()}
       />
-    ) : (
-      <PostsSkeleton count={3} />
     );
   }
 

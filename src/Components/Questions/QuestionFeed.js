@@ -11,6 +11,7 @@ import {Button} from '../Common/Button';
 import {ChipRow} from '../Common/Chip';
 import {ChoiceChips} from '../Common/ChoiceChips';
 import {IconButton} from '../Common/IconButton';
+import {Notice} from '../Common/Notice';
 import {SearchField} from '../Common/SearchField';
 import {StateView} from '../Common/StateView';
 import {PagedPostList} from '../Members/PagedPostList';
@@ -25,6 +26,13 @@ export function QuestionFeed() {
   const {list, loadPage} = useQuestionFeed({query, tag});
   const isNarrow = useIsNarrowScreen();
   const openForm = () => navigation.navigate(ROUTES.QUESTION_FORM);
+  const hasNothingToFilter = Boolean(list.failure) && !list.items && !tag;
+  const emptyState = {
+    icon: 'chatbubbles-outline',
+    title: query || tag ? t('questions.noMatches') : t('questions.emptyTitle'),
+    message: t('questions.emptyMessage'),
+    action: {label: t('questions.askTitle'), onPress: openForm},
+  };
 
   return (
     <>
@@ -47,16 +55,18 @@ export function QuestionFeed() {
             <Button icon="add" label={t('questions.ask')} onPress={openForm} />
           )}
         </View>
-        <ChipRow>
-          <ChoiceChips
-            options={QUESTION_TAGS.map(value => ({
-              value,
-              label: t(`questions.tags.${value}`),
-            }))}
-            value={tag}
-            onChange={setTag}
-          />
-        </ChipRow>
+        {!hasNothingToFilter && (
+          <ChipRow>
+            <ChoiceChips
+              options={QUESTION_TAGS.map(value => ({
+                value,
+                label: t(`questions.tags.${value}`),
+              }))}
+              value={tag}
+              onChange={setTag}
+            />
+          </ChipRow>
+        )}
       </View>
       <PagedPostList
         list={list}
@@ -66,17 +76,14 @@ export function QuestionFeed() {
         renderItem={({item}) => <QuestionCard question={item} />}
         scrollResetKey={`${tag}:${query}`}
         emptyView={
-          <StateView
-            illustration={{scene: 'cafe', palette: 'morning'}}
-            icon="chatbubbles-outline"
-            title={
-              query || tag
-                ? t('questions.noMatches')
-                : t('questions.emptyTitle')
-            }
-            message={t('questions.emptyMessage')}
-            action={{label: t('questions.askTitle'), onPress: openForm}}
-          />
+          isNarrow ? (
+            <Notice tone="info" {...emptyState} />
+          ) : (
+            <StateView
+              illustration={{scene: 'cafe', palette: 'morning'}}
+              {...emptyState}
+            />
+          )
         }
       />
     </>
