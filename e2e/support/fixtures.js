@@ -6,6 +6,9 @@ const FOREIGN_MESSAGES = [
   /^Failed to load resource/,
   // From @gorhom/bottom-sheet, in a browser only.
   /^could not find scrollable ref/,
+  /^\[react-native-gesture-handler] None of the callbacks/,
+  // Caused by the tests' own setting.
+  /^\[Reanimated] Reduced motion setting is enabled/,
 ];
 
 const test = base.extend({

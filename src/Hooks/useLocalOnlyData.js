@@ -1,6 +1,8 @@
 import {useSelector} from 'react-redux';
+import {selectHasChatDrafts} from '../Reducers/chatsSlice';
 import {selectImportedRoutes} from '../Reducers/importedRoutesSlice';
 import {selectUnsentCount} from '../Reducers/outboxSlice';
+import {selectHasPostDrafts} from '../Reducers/postDraftsSlice';
 import {selectHasUnsavedRide} from '../Reducers/recordingSlice';
 import {useLocale} from './useLocale';
 
@@ -10,10 +12,14 @@ export function useLocalOnlyData() {
   const hasUnsavedRide = useSelector(selectHasUnsavedRide);
   const routeCount = useSelector(selectImportedRoutes).length;
   const unsentCount = useSelector(selectUnsentCount);
+  const hasDrafts = useSelector(
+    state => selectHasPostDrafts(state) || selectHasChatDrafts(state),
+  );
 
   return [
     hasUnsavedRide && t('account.unsavedRide'),
     routeCount > 0 && t('account.importedRoutes', {count: routeCount}),
     unsentCount > 0 && t('account.unsent', {count: unsentCount}),
+    hasDrafts && t('account.drafts'),
   ].filter(Boolean);
 }

@@ -78,6 +78,8 @@ export const chatsSlice = createSlice({
           (eventId && chat.eventId === eventId),
       ),
     selectChatThread: (state, chatId) => state.threadsByChatId[chatId],
+    selectHasChatDrafts: state =>
+      Object.values(state.draftsByChatId).some(Boolean),
     selectDraft: (state, chatId) => state.draftsByChatId[chatId] ?? '',
     selectUnreadChatCount: state =>
       state.chats?.filter(chat => chat.unreadCount > 0).length ?? 0,
@@ -97,6 +99,7 @@ export const {
   selectChats,
   selectChatsFailure,
   selectDraft,
+  selectHasChatDrafts,
   selectChatThread,
   selectUnreadChatCount,
 } = chatsSlice.selectors;

@@ -17,8 +17,11 @@ export const postDraftsSlice = createSlice({
     builder.addCase(finishPublishing, (state, {payload: {draftKey}}) => {
       delete state.byKey[draftKey];
     }),
-  selectors: {selectPostDraft: (state, draftKey) => state.byKey[draftKey]},
+  selectors: {
+    selectPostDraft: (state, draftKey) => state.byKey[draftKey],
+    selectHasPostDrafts: state => Object.keys(state.byKey).length > 0,
+  },
 });
 
 export const {discardPostDraft, savePostDraft} = postDraftsSlice.actions;
-export const {selectPostDraft} = postDraftsSlice.selectors;
+export const {selectHasPostDrafts, selectPostDraft} = postDraftsSlice.selectors;
