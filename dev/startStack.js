@@ -28,6 +28,7 @@ const importPrefix =
     ? 'flask open-data import && '
     : '';
 
+// With `exec`, the kill after `killTimeout` reaches a worker that hangs in its shutdown.
 const PROCESSES = [
   {
     name: 'api',
@@ -36,16 +37,16 @@ const PROCESSES = [
   {
     name: 'worker',
     command:
-      'celery --quiet --app wsgi:celery_app worker --queues celery --concurrency 2 --beat --schedule "$STATE_DIRECTORY/beat-schedule"',
+      'exec celery --quiet --app wsgi:celery_app worker --queues celery --concurrency 2 --beat --schedule "$STATE_DIRECTORY/beat-schedule"',
   },
   {
     name: 'feed-worker',
     command:
-      'celery --quiet --app wsgi:celery_app worker --queues feeds --concurrency 1 --hostname feeds@%h',
+      'exec celery --quiet --app wsgi:celery_app worker --queues feeds --concurrency 1 --hostname feeds@%h',
   },
   {
     name: 'maps',
-    command: `${importPrefix}celery --quiet --app wsgi:celery_app worker --queues maps --concurrency 1 --hostname maps@%h`,
+    command: `${importPrefix}exec celery --quiet --app wsgi:celery_app worker --queues maps --concurrency 1 --hostname maps@%h`,
   },
   {name: 'feeds', command: 'python ../dev/services/feed_server.py'},
   {name: 'mailbox', command: 'python ../dev/services/mailbox_server.py'},

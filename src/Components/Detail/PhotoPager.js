@@ -20,6 +20,7 @@ export function PhotoPager({
     <FlatList
       horizontal
       pagingEnabled
+      tabIndex={0}
       showsHorizontalScrollIndicator={false}
       data={photos}
       initialNumToRender={1}
