@@ -3,6 +3,14 @@ const which = require('which');
 const {getPorts} = require('./dev/environment');
 
 const baseURL = `http://127.0.0.1:${getPorts('e2e').preview}`;
+// The headless shell runs the tests in two thirds of the full browser's time.
+const BROWSER_COMMANDS = ['chromium-headless-shell', 'chromium'];
+
+function findBrowserPath() {
+  return BROWSER_COMMANDS.map(command =>
+    which.sync(command, {nothrow: true}),
+  ).find(Boolean);
+}
 
 module.exports = defineConfig({
   outputDir: '.local/test-results',
@@ -22,10 +30,7 @@ module.exports = defineConfig({
     actionTimeout: 30000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath:
-        process.env.CHROMIUM_PATH ??
-        which.sync('chromium', {nothrow: true}) ??
-        undefined,
+      executablePath: process.env.CHROMIUM_PATH ?? findBrowserPath(),
       // Emulating a GPU on the CPU costs far more than compositing in software.
       args: ['--disable-gpu', '--disable-quic'],
     },

@@ -30,12 +30,26 @@ const compileDependencyWorklets = {
   },
 };
 
+/** Vite would gzip the whole bundle again for each browser test. */
+const serveAssetsUncompressed = {
+  name: 'serve-assets-uncompressed',
+  configurePreviewServer(server) {
+    server.middlewares.use('/assets', (request, response, next) => {
+      delete request.headers['accept-encoding'];
+      next();
+    });
+  },
+};
+
 export default defineConfig({
   root: import.meta.dirname,
   cacheDir: path.join(stateDirectory, 'node_modules/.vite'),
   clearScreen: false,
   logLevel: 'warn',
-  plugins: [rnw({babel: {plugins: ['react-native-worklets/plugin']}})],
+  plugins: [
+    rnw({babel: {plugins: ['react-native-worklets/plugin']}}),
+    serveAssetsUncompressed,
+  ],
   optimizeDeps: {rolldownOptions: {plugins: [compileDependencyWorklets]}},
   build: {
     outDir: path.join(stateDirectory, 'preview'),
