@@ -111,7 +111,12 @@ test('cancel leaves no partial file', async () => {
 
   app.dispatch(cancelPackDownload(PACK_ID));
 
-  await waitUntil(() => expect(removeSpy).toHaveBeenCalledTimes(2));
+  // The staging directory is the last to go.
+  await waitUntil(() =>
+    expect(removeSpy).toHaveBeenCalledWith(
+      expect.stringMatching(/^pack-staging\/[\w-]+$/),
+    ),
+  );
   expect(await listPackPaths()).toEqual([]);
   expect(app.select(selectPack, PACK_ID).state).toBe('none');
 });
