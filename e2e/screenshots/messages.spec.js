@@ -92,4 +92,19 @@ test('inbox of a guest and of a new member', async ({app, page}) => {
   await app.press('Find friends');
   await app.getButton('Try again').waitFor();
   await captureScreen(app, 'messages-error');
+  await page.unroute('**/api/v1/friendships');
+  await app.press('Try again');
+  await captureScreen(app, 'messages-friends-empty');
+});
+
+test('notifications while loading and without any', async ({app, page}) => {
+  await page.route('**/api/v1/notifications*', () => {});
+  await app.launchLoaded();
+  await app.signIn();
+  await app.press(/^Notifications/);
+  await captureScreen(app, 'messages-notifications-loading');
+  await page.unroute('**/api/v1/notifications*');
+  await app.restart();
+  await app.press(/^Notifications/);
+  await captureScreen(app, 'messages-notifications-empty');
 });

@@ -1,4 +1,5 @@
 import {StyleSheet, TextInput, View} from 'react-native';
+import {useIsLargeText} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {MAX_QUERY_LENGTH} from '../../Services/Search/searchQuery';
@@ -8,6 +9,12 @@ import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+/** With large text, only one word fits the field. */
+function useFittingPlaceholder(placeholder) {
+  const {t} = useLocale();
+  return useIsLargeText() ? t('search.shortPlaceholder') : placeholder;
+}
 
 function SearchFrame({style, children}) {
   const {colors, shadows} = useTheme();
@@ -35,6 +42,7 @@ export function SearchField({
 }) {
   const {colors} = useTheme();
   const {t, language} = useLocale();
+  const visiblePlaceholder = useFittingPlaceholder(placeholder);
 
   return (
     <SearchFrame style={style}>
@@ -42,7 +50,7 @@ export function SearchField({
       <TextInput
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={visiblePlaceholder}
         placeholderTextColor={colors.textSecondary}
         value={value}
         onChangeText={onChangeText}
@@ -72,6 +80,8 @@ export function SearchField({
 
 /** Looks like a SearchField, and opens the screen that has one. */
 export function SearchButton({placeholder, onPress, trailing, style}) {
+  const visiblePlaceholder = useFittingPlaceholder(placeholder);
+
   return (
     <SearchFrame style={style}>
       <Touchable onPress={onPress} style={styles.button}>
@@ -80,7 +90,7 @@ export function SearchButton({placeholder, onPress, trailing, style}) {
           color="textSecondary"
           numberOfLines={1}
           style={styles.placeholder}>
-          {placeholder}
+          {visiblePlaceholder}
         </Text>
       </Touchable>
       {trailing}

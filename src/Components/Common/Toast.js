@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
+import {useIsLargeText} from '../../Hooks/useIsNarrowScreen';
 import {useKeyboardHeight} from '../../Hooks/useKeyboardHeight';
 import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
@@ -19,12 +20,15 @@ import {Touchable} from './Touchable';
 const VISIBLE_DURATION_MS = 5000;
 // Clears both the tab bar and an action bar.
 const BOTTOM_OFFSET = 92;
+// With large text, an action bar stacks its two buttons.
+const LARGE_TEXT_BOTTOM_OFFSET = 152;
 
 export function Toast() {
   const {colors, shadows} = useTheme();
   const locale = useLocale();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  const offset = useIsLargeText() ? LARGE_TEXT_BOTTOM_OFFSET : BOTTOM_OFFSET;
   const dispatch = useDispatch();
   const toast = useSelector(selectToast);
   const message = toast?.failure
@@ -59,7 +63,7 @@ export function Toast() {
         shadows.floating,
         {
           backgroundColor: colors.primaryStrong,
-          bottom: insets.bottom + keyboardHeight + BOTTOM_OFFSET,
+          bottom: insets.bottom + keyboardHeight + offset,
         },
       ]}>
       <Text color="onPrimary" style={styles.message}>
