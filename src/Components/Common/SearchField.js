@@ -84,7 +84,10 @@ export function SearchButton({placeholder, onPress, trailing, style}) {
 
   return (
     <SearchFrame style={style}>
-      <Touchable onPress={onPress} style={styles.button}>
+      <Touchable
+        aria-label={placeholder}
+        onPress={onPress}
+        style={styles.button}>
         <Icon name="search-outline" color="primary" />
         <Text
           color="textSecondary"
