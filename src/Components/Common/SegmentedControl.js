@@ -4,10 +4,10 @@ import {MIN_TARGET_SIZE, RADII, SPACING} from '../../Theme/layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-const TRACK_PADDING = 2;
+export const TRACK_PADDING = 2;
 // The system's own control does not scale at all; both enlarge a label on a long press.
 const MAX_LABEL_SCALE = 1.4;
-const VARIANTS = {
+export const SEGMENT_VARIANTS = {
   header: {
     track: 'headerControl',
     thumb: 'onHeader',
@@ -30,7 +30,7 @@ export function SegmentedControl({
   variant = 'plain',
 }) {
   const {colors} = useTheme();
-  const {track, thumb, selectedText, text} = VARIANTS[variant];
+  const {track, thumb, selectedText, text} = SEGMENT_VARIANTS[variant];
 
   return (
     <View

@@ -6,24 +6,9 @@ import {useTheme} from '../../Hooks/useTheme';
 import {formatDay} from '../../Services/formatting';
 import {getTripDay} from '../../Services/Plan/tripDates';
 import {MIN_TARGET_SIZE, RADII, SPACING} from '../../Theme/layout';
+import {SEGMENT_VARIANTS, TRACK_PADDING} from '../Common/SegmentedControl';
 import {Text} from '../Common/Text';
 import {Touchable} from '../Common/Touchable';
-
-const TRACK_PADDING = 2;
-const VARIANTS = {
-  header: {
-    track: 'headerControl',
-    thumb: 'onHeader',
-    selectedText: 'headerStart',
-    text: 'onHeader',
-  },
-  plain: {
-    track: 'surfaceMuted',
-    thumb: 'primaryStrong',
-    selectedText: 'onPrimary',
-    text: 'textSecondary',
-  },
-};
 
 /** The days of a trip as tabs on one line, which scrolls when they lack room. */
 export function DaySelector({
@@ -37,7 +22,7 @@ export function DaySelector({
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
   const [contentWidth, setContentWidth] = useState(0);
-  const {track, thumb, selectedText, text} = VARIANTS[variant];
+  const {track, thumb, selectedText, text} = SEGMENT_VARIANTS[variant];
   const tabWidth = contentWidth / itinerary.days.length;
   const formatTab = index =>
     ['shortWeekday', 'dayOfMonth']
