@@ -105,3 +105,11 @@ def test_expense_beyond_the_limit_is_refused(member_client, monkeypatch):
     response = put_expense(member_client, f"/api/v1/expenses/{uuid4()}")
 
     assert response.json["code"] == "expense_limit_reached"
+
+
+def test_members_at_one_address_have_separate_write_limits(member_client, other_member_client):
+    statuses = [member_client.delete(EXPENSE_URL).status_code for _ in range(121)]
+
+    response = other_member_client.delete(EXPENSE_URL)
+
+    assert (statuses[-1], response.status_code) == (429, 204)
