@@ -2,7 +2,7 @@ from sqlalchemy import Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from longtail.database import Model
-from longtail.phrasebook.schemas import PhraseLanguage
+from longtail.localization import Language
 
 
 class DictionaryEntry(Model):
@@ -12,7 +12,7 @@ class DictionaryEntry(Model):
 
     # The words of `split_words`, joined by spaces. Bytewise collation makes the import faster.
     term: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
-    language: Mapped[PhraseLanguage] = mapped_column(primary_key=True)
+    language: Mapped[Language] = mapped_column(primary_key=True)
     # The sense in each language that has it, and in romanised Thai under `romanised`.
     texts: Mapped[dict[str, str]]
 

@@ -9,13 +9,13 @@ from typing import NamedTuple
 
 from longtail.content_files import ContentError
 from longtail.dictionary.tsv import read_rows
-from longtail.phrasebook.schemas import PhraseLanguage
+from longtail.localization import Language
 from longtail.phrasebook.words import UNSPACED_LANGUAGES, split_words
 
 COMMON_WORDS_PATH = Path(__file__).with_name("common_words.tsv")
 MAX_TERM_WORD_COUNT = 3
 MAX_TERM_CHARACTER_COUNT = 20
-LANGUAGES = tuple(PhraseLanguage)
+LANGUAGES = tuple(Language)
 # In the order of LANGUAGES.
 TEXT_COLUMNS = ("english", "thai", "chinese", "russian", "german")
 COLUMNS = ("level", "usage", "part_of_speech", "domain", "french", "romanisation", *TEXT_COLUMNS)
@@ -55,7 +55,7 @@ ANNOTATION = re.compile(r"\([^)]*\)|\[[^]]*\]")
 ALTERNATIVE_SEPARATOR = re.compile(r";| = | / ")
 
 
-TermKey = tuple[PhraseLanguage, str]
+TermKey = tuple[Language, str]
 
 
 class Sense(NamedTuple):
@@ -64,7 +64,7 @@ class Sense(NamedTuple):
     word_class: str
     # Senses that share a French translation are synonyms. No other column is as complete.
     french_texts: frozenset[str]
-    alternatives_by_language: dict[PhraseLanguage, list[str]]
+    alternatives_by_language: dict[Language, list[str]]
     # The first alternative of each language, and `romanised`.
     texts: dict[str, str]
 
@@ -111,7 +111,7 @@ def read_senses(volubilis_path: Path) -> Iterator[Sense]:
     ):
         if is_useful(level, usage, part_of_speech, domain):
             sense = build_sense(romanisation, cells, RANKS_BY_LEVEL[level], part_of_speech, french)
-            if PhraseLanguage.THAI in sense.texts and PhraseLanguage.ENGLISH in sense.texts:
+            if Language.THAI in sense.texts and Language.ENGLISH in sense.texts:
                 yield sense
 
 
@@ -122,15 +122,15 @@ def read_frequencies(path: Path) -> dict[str, int]:
         raise ContentError(f"{path}: {error}") from error
 
 
-def build_term(text: str, language: PhraseLanguage) -> str:
+def build_term(text: str, language: Language) -> str:
     return text if language in UNSPACED_LANGUAGES else " ".join(split_words(text, language))
 
 
-def build_dictionary_term(text: str, language: PhraseLanguage) -> str | None:
+def build_dictionary_term(text: str, language: Language) -> str | None:
     """Return the lookup key of a Volubilis text, or None when a gloss must not use it."""
     if language in UNSPACED_LANGUAGES:
         return text if len(text) <= MAX_TERM_CHARACTER_COUNT and " " not in text else None
-    if language is not PhraseLanguage.ENGLISH:
+    if language is not Language.ENGLISH:
         return build_term(text, language) if text.count(" ") < MAX_TERM_WORD_COUNT else None
     words = text.lower().removeprefix("be ").replace("-", " ").split()
     is_usable = len(words) <= MAX_TERM_WORD_COUNT and AMBIGUOUS_WORDS.isdisjoint(words)
@@ -142,7 +142,7 @@ def collect_candidates(
 ) -> dict[TermKey, list[Candidate]]:
     candidates_by_key = defaultdict(list)
     for sense in read_senses(volubilis_path):
-        frequency = frequencies.get(sense.texts[PhraseLanguage.THAI], 0)
+        frequency = frequencies.get(sense.texts[Language.THAI], 0)
         for language, alternatives in sense.alternatives_by_language.items():
             for position, text in enumerate(alternatives[:MAX_ALTERNATIVE_COUNT]):
                 if term := build_dictionary_term(text, language):
@@ -152,18 +152,18 @@ def collect_candidates(
 
 
 def have_same_meaning(sense: Sense, other: Sense) -> bool:
-    if sense.texts[PhraseLanguage.THAI] == other.texts[PhraseLanguage.THAI]:
+    if sense.texts[Language.THAI] == other.texts[Language.THAI]:
         return True
     return not sense.french_texts.isdisjoint(other.french_texts)
 
 
-def choose_sense(candidates: list[Candidate], language: PhraseLanguage, term: str) -> Sense | None:
+def choose_sense(candidates: list[Candidate], language: Language, term: str) -> Sense | None:
     """Return the best sense, or None when it is rare or the term commonly has another meaning."""
     best = min(candidates, key=lambda candidate: (candidate.cost, -candidate.frequency))
     # Without its entry, a Thai or Chinese word would be split into unrelated shorter words.
     if language in UNSPACED_LANGUAGES:
         return best.sense
-    if language is PhraseLanguage.ENGLISH and term in SENTENCE_WORDS:
+    if language is Language.ENGLISH and term in SENTENCE_WORDS:
         return best.sense
     if best.cost > (MAX_NOUN_COST if best.sense.word_class == "n" else MAX_OTHER_COST):
         return None
@@ -194,9 +194,7 @@ def add_plural_ending(term: str) -> str:
 @cache
 def list_sentence_terms() -> frozenset[str]:
     """Return the single English words that the gloss of a sentence may use."""
-    own_terms = (
-        term for language, term in read_common_senses() if language is PhraseLanguage.ENGLISH
-    )
+    own_terms = (term for language, term in read_common_senses() if language is Language.ENGLISH)
     return frozenset([*own_terms, *SENTENCE_WORDS, *map(add_plural_ending, SENTENCE_WORDS)])
 
 
@@ -208,7 +206,7 @@ def choose_senses(volubilis_path: Path, frequencies_path: Path) -> dict[TermKey,
         if (sense := choose_sense(candidates, *key))
     }
     for (language, term), sense in list(senses.items()):
-        if language is PhraseLanguage.ENGLISH and sense.word_class in ("n", "v"):
+        if language is Language.ENGLISH and sense.word_class in ("n", "v"):
             plural_key = (language, add_plural_ending(term))
             # A plural's own rare entry tends to be a special sense, such as "arms" for weapons.
             if all(item.cost > MAX_BASIC_COST for item in candidates_by_key.get(plural_key, [])):

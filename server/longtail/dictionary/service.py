@@ -13,9 +13,9 @@ from longtail.dictionary.models import DictionaryEntry, DictionaryImport, Exampl
 from longtail.dictionary.senses import choose_senses
 from longtail.dictionary.tsv import read_rows
 from longtail.extensions import db
+from longtail.localization import Language
 from longtail.media_files import compute_file_digest
 from longtail.phrasebook import words
-from longtail.phrasebook.schemas import PhraseLanguage
 from longtail.process_pool import ProcessPool
 
 DICTIONARY_FILE_NAME = "volubilis.tsv.gz"
@@ -88,9 +88,7 @@ def finish_language_import(language_import: LanguageImport) -> dict[str, int]:
     return {"dictionary terms": term_count, "sentences": sentence_count}
 
 
-def find_texts_by_term(
-    terms: Collection[str], language: PhraseLanguage
-) -> dict[str, dict[str, str]]:
+def find_texts_by_term(terms: Collection[str], language: Language) -> dict[str, dict[str, str]]:
     statement = select(DictionaryEntry.term, DictionaryEntry.texts).where(
         DictionaryEntry.language == language,
         DictionaryEntry.term == any_(literal(list(terms), ARRAY(Text))),

@@ -8,14 +8,6 @@ NUMBER_SLOT = "{number}"
 PRONOUN_SLOT = "{I}"
 
 
-class PhraseLanguage(StrEnum):
-    ENGLISH = "en"
-    THAI = "th"
-    CHINESE = "zh"
-    RUSSIAN = "ru"
-    GERMAN = "de"
-
-
 class Particle(StrEnum):
     """The kind of polite particle that ends a Thai sentence."""
 

@@ -3,9 +3,9 @@
 import re
 import unicodedata
 
-from longtail.phrasebook.schemas import PhraseLanguage
+from longtail.localization import Language
 
-UNSPACED_LANGUAGES = (PhraseLanguage.THAI, PhraseLanguage.CHINESE)
+UNSPACED_LANGUAGES = (Language.THAI, Language.CHINESE)
 NUMBER = re.compile(r"(?:(?<![\w.,])[-.])?[0-9]+(?:[.,:/-][0-9]+)*")
 # Thai vowel and tone marks are not word characters to `re`, so their range is listed.
 WORD = re.compile(rf"\{{number\}}|{NUMBER.pattern}|(?:[^\W\d_]|[\u0e31-\u0e4e])+|[$€£¥₽%+<>]")
@@ -33,38 +33,38 @@ ENGLISH_CONTRACTIONS = [
 # คะ also starts words such as คะน้า, so a particle counts only at the end of a clause.
 THAI_PARTICLE = re.compile(r"(?:นะ ?)?(?:ครับผม|ครับ|ค่ะ|คะ|จ้ะ|จ๊ะ)(?![\u0e01-\u0e4e])")
 NEGATIONS = {
-    PhraseLanguage.ENGLISH: re.compile(
+    Language.ENGLISH: re.compile(
         r"\b(?:no|not|non|nor|never|none|nothing|nobody|neither|without|except|hardly|free)\b"
     ),
-    PhraseLanguage.THAI: re.compile("ไม่|อย่า(?!ง)|ห้าม"),
-    PhraseLanguage.CHINESE: re.compile("[不没沒别別无無勿未非]"),
-    PhraseLanguage.RUSSIAN: re.compile(r"\b(?:не|нет|ни|без|нельзя|никогда|ничего|никто|кроме)\b"),
-    PhraseLanguage.GERMAN: re.compile(
+    Language.THAI: re.compile("ไม่|อย่า(?!ง)|ห้าม"),
+    Language.CHINESE: re.compile("[不没沒别別无無勿未非]"),
+    Language.RUSSIAN: re.compile(r"\b(?:не|нет|ни|без|нельзя|никогда|ничего|никто|кроме)\b"),
+    Language.GERMAN: re.compile(
         r"\b(?:nein|nichts?|nie|niemals|niemand|kein\w*|ohne|weder|ausser|\w*frei)\b"
     ),
 }
 
 
-def normalize_text(text: str, language: PhraseLanguage) -> str:
+def normalize_text(text: str, language: Language) -> str:
     # NFKC splits the Thai vowel ำ into two characters.
     text = unicodedata.normalize("NFKC", text).replace("\u0e4d\u0e32", "\u0e33")
     text = text.casefold().translate(CHARACTER_REPLACEMENTS)
-    if language is PhraseLanguage.ENGLISH:
+    if language is Language.ENGLISH:
         for pattern, replacement in ENGLISH_CONTRACTIONS:
             text = pattern.sub(replacement, text)
     return text
 
 
-def split_words(text: str, language: PhraseLanguage) -> list[str]:
+def split_words(text: str, language: Language) -> list[str]:
     """Return words and numbers. A Thai or Chinese "word" is a whole run of letters."""
     text = normalize_text(text, language)
-    if language is PhraseLanguage.THAI:
+    if language is Language.THAI:
         # A particle alone is an answer, so it stays.
         return WORD.findall(THAI_PARTICLE.sub(" ", text)) or WORD.findall(text)
     return WORD.findall(text)
 
 
-def has_negation(normalized_text: str, language: PhraseLanguage) -> bool:
+def has_negation(normalized_text: str, language: Language) -> bool:
     return NEGATIONS[language].search(normalized_text) is not None
 
 

@@ -8,8 +8,8 @@ from sqlalchemy import select
 from longtail.dictionary.models import DictionaryImport
 from longtail.dictionary.service import list_sentences
 from longtail.extensions import db
+from longtail.localization import Language
 from longtail.phrasebook.models import PhrasebookSnapshot
-from longtail.phrasebook.schemas import PhraseLanguage
 from longtail.phrasebook.service import load_phrasebook
 from longtail.translator.entries import Entry, build_phrase_entry, build_sentence_entry
 from longtail.translator.exact_index import ExactIndex
@@ -33,8 +33,8 @@ def load_entries(version: DataVersion) -> tuple[list[Entry], list[Entry]]:
     return phrases, [build_sentence_entry(sentence) for sentence in list_sentences()]
 
 
-@lru_cache(maxsize=len(PhraseLanguage))
-def build_indexes(version: DataVersion, language: PhraseLanguage) -> Indexes:
+@lru_cache(maxsize=len(Language))
+def build_indexes(version: DataVersion, language: Language) -> Indexes:
     phrases, all_sentences = load_entries(version)
     sentences = [entry for entry in all_sentences if language in entry.texts]
     return Indexes(
@@ -44,7 +44,7 @@ def build_indexes(version: DataVersion, language: PhraseLanguage) -> Indexes:
     )
 
 
-def get_indexes(language: PhraseLanguage) -> Indexes:
+def get_indexes(language: Language) -> Indexes:
     statement = select(
         select(PhrasebookSnapshot.etag).limit(1).scalar_subquery(),
         select(DictionaryImport.digest).limit(1).scalar_subquery(),

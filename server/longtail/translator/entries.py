@@ -4,7 +4,8 @@ import re
 from dataclasses import dataclass
 
 from longtail.dictionary.models import ExampleSentence
-from longtail.phrasebook.schemas import NUMBER_SLOT, PRONOUN_SLOT, Particle, Phrase, PhraseLanguage
+from longtail.localization import Language
+from longtail.phrasebook.schemas import NUMBER_SLOT, PRONOUN_SLOT, Particle, Phrase
 from longtail.phrasebook.words import is_question
 from longtail.translator.politeness import (
     apply_speaker_to_romanised,
@@ -30,11 +31,11 @@ class Entry:
 
     @property
     def has_number_slot(self) -> bool:
-        return NUMBER_SLOT in self.texts[PhraseLanguage.ENGLISH]
+        return NUMBER_SLOT in self.texts[Language.ENGLISH]
 
-    def render_text(self, language: PhraseLanguage, speaker: Speaker | None, number: str) -> str:
+    def render_text(self, language: Language, speaker: Speaker | None, number: str) -> str:
         text = self.texts[language].replace(NUMBER_SLOT, number)
-        if language is PhraseLanguage.THAI:
+        if language is Language.THAI:
             return apply_speaker_to_script(text, self.particle, speaker)
         return text
 
@@ -60,6 +61,6 @@ def build_sentence_entry(sentence: ExampleSentence) -> Entry:
     if FIRST_PERSON.search(sentence.english) and not HAIR.search(sentence.english):
         thai = THAI_PRONOUN.sub(PRONOUN_SLOT, thai)
     return Entry(
-        texts={PhraseLanguage.ENGLISH: sentence.english, PhraseLanguage.THAI: thai},
+        texts={Language.ENGLISH: sentence.english, Language.THAI: thai},
         particle=Particle.QUESTION if is_question(sentence.english) else Particle.STATEMENT,
     )

@@ -5,7 +5,8 @@ from collections import defaultdict
 from collections.abc import Iterable
 from typing import NamedTuple
 
-from longtail.phrasebook.schemas import NUMBER_SLOT, PRONOUN_SLOT, PhraseLanguage
+from longtail.localization import Language
+from longtail.phrasebook.schemas import NUMBER_SLOT, PRONOUN_SLOT
 from longtail.phrasebook.words import NUMBER, UNSPACED_LANGUAGES, is_question, split_words
 from longtail.translator.entries import Entry
 
@@ -39,11 +40,11 @@ class IndexedText(NamedTuple):
     has_detached_negation: bool
 
 
-def split_key_words(text: str, language: PhraseLanguage) -> list[str]:
+def split_key_words(text: str, language: Language) -> list[str]:
     return [EQUIVALENTS.get(word, word) for word in split_words(text, language)]
 
 
-def build_key(words: Iterable[str], language: PhraseLanguage) -> str:
+def build_key(words: Iterable[str], language: Language) -> str:
     if language in UNSPACED_LANGUAGES:
         return "".join(f" {word} " if NUMBER.fullmatch(word) else word for word in words)
     return " ".join(words)
@@ -53,17 +54,17 @@ def remove_optional_words(words: list[str]) -> list[str]:
     return [word for word in words if word not in OPTIONAL_WORDS]
 
 
-def list_wordings(entry: Entry, language: PhraseLanguage) -> list[tuple[str, bool]]:
+def list_wordings(entry: Entry, language: Language) -> list[tuple[str, bool]]:
     """Return each text that stands for `entry`, and whether it is a rewording."""
     text = entry.texts[language]
     if PRONOUN_SLOT in text:
         return [(text.replace(PRONOUN_SLOT, pronoun), False) for pronoun in THAI_PRONOUNS]
-    rewordings = entry.rewordings if language is PhraseLanguage.ENGLISH else ()
+    rewordings = entry.rewordings if language is Language.ENGLISH else ()
     return [(text, False), *((rewording, True) for rewording in rewordings)]
 
 
 class ExactIndex:
-    def __init__(self, entries: Iterable[Entry], language: PhraseLanguage) -> None:
+    def __init__(self, entries: Iterable[Entry], language: Language) -> None:
         self.language = language
         self.texts_by_key: dict[str, list[IndexedText]] = defaultdict(list)
         self.texts_by_short_key: dict[str, list[IndexedText]] = defaultdict(list)
@@ -107,7 +108,7 @@ class ExactIndex:
 
         def compute_cost(item: IndexedText) -> tuple[bool, bool, bool]:
             # Thai is written without question marks, so their absence does not mark a statement.
-            is_mood_known = self.language is not PhraseLanguage.THAI or is_question(text)
+            is_mood_known = self.language is not Language.THAI or is_question(text)
             is_same_mood = is_question(text) == is_question(item.entry.texts["en"])
             return (
                 item.has_detached_negation != has_detached_negation,

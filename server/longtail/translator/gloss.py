@@ -10,7 +10,7 @@ from longtail.dictionary.senses import (
     list_sentence_terms,
 )
 from longtail.dictionary.service import find_texts_by_term
-from longtail.phrasebook.schemas import PhraseLanguage
+from longtail.localization import Language
 from longtail.phrasebook.words import (
     NUMBER,
     UNSPACED_LANGUAGES,
@@ -24,8 +24,8 @@ from longtail.translator.numbers import convert_number
 MAX_TEXT_LENGTH = 200
 # Articles, copulas and auxiliaries, which Thai does without.
 OMITTED_WORDS = {
-    PhraseLanguage.ENGLISH: "a an the am is are was were be do does did to of some any",
-    PhraseLanguage.GERMAN: "der die das den dem ein eine einen einem einer bin ist sind",
+    Language.ENGLISH: "a an the am is are was were be do does did to of some any",
+    Language.GERMAN: "der die das den dem ein eine einen einem einer bin ist sind",
 }
 # A capitalised word inside an English sentence, other than a weekday, stays as it is.
 ENGLISH_NAME = re.compile(r"(?<=[a-z] )(?![A-Z][a-z]+day\b)[A-Z][a-z]+")
@@ -43,7 +43,7 @@ class Segment(NamedTuple):
     texts: dict[str, str] | None
 
 
-def list_spans(units: list[str], language: PhraseLanguage) -> Iterator[tuple[int, int, str]]:
+def list_spans(units: list[str], language: Language) -> Iterator[tuple[int, int, str]]:
     """Yield the start, end and text of each run of `units` that could be a term, by start."""
     is_unspaced = language in UNSPACED_LANGUAGES
     separator = "" if is_unspaced else " "
@@ -53,18 +53,18 @@ def list_spans(units: list[str], language: PhraseLanguage) -> Iterator[tuple[int
             yield start, end, separator.join(units[start:end])
 
 
-def split_units(words: list[str], language: PhraseLanguage) -> list[str]:
+def split_units(words: list[str], language: Language) -> list[str]:
     """Return the smallest parts of a term: words, or the characters of Thai and Chinese."""
     if language not in UNSPACED_LANGUAGES:
         return words
     return [unit for word in words for unit in ([word] if word.isascii() else word)]
 
 
-def segment_units(units: list[str], language: PhraseLanguage) -> list[Segment]:
+def segment_units(units: list[str], language: Language) -> list[Segment]:
     """Cover `units` with as few dictionary terms and unknown units as possible."""
     spans = list(list_spans(units, language))
     terms = {text for *_, text in spans}
-    if language is PhraseLanguage.ENGLISH and len(units) > 1:
+    if language is Language.ENGLISH and len(units) > 1:
         # Several words together have one sense, whereas a single word's depends on its sentence.
         terms = {term for term in terms if " " in term or term in list_sentence_terms()}
     texts_by_term = find_texts_by_term(terms, language)
@@ -80,12 +80,12 @@ def segment_units(units: list[str], language: PhraseLanguage) -> list[Segment]:
     return best_by_end[len(units)][1]
 
 
-def build_gloss(text: str, source: PhraseLanguage, target: PhraseLanguage) -> Gloss | None:
+def build_gloss(text: str, source: Language, target: Language) -> Gloss | None:
     """Return None unless every word but names and numbers translates, negations included."""
     if len(text) > MAX_TEXT_LENGTH:
         return None
     omitted_words = OMITTED_WORDS.get(source, "").split()
-    names = ENGLISH_NAME.findall(text) if source is PhraseLanguage.ENGLISH else []
+    names = ENGLISH_NAME.findall(text) if source is Language.ENGLISH else []
     names_by_word = {name.lower(): name for name in names}
     segments = segment_units(split_units(split_words(text, source), source), source)
     parts: list[tuple[str, str]] = []
@@ -109,4 +109,4 @@ def build_gloss(text: str, source: PhraseLanguage, target: PhraseLanguage) -> Gl
     ending = " ?" if is_question(text) else ""
     gloss_text = " ".join(part for part, _ in parts) + ending
     romanised = " ".join(part for _, part in parts) + ending
-    return Gloss(gloss_text, romanised if target is PhraseLanguage.THAI else None)
+    return Gloss(gloss_text, romanised if target is Language.THAI else None)

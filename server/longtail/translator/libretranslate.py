@@ -6,7 +6,7 @@ import httpx
 from pydantic import ValidationError
 
 from longtail.downloads import USER_AGENT
-from longtail.phrasebook.schemas import PhraseLanguage
+from longtail.localization import Language
 from longtail.schemas import ApiSchema, MultilineText
 
 # Leaves time for the dictionary within the app's translation timeout of 8 s.
@@ -27,7 +27,7 @@ def get_http_client() -> httpx.Client:
 
 
 def request_translation(
-    text: str, source: PhraseLanguage, target: PhraseLanguage, *, base_url: str, api_key: str
+    text: str, source: Language, target: Language, *, base_url: str, api_key: str
 ) -> str:
     body = {"q": text, "source": source, "target": target, "format": "text"}
     if api_key:

@@ -1,13 +1,13 @@
 import re
 
-from longtail.phrasebook.schemas import PhraseLanguage
+from longtail.localization import Language
 
-DECIMAL_COMMA_LANGUAGES = (PhraseLanguage.GERMAN, PhraseLanguage.RUSSIAN)
+DECIMAL_COMMA_LANGUAGES = (Language.GERMAN, Language.RUSSIAN)
 DECIMAL_POINT_NUMBER = re.compile(r"-?(?:\d{1,3}(?:,\d{3})+|\d*)(?:\.\d+)?")
 DECIMAL_COMMA_NUMBER = re.compile(r"-?(?:\d{1,3}(?:\.\d{3})+|\d*)(?:,\d+)?")
 
 
-def convert_number(number: str, source: PhraseLanguage, target: PhraseLanguage) -> str:
+def convert_number(number: str, source: Language, target: Language) -> str:
     """Rewrite separators for `target`, so that the German 1.500 is not read as one and a half."""
     has_decimal_comma = source in DECIMAL_COMMA_LANGUAGES
     if has_decimal_comma == (target in DECIMAL_COMMA_LANGUAGES):

@@ -3,7 +3,7 @@ from enum import StrEnum
 from pydantic import Field, ValidationInfo, field_validator
 from pydantic_core import PydanticCustomError
 
-from longtail.phrasebook.schemas import PhraseLanguage
+from longtail.localization import Language
 from longtail.schemas import ApiSchema, MultilineText
 
 MAX_TEXT_LENGTH = 1000
@@ -23,13 +23,13 @@ class TranslationSource(StrEnum):
 
 class TranslationRequest(ApiSchema):
     text: MultilineText = Field(max_length=MAX_TEXT_LENGTH)
-    source_language: PhraseLanguage
-    target_language: PhraseLanguage
+    source_language: Language
+    target_language: Language
     speaker: Speaker | None = Field(None, description="Selects the Thai pronoun and particle.")
 
     @field_validator("target_language")
     @classmethod
-    def validate_target(cls, language: PhraseLanguage, info: ValidationInfo) -> PhraseLanguage:
+    def validate_target(cls, language: Language, info: ValidationInfo) -> Language:
         if language is info.data.get("source_language"):
             raise PydanticCustomError("same_language", "targetLanguage equals sourceLanguage")
         return language

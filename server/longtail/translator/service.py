@@ -7,7 +7,8 @@ from flask import current_app
 
 from longtail.config import get_settings
 from longtail.extensions import db
-from longtail.phrasebook.schemas import Particle, PhraseLanguage
+from longtail.localization import Language
+from longtail.phrasebook.schemas import Particle
 from longtail.phrasebook.words import NUMBER, is_question
 from longtail.translator.cache import Indexes, get_indexes
 from longtail.translator.exact_index import Match, split_key_words
@@ -28,7 +29,7 @@ MAX_SUGGESTION_COUNT = 3
 def render_match(match: Match, request: TranslationRequest) -> TranslationSuggestion:
     entry, source, target = match.entry, request.source_language, request.target_language
     number = convert_number(match.number, source, target)
-    is_thai = target is PhraseLanguage.THAI
+    is_thai = target is Language.THAI
     return TranslationSuggestion(
         phrase_id=entry.phrase_id,
         source_text=entry.render_text(source, request.speaker, match.number),
@@ -43,11 +44,11 @@ def find_exact_matches(indexes: Indexes, request: TranslationRequest) -> list[Ma
     return [match for match in matches if request.target_language in match.entry.texts]
 
 
-def have_one_meaning(matches: list[Match], target: PhraseLanguage) -> bool:
+def have_one_meaning(matches: list[Match], target: Language) -> bool:
     """Return whether `matches` all have the same text in English or in `target`."""
     return any(
         len({match.entry.texts[language] for match in matches}) == 1
-        for language in (PhraseLanguage.ENGLISH, target)
+        for language in (Language.ENGLISH, target)
     )
 
 
@@ -65,7 +66,7 @@ def build_suggestions(
     suggestions_by_meaning: dict[str, TranslationSuggestion] = {}
     for match in matches:
         suggestion = render_match(match, request)
-        suggestions_by_meaning.setdefault(match.entry.texts[PhraseLanguage.ENGLISH], suggestion)
+        suggestions_by_meaning.setdefault(match.entry.texts[Language.ENGLISH], suggestion)
         if len(suggestions_by_meaning) == MAX_SUGGESTION_COUNT:
             break
     return list(suggestions_by_meaning.values())
@@ -88,7 +89,7 @@ def translate_by_machine(request: TranslationRequest) -> str | None:
     except MachineTranslationError as error:
         current_app.logger.warning("TRANSLATION_URL failed: %s", error)
         return None
-    if request.target_language is not PhraseLanguage.THAI:
+    if request.target_language is not Language.THAI:
         return text
     particle = Particle.QUESTION if is_question(request.text) else Particle.STATEMENT
     return apply_speaker_to_script(remove_sentence_ending(text), particle, request.speaker)

@@ -7,7 +7,8 @@ from itertools import pairwise
 
 import numpy as np
 
-from longtail.phrasebook.schemas import NUMBER_SLOT, PRONOUN_SLOT, Particle, PhraseLanguage
+from longtail.localization import Language
+from longtail.phrasebook.schemas import NUMBER_SLOT, PRONOUN_SLOT, Particle
 from longtail.phrasebook.words import NUMBER, UNSPACED_LANGUAGES, has_negation
 from longtail.translator.entries import Entry
 from longtail.translator.exact_index import OPTIONAL_WORDS, split_key_words
@@ -22,7 +23,7 @@ OPPOSITE_POLARITY_WEIGHT = 0.75
 STEM_LENGTH = 6
 
 
-def extract_features(words: list[str], language: PhraseLanguage) -> set[str]:
+def extract_features(words: list[str], language: Language) -> set[str]:
     features = set()
     for word in words:
         if word == NUMBER_SLOT or NUMBER.fullmatch(word):
@@ -41,14 +42,14 @@ def get_entry_weight(entry: Entry) -> float:
 
 
 class SimilarityIndex:
-    def __init__(self, entries: Iterable[Entry], language: PhraseLanguage) -> None:
+    def __init__(self, entries: Iterable[Entry], language: Language) -> None:
         self.language = language
         # One row per wording, so an entry with rewordings has several.
         self.entries_by_row: list[Entry] = []
         rows_by_feature = defaultdict(list)
         negations = []
         for entry in entries:
-            rewordings = entry.rewordings if language is PhraseLanguage.ENGLISH else ()
+            rewordings = entry.rewordings if language is Language.ENGLISH else ()
             for text in (entry.texts[language].replace(PRONOUN_SLOT, "ฉัน"), *rewordings):
                 words = split_key_words(text, language)
                 for feature in extract_features(words, language):
