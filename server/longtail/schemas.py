@@ -2,10 +2,11 @@
 
 from typing import Annotated, Any
 
+from flask import Response
 from flask.json.provider import DefaultJSONProvider
 from pydantic import BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
-from pydantic_core import from_json
+from pydantic_core import from_json, to_json
 from werkzeug.exceptions import RequestEntityTooLarge
 from werkzeug.routing import BaseConverter
 
@@ -55,3 +56,7 @@ class StrictJsonProvider(DefaultJSONProvider):
         if sum(data.count(token) for token in (b",", b"[", b"{")) > MAX_JSON_TOKEN_COUNT:
             raise RequestEntityTooLarge
         return from_json(data, allow_inf_nan=False)
+
+    def response(self, body: Any) -> Response:
+        """Encodes several times faster than the standard library."""
+        return Response(to_json(body), mimetype=self.mimetype)

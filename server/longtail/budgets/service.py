@@ -1,7 +1,8 @@
-from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import select
+from pydantic import TypeAdapter
+from sqlalchemy import Text, cast, func, select, text
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from longtail.accounts.models import Profile
 from longtail.budgets import schemas
@@ -13,20 +14,31 @@ from longtail.member_records import count_records, find_record
 # The limits bound a member's list, which is therefore not paginated.
 MAX_TRIP_COUNT = 50
 MAX_EXPENSE_COUNT = 5000
+EXPENSE_LIST = TypeAdapter(list[schemas.Expense])
 
 
 def list_trips(owner: Profile) -> list[schemas.BudgetTrip]:
-    """Reads rows and not ORM objects, which take several times longer for thousands of expenses."""
-    expense_query = select(Expense.__table__).where(Expense.user_id == owner.id)
-    expenses_by_trip_id = defaultdict(list)
-    rows = db.session.execute(expense_query.order_by(Expense.created_at))
-    column_names = list(rows.keys())
-    for row in rows.all():
-        expenses_by_trip_id[row.trip_id].append(dict(zip(column_names, row, strict=True)))
-    trip_query = select(BudgetTrip.__table__).where(BudgetTrip.user_id == owner.id)
+    """PostgreSQL sends a trip's expenses as JSON, which parses several times faster than rows."""
+    expense = text(Expense.__tablename__)
+    expenses_json = (
+        select(cast(func.json_agg(aggregate_order_by(expense, Expense.created_at)), Text))
+        .where(Expense.trip_id == BudgetTrip.id)
+        .scalar_subquery()
+    )
+    statement = (
+        select(BudgetTrip, expenses_json)
+        .where(BudgetTrip.user_id == owner.id)
+        .order_by(BudgetTrip.created_at.desc())
+    )
     return [
-        schemas.BudgetTrip(**trip._asdict(), expenses=expenses_by_trip_id[trip.id])
-        for trip in db.session.execute(trip_query.order_by(BudgetTrip.created_at.desc()))
+        schemas.BudgetTrip(
+            id=trip.id,
+            name=trip.name,
+            total_thb=trip.total_thb,
+            created_at=trip.created_at,
+            expenses=EXPENSE_LIST.validate_json(expenses or "[]"),
+        )
+        for trip, expenses in db.session.execute(statement)
     ]
 
 

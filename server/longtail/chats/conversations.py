@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, func, literal, select
+from sqlalchemy import ARRAY, Select, Uuid, any_, case, func, literal, select
 from sqlalchemy.orm import aliased, joinedload
 
 from longtail.accounts.models import Profile
@@ -21,9 +21,12 @@ from longtail.members.service import (
 )
 from longtail.pagination import EPOCH
 
+# Building an alias takes a millisecond.
+ANY_MEMBER = aliased(ChatMember)
 
-def select_chat_rows(reader: Profile) -> Select[Any, Any, Any, Any, Any]:
-    """Select each chat with its event's title, member count, unread count and last message id."""
+
+def select_chat_rows(reader: Profile) -> Select[*tuple[Any, ...]]:
+    """Select each chat's columns, its counts, and the other member of a direct chat."""
     newest_messages = (
         select(Message.id)
         .where(
@@ -40,20 +43,36 @@ def select_chat_rows(reader: Profile) -> Select[Any, Any, Any, Any, Any]:
     unread_count = select(func.count()).select_from(
         unread_messages.limit(schemas.MAX_UNREAD_COUNT).subquery()
     )
-    any_member = aliased(ChatMember)
-    member_count = select(func.count()).where(any_member.chat_id == Chat.id)
+    member_count = select(func.count()).where(ANY_MEMBER.chat_id == Chat.id)
+    peer_id = case(
+        (Chat.first_member_id == reader.id, Chat.second_member_id), else_=Chat.first_member_id
+    )
     return (
         select(
-            Chat,
-            Event.title,
-            member_count.scalar_subquery(),
-            unread_count.scalar_subquery(),
-            newest_messages.limit(1).scalar_subquery(),
+            Chat.id,
+            Chat.event_id,
+            Event.title.label("event_title"),
+            member_count.label("member_count"),
+            unread_count.label("unread_count"),
+            newest_messages.limit(1).label("last_message_id"),
+            peer_id.in_(select_friend_ids(reader.id)).label("is_peer_friend"),
+            Profile,
         )
         .join(ChatMember, ChatMember.chat_id == Chat.id)
         .outerjoin(Event, Event.id == Chat.event_id)
+        .outerjoin(Profile, Profile.id == peer_id)
         .where(ChatMember.user_id == reader.id)
     )
+
+
+def fetch_messages_by_id(message_ids: list[UUID]) -> dict[UUID, schemas.Message]:
+    # A join loads the photos faster than the default second query, with its long list of ids.
+    statement = (
+        select_visible_posts(Message)
+        .options(joinedload(Message.photo))
+        .where(Message.id == any_(literal(message_ids, ARRAY(Uuid))))
+    )
+    return {message.id: serialize_message(message) for message in db.session.scalars(statement)}
 
 
 def list_chats(
@@ -62,34 +81,22 @@ def list_chats(
     """Return the chats by latest message, or only `chat_id`."""
     statement = select_chat_rows(reader)
     rows = db.session.execute(statement.where(Chat.id == chat_id) if chat_id else statement).all()
-    # A join loads the photos faster than the default second query, with its long list of ids.
-    message_query = (
-        select_visible_posts(Message)
-        .options(joinedload(Message.photo))
-        .where(Message.id == any_(literal([row[4] for row in rows], ARRAY(Uuid))))
-    )
-    messages = {
-        message.id: serialize_message(message) for message in db.session.scalars(message_query)
-    }
-    peer_ids = [row[0].get_peer_id(reader.id) for row in rows]
-    peer_query = select(Profile).where(Profile.id == any_(literal(peer_ids, ARRAY(Uuid))))
-    peers = {profile.id: serialize_member(profile) for profile in db.session.scalars(peer_query)}
-    friend_ids = set(db.session.scalars(select_friend_ids(reader.id)))
+    messages_by_id = fetch_messages_by_id([row.last_message_id for row in rows])
 
     chats = []
-    for chat, event_title, member_count, unread_count, last_message_id in rows:
-        peer = peers.get(chat.get_peer_id(reader.id))
+    for row in rows:
+        peer = serialize_member(row.Profile) if row.Profile else None
         chats.append(
             schemas.Chat(
-                id=chat.id,
+                id=row.id,
                 type=ChatType.DIRECT if peer else ChatType.MEETUP,
-                title=peer.display_name if peer else localize_text(event_title, language),
+                title=peer.display_name if peer else localize_text(row.event_title, language),
                 peer=peer,
-                event_id=chat.event_id,
-                member_count=member_count,
-                can_send=peer is None or peer.id in friend_ids,
-                unread_count=unread_count,
-                last_message=messages.get(last_message_id),
+                event_id=row.event_id,
+                member_count=row.member_count,
+                can_send=peer is None or row.is_peer_friend,
+                unread_count=row.unread_count,
+                last_message=messages_by_id.get(row.last_message_id),
             )
         )
     return sorted(

@@ -14,12 +14,15 @@ from longtail.members.schemas import Member
 
 PostT = TypeVar("PostT", bound=Post)
 
+# Never correlated with the authors that an enclosing query joins.
+DELETED_MEMBER_IDS = (
+    select(Profile.id).where(Profile.deletion_requested_at.is_not(None)).correlate(None)
+)
+
 
 def build_visibility_condition(model: type[Post]) -> ColumnElement[bool]:
     """Excludes the few members who await erasure by id, so that a count needs no join."""
-    profile = Profile.__table__.alias().c
-    deleted_ids = select(profile.id).where(profile.deletion_requested_at.is_not(None))
-    return and_(model.status != ModerationStatus.HIDDEN, model.user_id.not_in(deleted_ids))
+    return and_(model.status != ModerationStatus.HIDDEN, model.user_id.not_in(DELETED_MEMBER_IDS))
 
 
 def select_visible_posts(model: type[Post]) -> Select[Any]:
