@@ -4,6 +4,7 @@ from datetime import timedelta
 from typing import Any
 
 from celery import Celery, Task, shared_task
+from celery.signals import celeryd_after_setup
 from flask import Flask
 from kombu import Queue
 from kombu.transport.sqlalchemy import Transport
@@ -14,7 +15,7 @@ from longtail.config import Settings, get_settings
 from longtail.extensions import db
 from longtail.redis_connection import REDIS_TIMEOUT_OPTIONS
 
-POLLING_INTERVAL_S = 0.1
+PLAN_POLLING_INTERVAL_S = 0.1
 DEFAULT_QUEUE = "celery"
 FEED_QUEUE = "feeds"
 # Slow jobs have workers of their own, so that they never delay a trip plan.
@@ -48,8 +49,6 @@ def build_broker_config(settings: Settings) -> dict[str, Any]:
             # Otherwise a busy worker reserves a plan that an idle one could start.
             "worker_disable_prefetch": True,
         }
-    # This transport passes broker_transport_options to SQLAlchemy, which rejects the option.
-    Transport.polling_interval = POLLING_INTERVAL_S
     # Unlisted, these stop the worker: a connection that drops during a poll, and a table or queue
     # that another process creates at the same moment.
     Transport.connection_errors = (DatabaseError, PendingRollbackError)  # type: ignore[assignment]
@@ -57,6 +56,14 @@ def build_broker_config(settings: Settings) -> dict[str, Any]:
         "broker_url": f"sqla+{settings.sqlalchemy_url.render_as_string(hide_password=False)}",
         "broker_transport_options": {"pool_pre_ping": True},
     }
+
+
+@celeryd_after_setup.connect
+def set_polling_interval(instance: Any, **_: object) -> None:
+    """A member waits for a plan. Other workers poll PostgreSQL at the default, once a second."""
+    if DEFAULT_QUEUE in instance.app.amqp.queues.consume_from:
+        # This transport passes broker_transport_options to SQLAlchemy, which rejects the option.
+        Transport.polling_interval = PLAN_POLLING_INTERVAL_S
 
 
 def create_celery_app(app: Flask, settings: Settings) -> Celery:
