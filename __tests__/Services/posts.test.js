@@ -1,6 +1,5 @@
 import openApi from '../../server/openapi.json';
 import {createI18n} from '../../src/Localization/i18n';
-import {UNLOADED_LIST, applyPage} from '../../src/Reducers/pagedList';
 import {REVIEW_BODY_LIMITS, findLengthError} from '../../src/Services/postText';
 import {QUESTION_TAGS} from '../../src/Services/questions';
 import {formatRelativeTime} from '../../src/Services/relativeTime';
@@ -45,12 +44,4 @@ test.each([
   expect(formatRelativeTime(isoInstant, nowMs, createI18n())).toBe(
     expectedText,
   );
-});
-
-test('page is ignored when a refresh has replaced its cursor', () => {
-  const list = {...UNLOADED_LIST, items: ['first'], nextCursor: 'current'};
-
-  const result = applyPage(list, {items: ['late'], nextCursor: null}, 'stale');
-
-  expect(result).toEqual(list);
 });

@@ -1,7 +1,6 @@
 import {
   createFakeApiServer,
   createFakeHttpAdapter,
-  FAKE_SIGN_IN_CODE,
 } from '../../dev/fakes/apiServer';
 import {createDevice} from '../../dev/fakes/device';
 import {createDeviceAdapters} from '../../dev/fakes/deviceAdapters';
@@ -9,8 +8,6 @@ import {createFakeFileSystem} from '../../dev/fakes/fileSystem';
 import {MemoryMapView} from '../../dev/fakes/MemoryMapView';
 import {createFakeStorage, createMemoryStore} from '../../dev/fakes/storage';
 import {selectIsStarted} from '../../src/Reducers/deviceSlice';
-import {selectIsSignedIn} from '../../src/Reducers/sessionSlice';
-import {requestCode, submitCode} from '../../src/Reducers/signInSlice';
 import {createStore} from '../../src/store';
 import {buildCatalog, parseBangkokMs} from './builders';
 
@@ -91,14 +88,14 @@ export async function launchStore(phone) {
   return {dispatch: store.dispatch, select, stop};
 }
 
-export async function signIn(app, email = 'emma@example.com') {
-  app.dispatch(requestCode(email));
-  app.dispatch(submitCode(FAKE_SIGN_IN_CODE));
-  await waitUntil(() => expect(app.select(selectIsSignedIn)).toBe(true));
-}
-
 export function readPersistedState(phone) {
   return phone.adapters.keyValueStorage.getItem('persist:state');
+}
+
+export function waitUntilPersisted(phone, text) {
+  return waitUntil(async () =>
+    expect(await readPersistedState(phone)).toContain(text),
+  );
 }
 
 /** Stores `slices` as a release with format version 1 does. */

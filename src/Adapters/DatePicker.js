@@ -1,13 +1,7 @@
 import NativeDatePicker from 'react-native-date-picker';
+import {LOCALE_TAGS} from '../Localization/resources';
 import {MS_PER_DAY} from '../Services/localTime';
 
-const LOCALES = {
-  en: 'en-GB',
-  th: 'th-TH',
-  zh: 'zh-CN',
-  ru: 'ru-RU',
-  de: 'de-DE',
-};
 const MINUTE_INTERVAL = 5;
 
 /** The wheels show the phone's own time zone, so a calendar day becomes an hour of it there. */
@@ -53,7 +47,7 @@ export function DatePicker({
         minimumDay === undefined ? undefined : toLocalDate(minimumDay, 0)
       }
       minuteInterval={MINUTE_INTERVAL}
-      locale={LOCALES[language]}
+      locale={LOCALE_TAGS[language]}
       is24hourSource="locale"
       theme={isDark ? 'dark' : 'light'}
       onDateChange={date => onChange(toValue(date))}

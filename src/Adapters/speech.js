@@ -1,14 +1,9 @@
 import * as Recognizer from '@dbkable/react-native-speech-to-text';
 import Voice from '@mhpdev/react-native-speech';
 import {Platform} from 'react-native';
+import {LOCALE_TAGS} from '../Localization/resources';
 
-const LOCALES = {
-  en: 'en-US',
-  th: 'th-TH',
-  zh: 'zh-CN',
-  ru: 'ru-RU',
-  de: 'de-DE',
-};
+const SPEECH_LOCALE_TAGS = {...LOCALE_TAGS, en: 'en-US'};
 const NORMAL_RATE = Platform.select({ios: 0.5, android: 1});
 const SLOW_RATE_FACTOR = 0.6;
 // On Android the library emits no event after silence.
@@ -43,7 +38,7 @@ function listen(language, onPartialText) {
       }
     }),
   ];
-  Recognizer.start({language: LOCALES[language]}).catch(handleError);
+  Recognizer.start({language: SPEECH_LOCALE_TAGS[language]}).catch(handleError);
 
   async function releaseMicrophone(failure) {
     clearTimeout(timeoutId);
@@ -69,7 +64,7 @@ export const speech = {
   async speak(text, language, {isSlow = false} = {}) {
     await Voice.stop();
     await Voice.speak(text, {
-      language: LOCALES[language],
+      language: SPEECH_LOCALE_TAGS[language],
       rate: NORMAL_RATE * (isSlow ? SLOW_RATE_FACTOR : 1),
       ducking: true,
       silentMode: 'ignore',

@@ -2,20 +2,20 @@ import {useState} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
 
 import {selectRatesByQuote} from '../Reducers/ratesSlice';
-import {selectLocalTime} from '../Reducers/regionSelectors';
+import {selectToday} from '../Reducers/regionSelectors';
 import {localizeDecimalPoint} from '../Services/formatting';
 import {MAX_AMOUNT, parseAmount} from '../Services/Money/amountInput';
 import {findExpenseRate} from '../Services/Money/budget';
 import {convertToThb} from '../Services/Money/conversion';
 import {BAHT} from '../Services/Money/currencies';
-import {toSingleLine} from '../Services/Plan/edits';
 import {toIsoDate} from '../Services/Plan/tripDates';
+import {toSingleLine} from '../Services/singleLine';
 import {useLocale} from './useLocale';
 
 /** Edits `savedExpense`, or a new expense. `expense` is null while the amount is invalid. */
 export function useExpenseForm(savedExpense) {
   const {language} = useLocale();
-  const today = useSelector(state => selectLocalTime(state).day);
+  const today = useSelector(selectToday);
   const ratesByQuote = useSelector(selectRatesByQuote);
   const [initialValues] = useState({
     amountText: localizeDecimalPoint(

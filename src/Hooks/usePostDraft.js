@@ -20,10 +20,10 @@ export function usePostDraft({draftKey, initialPost, onPublished}) {
   const dispatch = useDispatch();
   const requireSignIn = useRequireSignIn();
   const draft = useSelector(state => selectPostDraft(state, draftKey));
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   // The outcome of an earlier visit's submission does not belong to this form.
   const publishing = useSelector(state =>
-    isSubmitted ? selectPublishing(state, draftKey) : null,
+    hasSubmitted ? selectPublishing(state, draftKey) : null,
   );
   const post = draft ?? initialPost;
   const handlePublished = useEffectEvent(onPublished);
@@ -39,7 +39,7 @@ export function usePostDraft({draftKey, initialPost, onPublished}) {
     requireSignIn(
       () => {
         dispatch(publishPost({draftKey, post}));
-        setIsSubmitted(true);
+        setHasSubmitted(true);
       },
       {title: t('questions.signIn')},
     );

@@ -12,6 +12,13 @@ export const RESOURCES = {
   de: german,
 };
 export const LANGUAGES = Object.keys(RESOURCES);
+export const LOCALE_TAGS = {
+  en: 'en-GB',
+  th: 'th-TH',
+  zh: 'zh-CN',
+  ru: 'ru-RU',
+  de: 'de-DE',
+};
 /** Each language's name in that language. */
 export const LANGUAGE_NAMES = {
   en: 'English',

@@ -1,5 +1,5 @@
 import {createAction, createSlice} from '@reduxjs/toolkit';
-import {appendPage, mergeNewestPage} from '../Services/pages';
+import {appendPage, mergeNewestPage} from './pagedList';
 import {prepareQueuedAction} from './syncQueueSlice';
 
 export const refreshChats = createAction('chats/refreshChats');

@@ -6,12 +6,11 @@ import {
   withVenuePosition,
 } from '../Services/events';
 import {selectCatalog} from './catalogSlice';
-import {selectLocalTime} from './regionSelectors';
+import {selectLocalTime, selectToday} from './regionSelectors';
 
 // The catalog omits an empty list.
 const NO_RECORDS = [];
 const selectList = (state, key) => selectCatalog(state)?.[key] ?? NO_RECORDS;
-const selectToday = state => selectLocalTime(state).day;
 const selectRecord = (state, key, id) =>
   selectList(state, key).find(record => record.id === id);
 

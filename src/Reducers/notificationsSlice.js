@@ -1,6 +1,6 @@
 import {createAction, createSlice} from '@reduxjs/toolkit';
-import {appendPage, mergeNewestPage} from '../Services/pages';
 import {markChatRead} from './chatsSlice';
+import {appendPage, mergeNewestPage} from './pagedList';
 import {prepareQueuedAction} from './syncQueueSlice';
 
 export const refreshNotifications = createAction(

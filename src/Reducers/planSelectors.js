@@ -7,11 +7,7 @@ import {selectItineraries} from './itinerariesSlice';
 import {selectEvents} from './listingSelectors';
 import {selectPacks} from './packsSlice';
 import {selectPlacesById} from './placeSelectors';
-import {
-  selectAreasById,
-  selectLocalTime,
-  selectRegion,
-} from './regionSelectors';
+import {selectAreasById, selectRegion, selectToday} from './regionSelectors';
 import {selectRoadsByKey} from './roadsSlice';
 
 /** Returns the PlanContext of Services/Plan/timeline.js. */
@@ -34,7 +30,7 @@ export const selectPlanContext = createSelector(
 
 /** The current region's ready itineraries that have not ended, by start date. */
 export const selectOpenItineraries = createSelector(
-  [selectItineraries, selectRegion, state => selectLocalTime(state).day],
+  [selectItineraries, selectRegion, selectToday],
   (itineraries, region, today) =>
     itineraries.filter(
       ({regionId, status, endDate}) =>

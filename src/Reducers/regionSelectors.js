@@ -37,6 +37,7 @@ export const selectLocalTime = createSelector(
   selectRegion,
   (nowMs, region) => toLocalTime(nowMs, region.timeZone),
 );
+export const selectToday = state => selectLocalTime(state).day;
 export const selectSunTimes = createSelector(
   selectNowMs,
   selectRegion,

@@ -23,7 +23,7 @@ import {
   storeSnapshot,
 } from '../Services/snapshotStorage';
 import {deleteUnlistedPhotos} from '../Services/imageStorage';
-import {callApi, getAdapters, repeatSerially} from './effects';
+import {callApi, callStorage, getAdapters, repeatSerially} from './effects';
 
 const getSnapshotName = regionId => `catalog-${regionId}`;
 
@@ -54,16 +54,12 @@ function* listStoredPlaces(catalog) {
 function* persistResponse(regionId, response, refreshedAtMs) {
   const adapters = yield getAdapters();
   const name = getSnapshotName(regionId);
-  try {
-    if (response) {
-      yield call(storeSnapshot, adapters, name, {...response, refreshedAtMs});
-      const places = yield call(listStoredPlaces, response.body);
-      yield call(deleteUnlistedPhotos, adapters, places);
-    } else {
-      yield call(storeRefreshTime, adapters, name, refreshedAtMs);
-    }
-  } catch {
-    yield put(showToast({textKey: 'errors.storage'}));
+  if (response) {
+    yield call(storeSnapshot, adapters, name, {...response, refreshedAtMs});
+    const places = yield call(listStoredPlaces, response.body);
+    yield call(deleteUnlistedPhotos, adapters, places);
+  } else {
+    yield call(storeRefreshTime, adapters, name, refreshedAtMs);
   }
 }
 
@@ -78,7 +74,7 @@ function* downloadCatalog(regionId, etag) {
   });
   const refreshedAtMs = clock.getNowMs();
   // Stored first, so that whatever the screen has shown is also there after a restart.
-  yield call(persistResponse, regionId, response, refreshedAtMs);
+  yield call(callStorage, persistResponse, regionId, response, refreshedAtMs);
   return {...response, refreshedAtMs};
 }
 

@@ -18,6 +18,7 @@ import {
   startSession,
 } from '../Reducers/sessionSlice';
 import {selectLanguage} from '../Reducers/settingsSlice';
+import {showToast} from '../Reducers/toastSlice';
 import {createApiClient} from '../Services/Api/client';
 
 export const getAdapters = () => getContext('adapters');
@@ -47,6 +48,17 @@ export function* callApi(request, ...requestArguments) {
       yield put(expireSession());
     }
     throw error;
+  }
+}
+
+/** Calls `accessStorage`, and tells the user if it fails. Returns whether it succeeded. */
+export function* callStorage(accessStorage, ...storageArguments) {
+  try {
+    yield call(accessStorage, ...storageArguments);
+    return true;
+  } catch {
+    yield put(showToast({textKey: 'errors.storage'}));
+    return false;
   }
 }
 

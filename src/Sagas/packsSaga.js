@@ -34,7 +34,6 @@ import {
   setLanguage,
   setRegion,
 } from '../Reducers/settingsSlice';
-import {showToast} from '../Reducers/toastSlice';
 import {toFailure} from '../Services/Api/client';
 import {fetchPacks} from '../Services/Api/packs';
 import {
@@ -43,17 +42,17 @@ import {
   installPack,
   scanInstalledPacks,
 } from '../Services/Packs/packStorage';
-import {callApi, getAdapters} from './effects';
+import {callApi, callStorage, getAdapters} from './effects';
+
+function* addStoredPacks() {
+  const {fileSystem} = yield getAdapters();
+  for (const pack of yield call(scanInstalledPacks, fileSystem)) {
+    yield put(addInstalledPack(pack));
+  }
+}
 
 export function* restorePacks() {
-  const {fileSystem} = yield getAdapters();
-  try {
-    for (const pack of yield call(scanInstalledPacks, fileSystem)) {
-      yield put(addInstalledPack(pack));
-    }
-  } catch {
-    yield put(showToast({textKey: 'errors.storage'}));
-  }
+  yield call(callStorage, addStoredPacks);
 }
 
 function* loadPackList() {

@@ -8,40 +8,28 @@ import {
   selectPhrasebookEtag,
   startPhrasebookRefresh,
 } from '../Reducers/phrasebookSlice';
-import {showToast} from '../Reducers/toastSlice';
 import {toFailure} from '../Services/Api/client';
 import {fetchPhrasebook} from '../Services/Api/snapshots';
 import {storeRecordings} from '../Services/Language/recordings';
 import {readSnapshot, storeSnapshot} from '../Services/snapshotStorage';
-import {callApi, getAdapters, repeatSerially} from './effects';
+import {callApi, callStorage, getAdapters, repeatSerially} from './effects';
 
 const SNAPSHOT_NAME = 'phrasebook';
 
-function* persistPhrasebook(response) {
-  const adapters = yield getAdapters();
-  try {
-    yield call(storeSnapshot, adapters, SNAPSHOT_NAME, {
-      ...response,
-      refreshedAtMs: adapters.clock.getNowMs(),
-    });
-  } catch {
-    yield put(showToast({textKey: 'errors.storage'}));
-  }
-}
-
 function* refreshPhrasebook() {
+  const adapters = yield getAdapters();
   yield put(startPhrasebookRefresh());
   try {
     const response = yield call(callApi, fetchPhrasebook, {
       etag: yield select(selectPhrasebookEtag),
     });
     if (response) {
-      yield call(persistPhrasebook, response);
+      yield call(callStorage, storeSnapshot, adapters, SNAPSHOT_NAME, response);
       yield put(receivePhrasebook(response));
     }
     yield put(finishPhrasebookRefresh(null));
     const {lessons} = yield select(selectPhrasebook);
-    yield call(storeRecordings, yield getAdapters(), lessons);
+    yield call(storeRecordings, adapters, lessons);
   } catch (error) {
     yield put(finishPhrasebookRefresh(toFailure(error)));
   }

@@ -15,7 +15,6 @@ import {
   setLiveTrack,
 } from '../Reducers/liveTrackSlice';
 import {interruptRecording, selectRecording} from '../Reducers/recordingSlice';
-import {showToast} from '../Reducers/toastSlice';
 import {receiveFix} from '../Reducers/trackingSlice';
 import {filterFix} from '../Services/Tracks/fixFilter';
 import {EMPTY_LIVE_TRACK, addToLiveTrack} from '../Services/Tracks/liveTrack';
@@ -24,7 +23,7 @@ import {
   getTrackPath,
   readPoints,
 } from '../Services/Tracks/trackStorage';
-import {getAdapters} from './effects';
+import {callStorage, getAdapters} from './effects';
 
 /** Rebuilds the totals of a recording that a previous launch left behind. */
 function* restoreRecording() {
@@ -48,10 +47,8 @@ function* recordFix(fix) {
     yield put(setLiveTrack({...track, filter}));
     return;
   }
-  try {
-    yield call(appendPoint, fileSystem, getTrackPath(id), point);
-  } catch {
-    yield put(showToast({textKey: 'errors.storage'}));
+  const path = getTrackPath(id);
+  if (!(yield call(callStorage, appendPoint, fileSystem, path, point))) {
     return;
   }
   // The member can discard the recording, or pause and resume it, during the write.

@@ -1,7 +1,6 @@
 import {call, put, select, takeLatest} from 'redux-saga/effects';
 import {selectInstalledPacks} from '../Reducers/packsSlice';
 import {selectRegionId} from '../Reducers/settingsSlice';
-import {showToast} from '../Reducers/toastSlice';
 import {
   failWalkingGraph,
   receiveWalkingGraph,
@@ -11,7 +10,7 @@ import {fetchWalkingGraph} from '../Services/Api/snapshots';
 import {readPackGraphFile} from '../Services/Packs/packStorage';
 import {loadWalkingGraph} from '../Services/Routing/walkingRouter';
 import {readSnapshot, storeSnapshot} from '../Services/snapshotStorage';
-import {callApi, getAdapters} from './effects';
+import {callApi, callStorage, getAdapters} from './effects';
 
 /** Returns whether `file` held a graph that this version of the app can read. */
 function* publishGraph(file) {
@@ -20,18 +19,6 @@ function* publishGraph(file) {
     yield put(receiveWalkingGraph(graph));
   }
   return graph !== null;
-}
-
-function* persistGraph(name, response) {
-  const adapters = yield getAdapters();
-  try {
-    yield call(storeSnapshot, adapters, name, {
-      ...response,
-      refreshedAtMs: adapters.clock.getNowMs(),
-    });
-  } catch {
-    yield put(showToast({textKey: 'errors.storage'}));
-  }
 }
 
 /** Uses the base pack's graph, or else the copy from the first use, which it then revalidates. */
@@ -60,7 +47,7 @@ function* loadGraph() {
       etag: hasStoredGraph && stored.etag,
     });
     if (response) {
-      yield call(persistGraph, name, response);
+      yield call(callStorage, storeSnapshot, adapters, name, response);
       if (!(yield call(publishGraph, response.body))) {
         yield put(failWalkingGraph('missing'));
       }

@@ -1,4 +1,5 @@
 /** @typedef {{t: Function, language: string}} Locale What useLocale returns. */
+import {LOCALE_TAGS} from '../Localization/resources';
 import {
   MINUTES_PER_DAY,
   MS_PER_DAY,
@@ -6,13 +7,6 @@ import {
   toLocalTime,
 } from './localTime';
 
-const INTL_LOCALES = {
-  en: 'en-GB',
-  th: 'th-TH',
-  zh: 'zh-CN',
-  ru: 'ru-RU',
-  de: 'de-DE',
-};
 const DAY_FORMATS = {
   weekday: {weekday: 'long'},
   shortWeekday: {weekday: 'short'},
@@ -41,7 +35,7 @@ export function formatDay(day, language, formatName) {
   const formatter = getFormatter(
     `${language}:${formatName}`,
     () =>
-      new Intl.DateTimeFormat(INTL_LOCALES[language], {
+      new Intl.DateTimeFormat(LOCALE_TAGS[language], {
         ...DAY_FORMATS[formatName],
         timeZone: 'UTC',
       }),
@@ -79,8 +73,7 @@ export function formatClockTime(minutes) {
 export function formatNumber(value, language, maximumFractionDigits = 0) {
   const formatter = getFormatter(
     `${language}:number:${maximumFractionDigits}`,
-    () =>
-      new Intl.NumberFormat(INTL_LOCALES[language], {maximumFractionDigits}),
+    () => new Intl.NumberFormat(LOCALE_TAGS[language], {maximumFractionDigits}),
   );
   return formatter.format(value);
 }
@@ -90,7 +83,7 @@ export function formatFixed(value, language, fractionDigits) {
   const formatter = getFormatter(
     `${language}:fixed:${fractionDigits}`,
     () =>
-      new Intl.NumberFormat(INTL_LOCALES[language], {
+      new Intl.NumberFormat(LOCALE_TAGS[language], {
         minimumFractionDigits: fractionDigits,
         maximumFractionDigits: fractionDigits,
       }),

@@ -1,3 +1,4 @@
+import {toggleItem} from './lists';
 import {getOpenState} from './openingHours';
 
 export const CUISINES = [
@@ -26,13 +27,7 @@ export function countActiveFilters({isOpenNow, ...lists}) {
 }
 
 export function toggleFilterValue(filters, key, value) {
-  const values = filters[key];
-  return {
-    ...filters,
-    [key]: values.includes(value)
-      ? values.filter(item => item !== value)
-      : [...values, value],
-  };
+  return {...filters, [key]: toggleItem(filters[key], value)};
 }
 
 function allowsValue(values, value) {

@@ -1,7 +1,7 @@
 /**
  * A snapshot, such as the catalog, is too large for key-value storage, so it is a file that a small
  * pointer names. Writing a new file and then the pointer replaces it atomically on both platforms.
- * @typedef {{body: object, etag: string, refreshedAtMs: number}} Snapshot
+ * @typedef {{body: object, etag: string, refreshedAtMs?: number}} Snapshot
  */
 import uuid from 'react-native-uuid';
 

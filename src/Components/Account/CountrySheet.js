@@ -1,78 +1,31 @@
-import {useMemo, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../Hooks/useLocale';
 import {searchCountries} from '../../Services/countries';
-import {RadioRow} from '../Common/RadioRow';
-import {Sheet} from '../Common/Sheet';
-import {Text} from '../Common/Text';
-import {TextField} from '../Common/TextField';
+import {ChoiceSheet} from '../Common/ChoiceSheet';
 
 const MAX_RESULT_COUNT = 20;
 
-function CountryChoices({selectedCode, onSelect}) {
+/** Picks a country's code, or null for none. Props go to ChoiceSheet. */
+export function CountrySheet(sheetProps) {
   const {t, language} = useLocale();
-  const [query, setQuery] = useState('');
-  const countries = useMemo(
-    () => searchCountries(query, language),
-    [query, language],
-  );
 
-  return (
-    <>
-      <TextField
-        isInSheet
-        icon="search-outline"
-        label={t('profile.findCountry')}
-        value={query}
-        autoCorrect={false}
-        onChangeText={setQuery}
-      />
-      <View
-        role="radiogroup"
-        aria-label={t('profile.homeCountry')}
-        style={styles.choices}>
-        {query === '' && (
-          <RadioRow
-            title={t('profile.noCountry')}
-            isSelected={selectedCode === null}
-            onPress={() => onSelect(null)}
-          />
-        )}
-        {countries.slice(0, MAX_RESULT_COUNT).map(({code, name}) => (
-          <RadioRow
-            key={code}
-            title={name}
-            isSelected={code === selectedCode}
-            onPress={() => onSelect(code)}
-          />
-        ))}
-        {countries.length === 0 && (
-          <Text color="textSecondary">{t('profile.noCountryFound')}</Text>
-        )}
-      </View>
-    </>
-  );
-}
-
-export function CountrySheet({isVisible, selectedCode, onSelect, onClose}) {
-  const {t} = useLocale();
-
-  function handleSelect(code) {
-    onSelect(code);
-    onClose();
+  function listOptions(query) {
+    const options = searchCountries(query, language)
+      .slice(0, MAX_RESULT_COUNT)
+      .map(({code, name}) => ({value: code, title: name}));
+    return query === ''
+      ? [{value: null, title: t('profile.noCountry')}, ...options]
+      : options;
   }
 
   return (
-    <Sheet
-      isVisible={isVisible}
+    <ChoiceSheet
       title={t('profile.homeCountry')}
-      onClose={onClose}>
-      <CountryChoices selectedCode={selectedCode} onSelect={handleSelect} />
-    </Sheet>
+      search={{
+        label: t('profile.findCountry'),
+        listOptions,
+        emptyMessage: t('profile.noCountryFound'),
+      }}
+      {...sheetProps}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  // Keeps the sheet from jumping as the results narrow.
-  choices: {minHeight: 340},
-});

@@ -2,15 +2,14 @@ import {useDispatch, useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectIsOnline} from '../../Reducers/deviceSlice';
 import {deleteAccount, selectPrivacy} from '../../Reducers/privacySlice';
-import {describeFailure} from '../../Services/formatting';
 import {Button} from '../Common/Button';
+import {FailureNotice} from '../Common/FailureNotice';
 import {Notice} from '../Common/Notice';
 import {Sheet} from '../Common/Sheet';
 import {Text} from '../Common/Text';
 
 export function DeleteAccountSheet({isVisible, onClose}) {
-  const locale = useLocale();
-  const {t} = locale;
+  const {t} = useLocale();
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
   const {isDeleting, deletionFailure} = useSelector(selectPrivacy);
@@ -25,12 +24,10 @@ export function DeleteAccountSheet({isVisible, onClose}) {
       {!isOnline && (
         <Notice icon="cloud-offline-outline" title={t('privacy.needsSignal')} />
       )}
-      {isOnline && deletionFailure && (
-        <Notice
-          tone="danger"
-          icon="alert-circle-outline"
+      {isOnline && (
+        <FailureNotice
           title={t('privacy.deleteFailed')}
-          message={describeFailure(deletionFailure, locale)}
+          failure={deletionFailure}
         />
       )}
       <Button

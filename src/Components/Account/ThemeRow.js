@@ -1,15 +1,12 @@
 import {useState} from 'react';
-import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
 import {
   selectThemeSetting,
   setThemeSetting,
 } from '../../Reducers/appearanceSlice';
+import {ChoiceSheet} from '../Common/ChoiceSheet';
 import {ListRow} from '../Common/ListRow';
-import {RadioRow} from '../Common/RadioRow';
-import {Sheet} from '../Common/Sheet';
-import {Text} from '../Common/Text';
 
 const ICONS_BY_SETTING = {
   system: 'phone-portrait-outline',
@@ -23,11 +20,11 @@ export function ThemeRow() {
   const dispatch = useDispatch();
   const currentSetting = useSelector(selectThemeSetting);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  function chooseSetting(setting) {
-    dispatch(setThemeSetting(setting));
-    setIsSheetVisible(false);
-  }
+  const options = Object.entries(ICONS_BY_SETTING).map(([value, icon]) => ({
+    value,
+    icon,
+    title: t(`theme.settings.${value}`),
+  }));
 
   return (
     <>
@@ -37,25 +34,15 @@ export function ThemeRow() {
         value={t(`theme.settings.${currentSetting}`)}
         onPress={() => setIsSheetVisible(true)}
       />
-      <Sheet
+      <ChoiceSheet
         isVisible={isSheetVisible}
         title={t('theme.title')}
-        onClose={() => setIsSheetVisible(false)}>
-        <View role="radiogroup" aria-label={t('theme.title')}>
-          {Object.entries(ICONS_BY_SETTING).map(([setting, icon]) => (
-            <RadioRow
-              key={setting}
-              icon={icon}
-              title={t(`theme.settings.${setting}`)}
-              isSelected={setting === currentSetting}
-              onPress={() => chooseSetting(setting)}
-            />
-          ))}
-        </View>
-        <Text variant="caption" color="textSecondary">
-          {t('theme.note')}
-        </Text>
-      </Sheet>
+        options={options}
+        value={currentSetting}
+        note={t('theme.note')}
+        onChange={setting => dispatch(setThemeSetting(setting))}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </>
   );
 }

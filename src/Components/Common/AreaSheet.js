@@ -1,52 +1,24 @@
-import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../Hooks/useLocale';
 import {getDisplayName} from '../../Services/names';
-import {RadioRow} from './RadioRow';
-import {Sheet} from './Sheet';
+import {ChoiceSheet} from './ChoiceSheet';
 
-/** Picks one of `areas`, or null for the first row, which is labelled `noAreaLabel`. */
-export function AreaSheet({
-  isVisible,
-  areas,
-  areaId,
-  noAreaLabel,
-  onChange,
-  onClose,
-}) {
+/** Picks one of `areas`, or null for the row labelled `noAreaLabel`. Other props go to ChoiceSheet. */
+export function AreaSheet({areas, areaId, noAreaLabel, ...sheetProps}) {
   const {t, language} = useLocale();
   const options = [
-    {id: null, label: noAreaLabel},
+    {value: null, title: noAreaLabel},
     ...areas.map(area => ({
-      id: area.id,
-      label: getDisplayName(area, language),
+      value: area.id,
+      title: getDisplayName(area, language),
     })),
   ];
 
-  function selectArea(id) {
-    onChange(id);
-    onClose();
-  }
-
   return (
-    <Sheet
-      isVisible={isVisible}
-      onClose={onClose}
-      title={t('filters.groups.areaIds')}>
-      <View role="radiogroup">
-        {options.map(({id, label}) => (
-          <RadioRow
-            key={label}
-            title={label}
-            isSelected={id === areaId}
-            onPress={() => selectArea(id)}
-            style={styles.row}
-          />
-        ))}
-      </View>
-    </Sheet>
+    <ChoiceSheet
+      title={t('filters.groups.areaIds')}
+      options={options}
+      value={areaId}
+      {...sheetProps}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {paddingLeft: 0, paddingRight: 10},
-});

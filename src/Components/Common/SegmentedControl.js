@@ -1,26 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../Hooks/useTheme';
-import {MIN_TARGET_SIZE, RADII, SPACING} from '../../Theme/layout';
-import {Text} from './Text';
-import {Touchable} from './Touchable';
+import {RADII, SPACING} from '../../Theme/layout';
+import {SEGMENT_VARIANTS, Segment, TRACK_PADDING} from './Segment';
 
-export const TRACK_PADDING = 2;
 // The system's own control does not scale at all; both enlarge a label on a long press.
 const MAX_LABEL_SCALE = 1.4;
-export const SEGMENT_VARIANTS = {
-  header: {
-    track: 'headerControl',
-    thumb: 'onHeader',
-    selectedText: 'headerStart',
-    text: 'onHeader',
-  },
-  plain: {
-    track: 'surfaceMuted',
-    thumb: 'primaryStrong',
-    selectedText: 'onPrimary',
-    text: 'textSecondary',
-  },
-};
 
 /** Switches between a few views. `options` are `{value, label}`. */
 export function SegmentedControl({
@@ -30,36 +14,23 @@ export function SegmentedControl({
   variant = 'plain',
 }) {
   const {colors} = useTheme();
-  const {track, thumb, selectedText, text} = SEGMENT_VARIANTS[variant];
+  const {track} = SEGMENT_VARIANTS[variant];
 
   return (
     <View
       role="tablist"
       style={[styles.track, {backgroundColor: colors[track]}]}>
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={option.label}
-            aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              isSelected && {backgroundColor: colors[thumb]},
-            ]}>
-            <Text
-              variant="label"
-              color={isSelected ? selectedText : text}
-              align="center"
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {options.map(option => (
+        <Segment
+          key={option.value}
+          label={option.label}
+          variant={variant}
+          isSelected={option.value === value}
+          maxLabelScale={MAX_LABEL_SCALE}
+          onPress={() => onChange(option.value)}
+          style={styles.segment}
+        />
+      ))}
     </View>
   );
 }
@@ -71,12 +42,5 @@ const styles = StyleSheet.create({
     padding: TRACK_PADDING,
     borderRadius: RADII.sheet,
   },
-  segment: {
-    flexGrow: 1,
-    minWidth: '25%',
-    minHeight: MIN_TARGET_SIZE,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
-    borderRadius: RADII.sheet - TRACK_PADDING,
-  },
+  segment: {minWidth: '25%', paddingHorizontal: SPACING.sm},
 });

@@ -1,6 +1,6 @@
 import {useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
-import {selectLocalTime} from '../../Reducers/regionSelectors';
+import {selectToday} from '../../Reducers/regionSelectors';
 import {isPriceExpired} from '../../Services/dayPasses';
 import {formatBaht, formatSourceDate} from '../../Services/formatting';
 import {RowGroup} from '../Common/Card';
@@ -10,20 +10,12 @@ import {WeekHours} from '../Detail/WeekHours';
 
 export function DayPassFacts({dayPass}) {
   const {t, language} = useLocale();
-  const isExpired = isPriceExpired(dayPass, useSelector(selectLocalTime).day);
+  const isExpired = isPriceExpired(dayPass, useSelector(selectToday));
 
   return (
     <Section title={t('places.goodToKnow')}>
       <RowGroup>
-        {dayPass.hours ? (
-          <WeekHours schedule={dayPass} />
-        ) : (
-          <FactRow
-            icon="time-outline"
-            title={t('hours.unknown')}
-            subtitle={t('hours.unknownAdvice')}
-          />
-        )}
+        <WeekHours schedule={dayPass} />
         {dayPass.priceValidUntil && (
           <FactRow
             icon="pricetag-outline"

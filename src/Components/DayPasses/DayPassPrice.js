@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
-import {selectLocalTime} from '../../Reducers/regionSelectors';
+import {selectToday} from '../../Reducers/regionSelectors';
 import {isPriceExpired} from '../../Services/dayPasses';
 import {formatBaht, joinDetails} from '../../Services/formatting';
 import {SPACING} from '../../Theme/layout';
@@ -11,7 +11,7 @@ import {Text} from '../Common/Text';
 /** The only place that shows a pass's price as current. */
 export function DayPassPrice({dayPass, variant = 'subheading'}) {
   const {t, language} = useLocale();
-  const today = useSelector(selectLocalTime).day;
+  const today = useSelector(selectToday);
 
   return (
     <View style={styles.price}>

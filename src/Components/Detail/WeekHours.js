@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
-import {selectLocalTime} from '../../Reducers/regionSelectors';
+import {selectToday} from '../../Reducers/regionSelectors';
 import {capitalize, formatDay} from '../../Services/formatting';
 import {getIntervals} from '../../Services/openingHours';
 import {formatIntervals} from '../../Services/openingHoursText';
@@ -15,11 +15,10 @@ import {SourceLink, describeSource} from './SourceLink';
 
 const DAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
 
-/** Today's hours, which expand to the next seven days. `schedule` has `hours` and `seasonMonths`. */
-export function WeekHours({schedule, source}) {
+function KnownHours({schedule, source}) {
   const locale = useLocale();
   const {t, language} = locale;
-  const today = useSelector(selectLocalTime).day;
+  const today = useSelector(selectToday);
   const isNarrow = useIsNarrowScreen();
   const [isExpanded, setIsExpanded] = useState(false);
   const dayTexts = DAY_OFFSETS.map(offset =>
@@ -65,6 +64,21 @@ export function WeekHours({schedule, source}) {
         </View>
       )}
     </View>
+  );
+}
+
+/** Today's hours, which expand to the next seven days. `schedule` may have `hours` and `seasonMonths`. */
+export function WeekHours({schedule, source}) {
+  const {t} = useLocale();
+
+  return schedule.hours ? (
+    <KnownHours schedule={schedule} source={source} />
+  ) : (
+    <FactRow
+      icon="time-outline"
+      title={t('hours.unknown')}
+      subtitle={t('hours.unknownAdvice')}
+    />
   );
 }
 

@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectEvents} from '../../Reducers/listingSelectors';
-import {selectLocalTime} from '../../Reducers/regionSelectors';
+import {selectToday} from '../../Reducers/regionSelectors';
 import {findAlcoholBan} from '../../Services/events';
 import {formatRelativeDay} from '../../Services/formatting';
 import {Notice} from '../Common/Notice';
@@ -22,7 +22,7 @@ export function AlcoholBanNotice({
 }) {
   const locale = useLocale();
   const {t} = locale;
-  const today = useSelector(selectLocalTime).day;
+  const today = useSelector(selectToday);
   const ban = findAlcoholBan(useSelector(selectEvents), firstDay ?? today);
   if (!ban || ban.firstDay > lastDay) {
     return null;

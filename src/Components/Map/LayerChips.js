@@ -1,4 +1,5 @@
 import {useLocale} from '../../Hooks/useLocale';
+import {toggleItem} from '../../Services/lists';
 import {Chip, ChipRow} from '../Common/Chip';
 import {MAP_LAYERS} from './mapLayers';
 import {SAVED_LAYER} from './useMapPins';
@@ -16,16 +17,13 @@ export function LayerChips({visibleLayers, onChange, children}) {
     <ChipRow>
       {Object.entries(LAYERS).map(([layer, {titleKey, icon}]) => {
         const isVisible = visibleLayers.includes(layer);
-        const otherLayers = visibleLayers.filter(item => item !== layer);
         return (
           <Chip
             key={layer}
             label={t(titleKey)}
             icon={isVisible ? 'checkmark' : icon}
             isSelected={isVisible}
-            onPress={() =>
-              onChange(isVisible ? otherLayers : [...otherLayers, layer])
-            }
+            onPress={() => onChange(toggleItem(visibleLayers, layer))}
           />
         );
       })}

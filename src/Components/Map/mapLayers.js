@@ -1,8 +1,7 @@
 import {selectPlaces} from '../../Reducers/placeSelectors';
-import {getDisplayName} from '../../Services/names';
-import {CATEGORY_THEMES} from '../../Theme/categoryTheme';
 import {EVENT_MAP_LAYER} from '../Events/eventMapLayer';
 import {TRAIL_MAP_LAYER} from '../Trails/trailMapLayer';
+import {buildPlaceLocation} from './placeLocation';
 import {PlacePinCard} from './PlacePinCard';
 
 /**
@@ -14,15 +13,7 @@ export const MAP_LAYERS = {
   place: {
     titleKey: 'map.layers.place',
     selectRecords: selectPlaces,
-    describePin(place, language) {
-      const {icon, color} = CATEGORY_THEMES[place.category];
-      return {
-        name: getDisplayName(place, language),
-        icon,
-        color,
-        isBoatOnly: place.isBoatOnly,
-      };
-    },
+    describePin: buildPlaceLocation,
     Card: PlacePinCard,
   },
   trail: TRAIL_MAP_LAYER,

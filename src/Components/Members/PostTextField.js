@@ -6,11 +6,11 @@ import {SPACING} from '../../Theme/layout';
 import {Text} from '../Common/Text';
 import {TextField} from '../Common/TextField';
 
-/** A field with a counter. Too short a text is an error only once `isValidated`. */
-export function PostTextField({value, limits, isValidated, ...props}) {
+/** A field with a counter. Too short a text is an error only once `hasSubmitted`. */
+export function PostTextField({value, limits, hasSubmitted, ...props}) {
   const {t, language} = useLocale();
   const errorName = findLengthError(value, limits);
-  const isErrorVisible = errorName === 'tooLong' || (errorName && isValidated);
+  const isErrorVisible = errorName === 'tooLong' || (errorName && hasSubmitted);
   const maxLength = formatNumber(limits.maxLength, language);
 
   return (

@@ -30,9 +30,9 @@ export function CurrencyButton({
       )}
       <CurrencySheet
         isVisible={isSheetVisible}
-        selectedCurrency={currency}
+        value={currency}
         hasBaht={hasBaht}
-        onSelect={onChange}
+        onChange={onChange}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

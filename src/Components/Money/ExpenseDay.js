@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 
 import {useHomeMoney} from '../../Hooks/useHomeMoney';
 import {useLocale} from '../../Hooks/useLocale';
-import {selectLocalTime} from '../../Reducers/regionSelectors';
+import {selectToday} from '../../Reducers/regionSelectors';
 import {formatRelativeDay, joinDetails} from '../../Services/formatting';
 import {parseIsoDate} from '../../Services/localTime';
 import {sumExpensesThb} from '../../Services/Money/budget';
@@ -51,7 +51,7 @@ function ExpenseRow({expense}) {
 
 export function ExpenseDay({date, expenses}) {
   const locale = useLocale();
-  const today = useSelector(state => selectLocalTime(state).day);
+  const today = useSelector(selectToday);
 
   return (
     <View style={styles.day}>

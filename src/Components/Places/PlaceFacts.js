@@ -24,15 +24,7 @@ function GoodToKnow({place}) {
   return (
     <Section title={t('places.goodToKnow')}>
       <RowGroup>
-        {place.hours ? (
-          <WeekHours schedule={place} source={place.sources?.hours} />
-        ) : (
-          <FactRow
-            icon="time-outline"
-            title={t('hours.unknown')}
-            subtitle={t('hours.unknownAdvice')}
-          />
-        )}
+        <WeekHours schedule={place} source={place.sources?.hours} />
         {listPracticalFacts(place, locale).map(fact => (
           <FactRow key={fact.icon} {...fact} />
         ))}

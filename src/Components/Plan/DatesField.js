@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
-import {selectLocalTime} from '../../Reducers/regionSelectors';
+import {selectToday} from '../../Reducers/regionSelectors';
 import {formatDay, joinDetails} from '../../Services/formatting';
 import {parseIsoDate} from '../../Services/localTime';
 import {
@@ -18,7 +18,7 @@ import {PickerField} from './PickerField';
 /** A new start moves the whole trip; a new end changes its length. */
 export function DatesField({dates, onChange}) {
   const {t, language} = useLocale();
-  const today = useSelector(state => selectLocalTime(state).day);
+  const today = useSelector(selectToday);
   const firstDay = parseIsoDate(dates.startDate);
   const dayCount = countDays(dates);
   const error = findDatesError(dates);

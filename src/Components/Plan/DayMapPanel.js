@@ -7,7 +7,6 @@ import {formatClockTime, joinDetails} from '../../Services/formatting';
 import {getDisplayName} from '../../Services/names';
 import {describeLeg, describeStop} from '../../Services/Plan/planText';
 import {ROUTES} from '../../Services/routeNames';
-import {CATEGORY_THEMES} from '../../Theme/categoryTheme';
 import {pickPlaceIllustration} from '../../Theme/illustrations';
 import {MIN_TARGET_SIZE, RADII, SPACING} from '../../Theme/layout';
 import {Artwork} from '../Common/Artwork';
@@ -16,6 +15,7 @@ import {IconButton} from '../Common/IconButton';
 import {Text} from '../Common/Text';
 import {Touchable} from '../Common/Touchable';
 import {DirectionsSheet} from '../Map/DirectionsSheet';
+import {buildPlaceLocation} from '../Map/placeLocation';
 import {StopWarnings} from './StopCard';
 
 /** The selected stop of the day map. */
@@ -68,9 +68,6 @@ export function DayMapControls({place, onStep}) {
   const {t, language} = useLocale();
   const isNarrow = useIsNarrowScreen();
   const [isDirectionsVisible, setIsDirectionsVisible] = useState(false);
-  const {lat, lng, isBoatOnly} = place;
-  const {icon, color} = CATEGORY_THEMES[place.category];
-  const name = getDisplayName(place, language);
 
   return (
     <>
@@ -95,7 +92,7 @@ export function DayMapControls({place, onStep}) {
       </View>
       <DirectionsSheet
         isVisible={isDirectionsVisible}
-        destination={{name, lat, lng, icon, color, isBoatOnly}}
+        destination={buildPlaceLocation(place, language)}
         onClose={() => setIsDirectionsVisible(false)}
       />
     </>

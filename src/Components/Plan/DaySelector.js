@@ -5,10 +5,8 @@ import {useLocale} from '../../Hooks/useLocale';
 import {useTheme} from '../../Hooks/useTheme';
 import {formatDay} from '../../Services/formatting';
 import {getTripDay} from '../../Services/Plan/tripDates';
-import {MIN_TARGET_SIZE, RADII, SPACING} from '../../Theme/layout';
-import {SEGMENT_VARIANTS, TRACK_PADDING} from '../Common/SegmentedControl';
-import {Text} from '../Common/Text';
-import {Touchable} from '../Common/Touchable';
+import {RADII, SPACING} from '../../Theme/layout';
+import {SEGMENT_VARIANTS, Segment, TRACK_PADDING} from '../Common/Segment';
 
 /** The days of a trip as tabs on one line, which scrolls when they lack room. */
 export function DaySelector({
@@ -22,7 +20,7 @@ export function DaySelector({
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
   const [contentWidth, setContentWidth] = useState(0);
-  const {track, thumb, selectedText, text} = SEGMENT_VARIANTS[variant];
+  const {track} = SEGMENT_VARIANTS[variant];
   const tabWidth = contentWidth / itinerary.days.length;
   const formatTab = index =>
     ['shortWeekday', 'dayOfMonth']
@@ -49,27 +47,16 @@ export function DaySelector({
       onContentSizeChange={setContentWidth}
       style={[styles.track, {backgroundColor: colors[track]}]}
       contentContainerStyle={styles.tabs}>
-      {itinerary.days.map((_, index) => {
-        const isSelected = index === dayIndex;
-        return (
-          <Touchable
-            key={index}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onChange(index)}
-            style={[
-              styles.tab,
-              isSelected && {backgroundColor: colors[thumb]},
-            ]}>
-            <Text
-              variant="label"
-              color={isSelected ? selectedText : text}
-              align="center">
-              {formatTab(index)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {itinerary.days.map((_, index) => (
+        <Segment
+          key={index}
+          label={formatTab(index)}
+          variant={variant}
+          isSelected={index === dayIndex}
+          onPress={() => onChange(index)}
+          style={styles.tab}
+        />
+      ))}
     </ScrollView>
   );
 }
@@ -77,12 +64,5 @@ export function DaySelector({
 const styles = StyleSheet.create({
   track: {flexGrow: 0, flexShrink: 0, borderRadius: RADII.sheet},
   tabs: {flexGrow: 1, padding: TRACK_PADDING},
-  tab: {
-    flexGrow: 1,
-    minWidth: 76,
-    minHeight: MIN_TARGET_SIZE,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADII.sheet - TRACK_PADDING,
-  },
+  tab: {minWidth: 76, paddingHorizontal: SPACING.md},
 });

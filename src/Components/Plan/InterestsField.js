@@ -1,13 +1,9 @@
 import {useLocale} from '../../Hooks/useLocale';
+import {toggleItem} from '../../Services/lists';
 import {CATEGORIES_BY_INTEREST} from '../../Services/Plan/choices';
 import {CATEGORY_THEMES} from '../../Theme/categoryTheme';
 import {Chip, ChipGroup} from '../Common/Chip';
 import {FormField} from './FormField';
-
-export const toggleItem = (items, item) =>
-  items.includes(item)
-    ? items.filter(other => other !== item)
-    : [...items, item];
 
 export function InterestsField({interests, error, onChange}) {
   const {t} = useLocale();

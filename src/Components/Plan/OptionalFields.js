@@ -9,6 +9,7 @@ import {
   selectPlacesById,
 } from '../../Reducers/placeSelectors';
 import {selectAreas} from '../../Reducers/regionSelectors';
+import {toggleItem} from '../../Services/lists';
 import {getDisplayName} from '../../Services/names';
 import {DIETS, MAX_REQUIRED_PLACE_COUNT} from '../../Services/Plan/choices';
 import {SPACING} from '../../Theme/layout';
@@ -20,7 +21,6 @@ import {ListRow} from '../Common/ListRow';
 import {SwitchRow} from '../Common/SwitchRow';
 import {Text} from '../Common/Text';
 import {FormField} from './FormField';
-import {toggleItem} from './InterestsField';
 
 function StayRow({areaId, onChange}) {
   const {t} = useLocale();

@@ -3,7 +3,7 @@ import {useLocale} from '../../Hooks/useLocale';
 import {useSaveItinerary} from '../../Hooks/useSaveItinerary';
 import {useStopName} from '../../Hooks/useStopName';
 import {selectTripContents} from '../../Reducers/planSelectors';
-import {describeFailure} from '../../Services/formatting';
+import {FailureNotice} from '../Common/FailureNotice';
 import {Notice} from '../Common/Notice';
 
 function OmissionNotice({placeId, cause, onDismiss}) {
@@ -22,8 +22,7 @@ function OmissionNotice({placeId, cause, onDismiss}) {
 
 /** A write that the server refused, and the required places that the plan lacks. */
 export function PlanNotices({itinerary}) {
-  const locale = useLocale();
-  const {t} = locale;
+  const {t} = useLocale();
   const saveEdit = useSaveItinerary();
   const {places} = useSelector(state => selectTripContents(state, itinerary));
   const omissions = Object.entries(itinerary.omissionCauses).filter(
@@ -37,18 +36,14 @@ export function PlanNotices({itinerary}) {
 
   return (
     <>
-      {itinerary.failure && (
-        <Notice
-          tone="danger"
-          icon="alert-circle-outline"
-          title={t('plan.rejected')}
-          message={describeFailure(itinerary.failure, locale)}
-          action={{
-            label: t('common.retry'),
-            onPress: () => saveEdit(itinerary),
-          }}
-        />
-      )}
+      <FailureNotice
+        title={t('plan.rejected')}
+        failure={itinerary.failure}
+        action={{
+          label: t('common.retry'),
+          onPress: () => saveEdit(itinerary),
+        }}
+      />
       {omissions.map(([placeId, cause]) => (
         <OmissionNotice
           key={placeId}

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
-import {selectLocalTime} from '../../Reducers/regionSelectors';
+import {selectToday} from '../../Reducers/regionSelectors';
 import {listStarterIdeas} from '../../Services/Plan/choices';
 import {ROUTES} from '../../Services/routeNames';
 import {CATEGORY_THEMES} from '../../Theme/categoryTheme';
@@ -13,7 +13,7 @@ import {Text} from '../Common/Text';
 export function StarterIdeas() {
   const {t} = useLocale();
   const navigation = useNavigation();
-  const today = useSelector(state => selectLocalTime(state).day);
+  const today = useSelector(selectToday);
 
   return (
     <View style={styles.container}>

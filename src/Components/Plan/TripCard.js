@@ -4,9 +4,9 @@ import {useLocale} from '../../Hooks/useLocale';
 import {useOfflineStatus} from '../../Hooks/useOfflineStatus';
 import {selectTripContents} from '../../Reducers/planSelectors';
 import {
-  selectLocalTime,
   selectRegion,
   selectRegions,
+  selectToday,
 } from '../../Reducers/regionSelectors';
 import {joinDetails} from '../../Services/formatting';
 import {formatTripDates, getTripTitle} from '../../Services/Plan/planText';
@@ -33,7 +33,7 @@ export function TripCard({itinerary}) {
   const region =
     useSelector(selectRegions).find(({id}) => id === itinerary.regionId) ??
     currentRegion;
-  const today = useSelector(state => selectLocalTime(state).day);
+  const today = useSelector(selectToday);
   const {places} = useSelector(state => selectTripContents(state, itinerary));
   const offlineStatus = useOfflineStatus(itinerary);
   const {status} = itinerary;

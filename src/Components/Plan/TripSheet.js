@@ -82,7 +82,7 @@ export function TripSheet({itinerary, isVisible, onClose}) {
         isVisible={isConfirming}
         title={t('plan.trip.deleteTitle')}
         message={t('plan.trip.deleteMessage', {title})}
-        confirmLabel={t('plan.trip.deleteConfirm')}
+        confirmLabel={t('common.delete')}
         onConfirm={deleteTrip}
         onClose={() => setIsConfirming(false)}
       />

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../Hooks/useLocale';
+import {toggleItem} from '../../Services/lists';
 import {MAX_TAG_COUNT, QUESTION_TAGS} from '../../Services/questions';
 import {SPACING} from '../../Theme/layout';
 import {Chip, ChipGroup} from '../Common/Chip';
@@ -9,11 +10,7 @@ import {Text} from '../Common/Text';
 export function TagField({tags, onChange}) {
   const {t} = useLocale();
   const toggleTag = tag =>
-    onChange(
-      tags.includes(tag)
-        ? tags.filter(other => other !== tag)
-        : [...tags, tag].slice(-MAX_TAG_COUNT),
-    );
+    onChange(toggleItem(tags, tag).slice(-MAX_TAG_COUNT));
 
   return (
     <View style={styles.field}>

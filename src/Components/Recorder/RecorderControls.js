@@ -68,7 +68,7 @@ export function RecorderControls({details, onChangeDetails}) {
       <TrailPickerSheet
         isVisible={visibleSheet === 'trail'}
         trailId={details.trailId}
-        onSelect={trailId => onChangeDetails({trailId})}
+        onChange={trailId => onChangeDetails({trailId})}
         onClose={closeSheet}
       />
       <ConfirmSheet

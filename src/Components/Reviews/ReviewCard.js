@@ -6,10 +6,9 @@ import {useLocale} from '../../Hooks/useLocale';
 import {getReviewRecordKey, removeReview} from '../../Reducers/ownReviewsSlice';
 import {selectProfile} from '../../Reducers/profileSlice';
 import {selectQueuedRecordKeys} from '../../Reducers/syncQueueSlice';
-import {describeFailure} from '../../Services/formatting';
 import {ROUTES} from '../../Services/routeNames';
 import {Badge} from '../Common/Badge';
-import {Notice} from '../Common/Notice';
+import {FailureNotice} from '../Common/FailureNotice';
 import {Text} from '../Common/Text';
 import {MemberByline} from '../Members/MemberByline';
 import {PostCard} from '../Members/PostCard';
@@ -19,18 +18,15 @@ import {Stars} from './Stars';
 
 /** Why the member's own review is not public, if it is not. */
 function ReviewStatus({review, onEdit}) {
-  const locale = useLocale();
-  const {t} = locale;
+  const {t} = useLocale();
   const isQueued = useSelector(selectQueuedRecordKeys).includes(
     getReviewRecordKey(review.id),
   );
   if (review.failure) {
     return (
-      <Notice
-        tone="danger"
-        icon="alert-circle-outline"
+      <FailureNotice
         title={t('reviews.notPosted')}
-        message={describeFailure(review.failure, locale)}
+        failure={review.failure}
         action={{
           label: t('posts.edit'),
           accessibilityLabel: t('reviews.edit'),

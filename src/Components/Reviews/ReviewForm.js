@@ -15,7 +15,7 @@ import {StarInput} from './Stars';
 export function ReviewForm({form, submitLabel, onSubmit}) {
   const locale = useLocale();
   const {t} = locale;
-  const [isValidated, setIsValidated] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
 
   return (
     <>
@@ -31,7 +31,7 @@ export function ReviewForm({form, submitLabel, onSubmit}) {
         <StarInput
           rating={form.rating}
           error={
-            isValidated && form.rating === 0 && t('reviews.ratingRequired')
+            hasSubmitted && form.rating === 0 && t('reviews.ratingRequired')
           }
           onChange={rating => form.update({rating})}
         />
@@ -41,7 +41,7 @@ export function ReviewForm({form, submitLabel, onSubmit}) {
           placeholder={t('reviews.placeholder')}
           value={form.body}
           limits={REVIEW_BODY_LIMITS}
-          isValidated={isValidated}
+          hasSubmitted={hasSubmitted}
           onChangeText={body => form.update({body})}
         />
         <ReviewPhotosField
@@ -56,7 +56,7 @@ export function ReviewForm({form, submitLabel, onSubmit}) {
       <ActionBar
         primaryAction={{
           label: submitLabel,
-          onPress: form.isValid ? onSubmit : () => setIsValidated(true),
+          onPress: form.isValid ? onSubmit : () => setHasSubmitted(true),
         }}
       />
     </>

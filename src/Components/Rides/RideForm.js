@@ -6,14 +6,14 @@ import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLeaveAfterSave} from '../../Hooks/useLeaveAfterSave';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectTrail} from '../../Reducers/trailSelectors';
+import {toSingleLine} from '../../Services/singleLine';
 import {MAX_RIDE_NAME_LENGTH} from '../../Services/Tracks/recording';
 import {listRideMetrics} from '../../Services/Tracks/trackText';
 import {SPACING} from '../../Theme/layout';
 import {ActionBar} from '../Common/ActionBar';
-import {Button} from '../Common/Button';
 import {Card} from '../Common/Card';
 import {ChipGroup} from '../Common/Chip';
-import {ConfirmSheet} from '../Common/ConfirmSheet';
+import {DeleteButton} from '../Common/DeleteButton';
 import {DiscardGuard} from '../Common/DiscardGuard';
 import {MetricRow} from '../Common/MetricRow';
 import {Screen, ScreenScroll} from '../Common/Screen';
@@ -30,16 +30,15 @@ export function RideForm({title, ride, onSave, onDelete}) {
   const {t} = locale;
   const [draft, setDraft] = useState(ride);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [visibleSheet, setVisibleSheet] = useState(null);
+  const [isTrailSheetVisible, setIsTrailSheetVisible] = useState(false);
   const [isLeaving, leave] = useLeaveAfterSave();
   const trail = useSelector(state => selectTrail(state, draft.trailId));
-  const name = draft.name.replace(/\s+/g, ' ').trim();
+  const name = toSingleLine(draft.name);
   const isChanged = ['name', 'activity', 'trailId'].some(
     key => draft[key] !== ride[key],
   );
   const isNarrow = useIsNarrowScreen();
   const metrics = <MetricRow metrics={listRideMetrics(ride, locale)} />;
-  const closeSheet = () => setVisibleSheet(null);
 
   function handleSave() {
     setHasSubmitted(true);
@@ -75,33 +74,24 @@ export function RideForm({title, ride, onSave, onDelete}) {
             icon="trail-sign-outline"
             title={trail?.name ?? t('recorder.linkTrail')}
             subtitle={t('rides.trailDetail')}
-            onPress={() => setVisibleSheet('trail')}
+            onPress={() => setIsTrailSheetVisible(true)}
           />
         </Card>
-        <Button
-          isSmall
-          variant="danger"
-          icon="trash-outline"
+        <DeleteButton
           label={t('rides.delete')}
-          onPress={() => setVisibleSheet('delete')}
+          title={t('rides.deleteTitle')}
+          message={t('rides.deleteMessage')}
+          onDelete={() => leave(onDelete)}
         />
       </ScreenScroll>
       <ActionBar
         primaryAction={{label: t('rides.save'), onPress: handleSave}}
       />
       <TrailPickerSheet
-        isVisible={visibleSheet === 'trail'}
+        isVisible={isTrailSheetVisible}
         trailId={draft.trailId}
-        onSelect={trailId => setDraft({...draft, trailId})}
-        onClose={closeSheet}
-      />
-      <ConfirmSheet
-        isVisible={visibleSheet === 'delete'}
-        title={t('rides.deleteTitle')}
-        message={t('rides.deleteMessage')}
-        confirmLabel={t('rides.confirmDelete')}
-        onConfirm={() => leave(onDelete)}
-        onClose={closeSheet}
+        onChange={trailId => setDraft({...draft, trailId})}
+        onClose={() => setIsTrailSheetVisible(false)}
       />
       <DiscardGuard hasUnsavedChanges={isChanged && !isLeaving} />
     </Screen>

@@ -6,44 +6,30 @@ import {selectTrails} from '../../Reducers/trailSelectors';
 import {sortByDistance} from '../../Services/distance';
 import {describeDistanceAndGain} from '../../Services/Tracks/trackText';
 import {ACTIVITY_ICONS} from '../../Theme/trailTheme';
-import {RowGroup} from '../Common/Card';
-import {RadioRow} from '../Common/RadioRow';
-import {Sheet} from '../Common/Sheet';
+import {ChoiceSheet} from '../Common/ChoiceSheet';
 
-/** Lists the nearest trails first. `onSelect` receives a trail's id, or null for none. */
-export function TrailPickerSheet({isVisible, trailId, onSelect, onClose}) {
+/** Picks a trail's id, nearest first, or null for none. Other props go to ChoiceSheet. */
+export function TrailPickerSheet({trailId, ...sheetProps}) {
   const locale = useLocale();
   const {t} = locale;
   const trails = useSelector(selectTrails);
   const position = useSelector(selectLocalPosition);
-
-  function selectTrailId(id) {
-    onSelect(id);
-    onClose();
-  }
+  const options = [
+    {value: null, title: t('rides.noTrail')},
+    ...(position ? sortByDistance(trails, position) : trails).map(trail => ({
+      value: trail.id,
+      icon: ACTIVITY_ICONS[trail.activity],
+      title: trail.name,
+      subtitle: describeDistanceAndGain(trail, locale),
+    })),
+  ];
 
   return (
-    <Sheet
-      isVisible={isVisible}
+    <ChoiceSheet
       title={t('recorder.linkTrail')}
-      onClose={onClose}>
-      <RowGroup>
-        <RadioRow
-          title={t('rides.noTrail')}
-          isSelected={!trailId}
-          onPress={() => selectTrailId(null)}
-        />
-        {(position ? sortByDistance(trails, position) : trails).map(trail => (
-          <RadioRow
-            key={trail.id}
-            icon={ACTIVITY_ICONS[trail.activity]}
-            title={trail.name}
-            subtitle={describeDistanceAndGain(trail, locale)}
-            isSelected={trail.id === trailId}
-            onPress={() => selectTrailId(trail.id)}
-          />
-        ))}
-      </RowGroup>
-    </Sheet>
+      options={options}
+      value={trailId ?? null}
+      {...sheetProps}
+    />
   );
 }

@@ -16,10 +16,8 @@ import {
 } from '../../Services/Tracks/trails';
 import {SPACING} from '../../Theme/layout';
 import {ACTIVITY_ICONS} from '../../Theme/trailTheme';
-import {Button} from '../Common/Button';
-import {Chip, ChipGroup, ChipRow} from '../Common/Chip';
-import {Sheet} from '../Common/Sheet';
-import {Text} from '../Common/Text';
+import {Chip, ChipRow} from '../Common/Chip';
+import {FilterSheet} from '../Common/FilterSheet';
 
 function useOptionsByKey() {
   const {t, language} = useLocale();
@@ -32,6 +30,7 @@ function useOptionsByKey() {
       value,
       label: t(`trails.${key}.${value}`),
       icon: ACTIVITY_ICONS[value],
+      iconColor: 'trail',
     }));
 
   return {
@@ -50,19 +49,11 @@ export function TrailFilters({filters, matchCount, onChange}) {
   const {t} = useLocale();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const optionsByKey = useOptionsByKey();
-  const closeSheet = () => setIsSheetVisible(false);
-
-  const renderChips = key =>
-    optionsByKey[key].map(({value, label, icon}) => (
-      <Chip
-        key={value}
-        label={label}
-        icon={icon}
-        iconColor="trail"
-        isSelected={filters[key].includes(value)}
-        onPress={() => onChange(toggleFilterValue(filters, key, value))}
-      />
-    ));
+  const groups = Object.entries(optionsByKey).map(([key, options]) => ({
+    key,
+    title: t(`trails.filterGroups.${key}`),
+    options,
+  }));
 
   return (
     <View style={styles.bar}>
@@ -75,43 +66,30 @@ export function TrailFilters({filters, matchCount, onChange}) {
           )}
           onPress={() => setIsSheetVisible(true)}
         />
-        {renderChips('activities')}
-      </ChipRow>
-      <Sheet
-        isVisible={isSheetVisible}
-        title={t('filters.title')}
-        onClose={closeSheet}
-        footer={
-          <View style={styles.actions}>
-            <Button
-              variant="secondary"
-              label={t('filters.clear')}
-              onPress={() => onChange(EMPTY_TRAIL_FILTERS)}
-              style={styles.action}
-            />
-            <Button
-              label={t('trails.show', {count: matchCount})}
-              onPress={closeSheet}
-              style={styles.action}
-            />
-          </View>
-        }>
-        {Object.keys(optionsByKey).map(key => (
-          <View key={key} style={styles.group}>
-            <Text variant="label" role="heading">
-              {t(`trails.filterGroups.${key}`)}
-            </Text>
-            <ChipGroup>{renderChips(key)}</ChipGroup>
-          </View>
+        {optionsByKey.activities.map(({value, ...chipProps}) => (
+          <Chip
+            key={value}
+            {...chipProps}
+            isSelected={filters.activities.includes(value)}
+            onPress={() =>
+              onChange(toggleFilterValue(filters, 'activities', value))
+            }
+          />
         ))}
-      </Sheet>
+      </ChipRow>
+      <FilterSheet
+        isVisible={isSheetVisible}
+        groups={groups}
+        filters={filters}
+        emptyFilters={EMPTY_TRAIL_FILTERS}
+        closeLabel={t('trails.show', {count: matchCount})}
+        onChange={onChange}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {paddingTop: SPACING.lg},
-  group: {gap: SPACING.sm},
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-  action: {flexGrow: 1, flexShrink: 1},
 });

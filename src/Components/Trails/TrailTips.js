@@ -8,20 +8,16 @@ import {selectIsOnline} from '../../Reducers/deviceSlice';
 import {selectOwnTips} from '../../Reducers/ownTipsSlice';
 import {selectProfile} from '../../Reducers/profileSlice';
 import {requestTips, selectTipList} from '../../Reducers/trailTipsSlice';
-import {describeFailure} from '../../Services/formatting';
 import {ROUTES} from '../../Services/routeNames';
-import {RADII} from '../../Theme/layout';
 import {Button} from '../Common/Button';
-import {Notice} from '../Common/Notice';
 import {Section} from '../Common/Section';
-import {Skeleton, SkeletonBlock} from '../Common/Skeleton';
 import {Text} from '../Common/Text';
+import {LoadFailureNotice, PostsSkeleton} from '../Members/PostStates';
 import {TipCard} from './TipCard';
 
 /** The member's own tips come from their records, so that an edit shows before it has synced. */
 export function TrailTips({trailId}) {
-  const locale = useLocale();
-  const {t} = locale;
+  const {t} = useLocale();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
@@ -63,20 +59,12 @@ export function TrailTips({trailId}) {
       {otherTips?.length === 0 && ownTips.length === 0 && !failure && (
         <Text color="textSecondary">{t('tips.empty')}</Text>
       )}
-      {!tips && !failure && (
-        <Skeleton>
-          <SkeletonBlock height={72} borderRadius={RADII.card} />
-        </Skeleton>
-      )}
+      {!tips && !failure && <PostsSkeleton />}
       {failure && (
-        <Notice
-          icon="cloud-offline-outline"
+        <LoadFailureNotice
           title={t('tips.loadFailed')}
-          message={describeFailure(failure, locale)}
-          action={{
-            label: t('common.retry'),
-            onPress: () => dispatch(requestTips({trailId})),
-          }}
+          failure={failure}
+          onRetry={() => dispatch(requestTips({trailId}))}
         />
       )}
       {nextCursor && !failure && (

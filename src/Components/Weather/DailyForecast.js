@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
-import {selectLocalTime} from '../../Reducers/regionSelectors';
+import {selectToday} from '../../Reducers/regionSelectors';
 import {
   capitalize,
   formatRelativeDay,
@@ -65,7 +65,7 @@ function DayRow({entry, today}) {
 
 export function DailyForecast({forecast}) {
   const {t} = useLocale();
-  const today = useSelector(selectLocalTime).day;
+  const today = useSelector(selectToday);
   const days = listUpcomingDays(forecast, today);
   if (days.length === 0) {
     return null;

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useLocale} from '../../Hooks/useLocale';
-import {selectLocalTime} from '../../Reducers/regionSelectors';
+import {selectToday} from '../../Reducers/regionSelectors';
 import {getSeaSeason} from '../../Services/sea';
 import {SPACING} from '../../Theme/layout';
 import {FLAG_COLORS} from '../../Theme/weatherTheme';
@@ -22,7 +22,7 @@ function Flag({colors: [upperColor, lowerColor]}) {
 /** The season's rip-current advice and what the flags mean. It never calls a beach safe. */
 export function SeaGuidance() {
   const {t} = useLocale();
-  const season = getSeaSeason(useSelector(selectLocalTime).day);
+  const season = getSeaSeason(useSelector(selectToday));
 
   return (
     <Section title={t('sea.beforeYouSwim')}>

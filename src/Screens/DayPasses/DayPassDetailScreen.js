@@ -7,11 +7,11 @@ import {Notice} from '../../Components/Common/Notice';
 import {Section} from '../../Components/Common/Section';
 import {DayPassFacts} from '../../Components/DayPasses/DayPassFacts';
 import {DayPassPrice} from '../../Components/DayPasses/DayPassPrice';
+import {DetailActions} from '../../Components/Detail/DetailActions';
 import {DetailHeading} from '../../Components/Detail/DetailHeading';
 import {DetailLayout} from '../../Components/Detail/DetailLayout';
 import {Gallery} from '../../Components/Detail/Gallery';
 import {NotFoundScreen} from '../../Components/Detail/NotFoundScreen';
-import {ListingActions} from '../../Components/Listings/ListingActions';
 import {VenueSection} from '../../Components/Listings/VenueSection';
 import {useAreaName} from '../../Hooks/useAreaName';
 import {useHandoff} from '../../Hooks/useHandoff';
@@ -45,7 +45,7 @@ export function DayPassDetailScreen({route: {params}}) {
       title={venue.name}
       cover={<Gallery photos={photos} illustration={illustration} />}
       actions={
-        <ListingActions
+        <DetailActions
           targetType="daypass"
           targetId={dayPass.id}
           name={venue.name}

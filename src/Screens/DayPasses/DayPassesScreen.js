@@ -13,7 +13,7 @@ import {ListingList} from '../../Components/Listings/ListingList';
 import {NoListings} from '../../Components/Listings/NoListings';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectDayPasses} from '../../Reducers/listingSelectors';
-import {selectLocalTime} from '../../Reducers/regionSelectors';
+import {selectToday} from '../../Reducers/regionSelectors';
 import {
   EMPTY_DAY_PASS_FILTERS,
   filterDayPasses,
@@ -24,7 +24,7 @@ import {DAY_PASS_THEMES} from '../../Theme/listingTheme';
 export function DayPassesScreen() {
   const {t} = useLocale();
   const dayPasses = useSelector(selectDayPasses);
-  const today = useSelector(selectLocalTime).day;
+  const today = useSelector(selectToday);
   const [filters, setFilters] = useState(EMPTY_DAY_PASS_FILTERS);
   const updateFilters = changes => setFilters({...filters, ...changes});
   const categoryOptions = Object.entries(DAY_PASS_THEMES).map(

@@ -4,6 +4,7 @@ import {MeetupRow} from '../../Components/Chats/MeetupRow';
 import {ActionBar} from '../../Components/Common/ActionBar';
 import {Notice} from '../../Components/Common/Notice';
 import {Text} from '../../Components/Common/Text';
+import {DetailActions} from '../../Components/Detail/DetailActions';
 import {DetailHeading} from '../../Components/Detail/DetailHeading';
 import {DetailLayout} from '../../Components/Detail/DetailLayout';
 import {Gallery} from '../../Components/Detail/Gallery';
@@ -11,7 +12,6 @@ import {KeyFacts} from '../../Components/Detail/KeyFacts';
 import {NotFoundScreen} from '../../Components/Detail/NotFoundScreen';
 import {AlcoholBanNotice} from '../../Components/Events/AlcoholBanNotice';
 import {EventFacts} from '../../Components/Events/EventFacts';
-import {ListingActions} from '../../Components/Listings/ListingActions';
 import {VenueSection} from '../../Components/Listings/VenueSection';
 import {DirectionsSheet} from '../../Components/Map/DirectionsSheet';
 import {useAreaName} from '../../Hooks/useAreaName';
@@ -59,7 +59,7 @@ export function EventDetailScreen({route: {params}}) {
       title={event.title}
       cover={<Gallery photos={photos} illustration={illustration} />}
       actions={
-        <ListingActions
+        <DetailActions
           targetType="event"
           targetId={event.id}
           name={event.title}

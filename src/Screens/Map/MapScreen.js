@@ -20,7 +20,7 @@ import {
 import {MapSearch} from '../../Components/Map/MapSearch';
 import {MissingMapNotice} from '../../Components/Map/MissingMapNotice';
 import {useMapPins} from '../../Components/Map/useMapPins';
-import {FilterSheet} from '../../Components/Places/FilterSheet';
+import {PlaceFilterSheet} from '../../Components/Places/PlaceFilterSheet';
 import {useFilteredPlaces} from '../../Hooks/useFilteredPlaces';
 import {useHasMapTiles} from '../../Hooks/useHasMapTiles';
 import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
@@ -140,7 +140,7 @@ function RegionMap({navigation}) {
           </MapOverlayInset>
         </MapSearch>
       </MapOverlay>
-      <FilterSheet
+      <PlaceFilterSheet
         isVisible={isFilterSheetVisible}
         filters={filters}
         matchCount={matches.length}

@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {ActionBar} from '../../Components/Common/ActionBar';
+import {DeleteButton} from '../../Components/Common/DeleteButton';
 import {DiscardGuard} from '../../Components/Common/DiscardGuard';
 import {Screen, ScreenScroll} from '../../Components/Common/Screen';
 import {ScreenHeader} from '../../Components/Common/ScreenHeader';
 import {Text} from '../../Components/Common/Text';
 import {TextField} from '../../Components/Common/TextField';
-import {DeleteButton} from '../../Components/Money/DeleteButton';
 import {useHomeMoney} from '../../Hooks/useHomeMoney';
 import {useLeaveAfterSave} from '../../Hooks/useLeaveAfterSave';
 import {useLocale} from '../../Hooks/useLocale';
@@ -20,8 +20,8 @@ import {
 import {parseAmount} from '../../Services/Money/amountInput';
 import {MAX_TRIP_NAME_LENGTH} from '../../Services/Money/budget';
 import {BAHT} from '../../Services/Money/currencies';
-import {toSingleLine} from '../../Services/Plan/edits';
 import {ROUTES} from '../../Services/routeNames';
+import {toSingleLine} from '../../Services/singleLine';
 
 /** Route params: `tripId` to edit a budget instead of starting one. */
 export function BudgetFormScreen({navigation, route}) {

@@ -3,6 +3,7 @@ import {useSelector} from 'react-redux';
 
 import {SyncNotice} from '../../Components/Account/SyncNotice';
 import {ActionBar} from '../../Components/Common/ActionBar';
+import {FailureNotice} from '../../Components/Common/FailureNotice';
 import {IconButton} from '../../Components/Common/IconButton';
 import {PullToRefresh} from '../../Components/Common/PullToRefresh';
 import {Screen, ScreenScroll} from '../../Components/Common/Screen';
@@ -12,7 +13,6 @@ import {StateView} from '../../Components/Common/StateView';
 import {BudgetCard} from '../../Components/Money/BudgetCard';
 import {ExpenseDay} from '../../Components/Money/ExpenseDay';
 import {MoneyTools} from '../../Components/Money/MoneyTools';
-import {RefusalNotice} from '../../Components/Money/RefusalNotice';
 import {useHandoff} from '../../Hooks/useHandoff';
 import {useLocale} from '../../Hooks/useLocale';
 import {
@@ -91,7 +91,10 @@ export function BudgetScreen({
         refreshControl={<PullToRefresh />}
         ListHeaderComponent={
           <View style={styles.summary}>
-            <RefusalNotice failure={trip.failure} />
+            <FailureNotice
+              title={t('budget.notBackedUp')}
+              failure={trip.failure}
+            />
             <BudgetCard trip={trip} />
             <MoneyTools />
             <SyncNotice />

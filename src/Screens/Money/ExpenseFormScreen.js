@@ -4,14 +4,14 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {ActionBar} from '../../Components/Common/ActionBar';
 import {Chip, ChipGroup} from '../../Components/Common/Chip';
+import {DeleteButton} from '../../Components/Common/DeleteButton';
 import {DiscardGuard} from '../../Components/Common/DiscardGuard';
+import {FailureNotice} from '../../Components/Common/FailureNotice';
 import {Screen, ScreenScroll} from '../../Components/Common/Screen';
 import {ScreenHeader} from '../../Components/Common/ScreenHeader';
 import {Text} from '../../Components/Common/Text';
 import {TextField} from '../../Components/Common/TextField';
 import {AmountField} from '../../Components/Money/AmountField';
-import {DeleteButton} from '../../Components/Money/DeleteButton';
-import {RefusalNotice} from '../../Components/Money/RefusalNotice';
 import {PickerField} from '../../Components/Plan/PickerField';
 import {useExpenseForm} from '../../Hooks/useExpenseForm';
 import {useLeaveAfterSave} from '../../Hooks/useLeaveAfterSave';
@@ -63,7 +63,10 @@ export function ExpenseFormScreen({navigation, route: {params}}) {
         subtitle={trip?.name}
       />
       <ScreenScroll>
-        <RefusalNotice failure={savedExpense?.failure} />
+        <FailureNotice
+          title={t('budget.notBackedUp')}
+          failure={savedExpense?.failure}
+        />
         <AmountField
           form={form}
           savedExpense={savedExpense}

@@ -6,8 +6,8 @@ import {RoleField} from '../../Components/Account/RoleField';
 import {ActionBar} from '../../Components/Common/ActionBar';
 import {RowGroup} from '../../Components/Common/Card';
 import {DiscardGuard} from '../../Components/Common/DiscardGuard';
+import {FailureNotice} from '../../Components/Common/FailureNotice';
 import {ListRow} from '../../Components/Common/ListRow';
-import {Notice} from '../../Components/Common/Notice';
 import {Screen, ScreenScroll} from '../../Components/Common/Screen';
 import {ScreenHeader} from '../../Components/Common/ScreenHeader';
 import {TextField} from '../../Components/Common/TextField';
@@ -19,13 +19,11 @@ import {
   updateProfile,
 } from '../../Reducers/profileSlice';
 import {getCountryName} from '../../Services/countries';
-import {describeFailure} from '../../Services/formatting';
 
 const MAX_DISPLAY_NAME_LENGTH = 50;
 
 function ProfileForm({profile, onSaved}) {
-  const locale = useLocale();
-  const {t, language} = locale;
+  const {t, language} = useLocale();
   const dispatch = useDispatch();
   const rejectedEdit = useSelector(selectRejectedProfileEdit);
   const initialValues = {...profile, ...rejectedEdit?.update};
@@ -56,11 +54,9 @@ function ProfileForm({profile, onSaved}) {
     <>
       <ScreenScroll>
         {rejectedEdit && (
-          <Notice
-            tone="danger"
-            icon="alert-circle-outline"
+          <FailureNotice
             title={t('profile.rejected')}
-            message={describeFailure(rejectedEdit.failure, locale)}
+            failure={rejectedEdit.failure}
           />
         )}
         <AvatarEditor profile={profile} />
@@ -100,8 +96,8 @@ function ProfileForm({profile, onSaved}) {
       />
       <CountrySheet
         isVisible={isCountrySheetVisible}
-        selectedCode={homeCountry}
-        onSelect={setHomeCountry}
+        value={homeCountry}
+        onChange={setHomeCountry}
         onClose={() => setIsCountrySheetVisible(false)}
       />
       <DiscardGuard hasUnsavedChanges={isChanged && !isLeaving} />

@@ -1,79 +1,61 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {FavouriteButton} from '../../Components/Cards/FavouriteButton';
 import {ActionBar} from '../../Components/Common/ActionBar';
-import {IconButton} from '../../Components/Common/IconButton';
 import {Notice} from '../../Components/Common/Notice';
 import {Text} from '../../Components/Common/Text';
+import {DetailActions} from '../../Components/Detail/DetailActions';
 import {DetailLayout} from '../../Components/Detail/DetailLayout';
 import {Gallery} from '../../Components/Detail/Gallery';
 import {KeyFacts} from '../../Components/Detail/KeyFacts';
 import {NotFoundScreen} from '../../Components/Detail/NotFoundScreen';
 import {DirectionsSheet} from '../../Components/Map/DirectionsSheet';
 import {MiniMap} from '../../Components/Map/MiniMap';
+import {buildPlaceLocation} from '../../Components/Map/placeLocation';
 import {NearbyPlaces} from '../../Components/Places/NearbyPlaces';
 import {PlaceFacts} from '../../Components/Places/PlaceFacts';
 import {PlaceHeading} from '../../Components/Places/PlaceHeading';
 import {AddToTripButton} from '../../Components/Plan/AddToTripButton';
 import {ReviewsSection} from '../../Components/Reviews/ReviewsSection';
-import {useHandoff} from '../../Hooks/useHandoff';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectPlace} from '../../Reducers/placeSelectors';
 import {joinDetails} from '../../Services/formatting';
 import {buildMapUrl} from '../../Services/links';
-import {getDisplayName, getSecondaryName} from '../../Services/names';
+import {getSecondaryName} from '../../Services/names';
 import {listKeyFacts} from '../../Services/placeFacts';
 import {ROUTES} from '../../Services/routeNames';
-import {CATEGORY_THEMES} from '../../Theme/categoryTheme';
 import {pickPlaceIllustration} from '../../Theme/illustrations';
 
 /** Route params: `placeId`. */
 export function PlaceDetailScreen({navigation, route}) {
   const locale = useLocale();
   const {t, language} = locale;
-  const {shareText} = useHandoff();
   const place = useSelector(state => selectPlace(state, route.params.placeId));
   const [isDirectionsVisible, setIsDirectionsVisible] = useState(false);
   if (!place) {
     return <NotFoundScreen />;
   }
 
-  const name = getDisplayName(place, language);
+  const location = buildPlaceLocation(place, language);
+  const {name} = location;
   const illustration = pickPlaceIllustration(place);
-  const {icon, color} = CATEGORY_THEMES[place.category];
-  const location = {
-    name,
-    lat: place.lat,
-    lng: place.lng,
-    icon,
-    color,
-    isBoatOnly: place.isBoatOnly,
-  };
-  const sharePlace = () =>
-    shareText(
-      `${joinDetails(name, getSecondaryName(place, language))}\n${buildMapUrl(place)}`,
-    );
+  const shareMessage = [
+    joinDetails(name, getSecondaryName(place, language)),
+    buildMapUrl(place),
+  ].join('\n');
 
   return (
     <DetailLayout
       title={name}
       cover={<Gallery photos={place.photos} illustration={illustration} />}
       actions={
-        <>
-          <IconButton
-            variant="floating"
-            icon="share-outline"
-            label={t('common.share')}
-            onPress={sharePlace}
-          />
-          <FavouriteButton
-            targetType="place"
-            targetId={place.id}
-            name={name}
-            photo={place.photos?.[0]}
-            illustration={illustration}
-          />
-        </>
+        <DetailActions
+          targetType="place"
+          targetId={place.id}
+          name={name}
+          photo={place.photos?.[0]}
+          illustration={illustration}
+          shareMessage={shareMessage}
+        />
       }
       intro={
         <>

@@ -14,7 +14,7 @@ import {
   NIGHTLIFE_CATEGORIES,
 } from '../../Components/Events/AlcoholBanNotice';
 import {FilterBar} from '../../Components/Places/FilterBar';
-import {FilterSheet} from '../../Components/Places/FilterSheet';
+import {PlaceFilterSheet} from '../../Components/Places/PlaceFilterSheet';
 import {PlaceList} from '../../Components/Places/PlaceList';
 import {ResultBar} from '../../Components/Places/ResultBar';
 import {useFilteredPlaces} from '../../Hooks/useFilteredPlaces';
@@ -112,7 +112,7 @@ export function PlaceListScreen({navigation, route: {params = {}}}) {
           ListHeaderComponent={notices}
           ListEmptyComponent={emptyView}
         />
-        <FilterSheet
+        <PlaceFilterSheet
           isVisible={isSheetVisible}
           filters={filters}
           matchCount={matches.length}

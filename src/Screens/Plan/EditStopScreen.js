@@ -24,10 +24,10 @@ import {
   MAX_NOTE_LENGTH,
   findStopLocation,
   stepDuration,
-  toSingleLine,
   updateStop,
 } from '../../Services/Plan/edits';
 import {buildTimeline} from '../../Services/Plan/timeline';
+import {toSingleLine} from '../../Services/singleLine';
 import {SPACING} from '../../Theme/layout';
 
 function StopForm({itinerary, location, onDone}) {

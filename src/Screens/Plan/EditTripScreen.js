@@ -14,13 +14,10 @@ import {useLocale} from '../../Hooks/useLocale';
 import {useSaveItinerary} from '../../Hooks/useSaveItinerary';
 import {selectRegion} from '../../Reducers/regionSelectors';
 import {MAX_TITLE_LENGTH} from '../../Services/Plan/choices';
-import {
-  changeDates,
-  countStopsBeyond,
-  toSingleLine,
-} from '../../Services/Plan/edits';
+import {changeDates, countStopsBeyond} from '../../Services/Plan/edits';
 import {getTripTitle} from '../../Services/Plan/planText';
 import {countDays, findDatesError} from '../../Services/Plan/tripDates';
+import {toSingleLine} from '../../Services/singleLine';
 
 function TripForm({itinerary, onDone}) {
   const locale = useLocale();

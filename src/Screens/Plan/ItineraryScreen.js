@@ -12,7 +12,7 @@ import {ItineraryGate} from '../../Components/Plan/ItineraryGate';
 import {TripSheet} from '../../Components/Plan/TripSheet';
 import {useIsNarrowScreen} from '../../Hooks/useIsNarrowScreen';
 import {useLocale} from '../../Hooks/useLocale';
-import {selectLocalTime, selectRegion} from '../../Reducers/regionSelectors';
+import {selectRegion, selectToday} from '../../Reducers/regionSelectors';
 import {hideToast} from '../../Reducers/toastSlice';
 import {formatTripDates, getTripTitle} from '../../Services/Plan/planText';
 import {countDays, findDayIndex} from '../../Services/Plan/tripDates';
@@ -23,7 +23,7 @@ function ItineraryView({itinerary, navigation}) {
   const {t, language} = locale;
   const dispatch = useDispatch();
   const region = useSelector(selectRegion);
-  const today = useSelector(state => selectLocalTime(state).day);
+  const today = useSelector(selectToday);
   const [chosenDayIndex, setChosenDayIndex] = useState(null);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const isNarrow = useIsNarrowScreen();

@@ -14,7 +14,7 @@ import {StarterIdeas} from '../../Components/Plan/StarterIdeas';
 import {TripCard} from '../../Components/Plan/TripCard';
 import {useLocale} from '../../Hooks/useLocale';
 import {selectItineraries} from '../../Reducers/itinerariesSlice';
-import {selectLocalTime} from '../../Reducers/regionSelectors';
+import {selectToday} from '../../Reducers/regionSelectors';
 import {parseIsoDate} from '../../Services/localTime';
 import {MAX_ITINERARY_COUNT} from '../../Services/Plan/choices';
 import {ROUTES} from '../../Services/routeNames';
@@ -26,7 +26,7 @@ const renderTrip = itinerary => (
 function TripList({navigation}) {
   const {t} = useLocale();
   const itineraries = useSelector(selectItineraries);
-  const today = useSelector(state => selectLocalTime(state).day);
+  const today = useSelector(selectToday);
   const hasEnded = ({endDate}) => parseIsoDate(endDate) < today;
   const pastTrips = itineraries.filter(hasEnded).reverse();
 

@@ -17,7 +17,7 @@ import {useLocale} from '../../Hooks/useLocale';
 import {useRequireSignIn} from '../../Hooks/useRequireSignIn';
 import {selectIsOnline} from '../../Reducers/deviceSlice';
 import {saveItinerary, selectItinerary} from '../../Reducers/itinerariesSlice';
-import {selectLocalTime, selectRegion} from '../../Reducers/regionSelectors';
+import {selectRegion, selectToday} from '../../Reducers/regionSelectors';
 import {getDisplayName} from '../../Services/names';
 import {
   PACES,
@@ -36,7 +36,7 @@ export function TripFormScreen({navigation, route: {params = {}}}) {
   const scrollRef = useRef(null);
   const region = useSelector(selectRegion);
   const isOnline = useSelector(selectIsOnline);
-  const today = useSelector(state => selectLocalTime(state).day);
+  const today = useSelector(selectToday);
   const itinerary = useSelector(state =>
     selectItinerary(state, params.itineraryId),
   );
@@ -44,7 +44,7 @@ export function TripFormScreen({navigation, route: {params = {}}}) {
     () => itinerary ?? {...buildDefaultChoices(today), ...params.choices},
   );
   const [choices, setChoices] = useState(initialChoices);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isLeaving, leave] = useLeaveAfterSave();
   const updateChoices = changes => setChoices({...choices, ...changes});
   const datesError = findDatesError(choices);
@@ -66,7 +66,7 @@ export function TripFormScreen({navigation, route: {params = {}}}) {
   }
 
   function submitForm() {
-    setIsSubmitted(true);
+    setHasSubmitted(true);
     if (interestsError || datesError) {
       scrollRef.current.scrollTo({y: 0, animated: false});
       return;
@@ -100,7 +100,7 @@ export function TripFormScreen({navigation, route: {params = {}}}) {
         <InterestsField
           interests={choices.interests}
           error={
-            isSubmitted &&
+            hasSubmitted &&
             interestsError &&
             t(`plan.form.errors.${interestsError}`)
           }

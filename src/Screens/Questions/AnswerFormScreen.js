@@ -13,7 +13,7 @@ import {getAnswerDraftKey} from '../../Services/questions';
 export function AnswerFormScreen({navigation, route}) {
   const {t} = useLocale();
   const {questionId, questionTitle, answer} = route.params;
-  const [isValidated, setIsValidated] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   const draft = usePostDraft({
     draftKey: getAnswerDraftKey(questionId, answer?.id),
     initialPost: {questionId, body: '', ...answer},
@@ -29,7 +29,7 @@ export function AnswerFormScreen({navigation, route}) {
       <DraftForm
         draft={draft}
         submitLabel={answer ? t('common.save') : t('questions.postAnswer')}
-        onSubmit={hasError ? () => setIsValidated(true) : draft.publish}>
+        onSubmit={hasError ? () => setHasSubmitted(true) : draft.publish}>
         <Text variant="subheading">{questionTitle}</Text>
         <PostTextField
           multiline
@@ -37,7 +37,7 @@ export function AnswerFormScreen({navigation, route}) {
           placeholder={t('questions.answerPlaceholder')}
           value={draft.post.body}
           limits={ANSWER_BODY_LIMITS}
-          isValidated={isValidated}
+          hasSubmitted={hasSubmitted}
           onChangeText={body => draft.update({body})}
         />
       </DraftForm>

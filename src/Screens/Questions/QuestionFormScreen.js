@@ -20,7 +20,7 @@ const EMPTY_QUESTION = {title: '', body: '', tags: []};
 export function QuestionFormScreen({navigation, route}) {
   const {t} = useLocale();
   const question = route.params?.question;
-  const [isValidated, setIsValidated] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   const draft = usePostDraft({
     draftKey: getQuestionDraftKey(question?.id),
     initialPost: question ?? EMPTY_QUESTION,
@@ -42,13 +42,13 @@ export function QuestionFormScreen({navigation, route}) {
       <DraftForm
         draft={draft}
         submitLabel={question ? t('common.save') : t('questions.postQuestion')}
-        onSubmit={hasError ? () => setIsValidated(true) : draft.publish}>
+        onSubmit={hasError ? () => setHasSubmitted(true) : draft.publish}>
         <PostTextField
           label={t('posts.own.question')}
           placeholder={t('questions.titlePlaceholder')}
           value={title}
           limits={QUESTION_TITLE_LIMITS}
-          isValidated={isValidated}
+          hasSubmitted={hasSubmitted}
           onChangeText={text => draft.update({title: text})}
         />
         <PostTextField

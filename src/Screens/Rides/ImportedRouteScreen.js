@@ -64,7 +64,7 @@ function ImportedRouteDetail({name, points, onDelete}) {
         isVisible={isDeleteVisible}
         title={t('gpx.deleteTitle')}
         message={t('gpx.deleteMessage')}
-        confirmLabel={t('rides.confirmDelete')}
+        confirmLabel={t('common.delete')}
         onConfirm={onDelete}
         onClose={() => setIsDeleteVisible(false)}
       />

@@ -2,8 +2,8 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {ActionBar} from '../../Components/Common/ActionBar';
 import {RowGroup} from '../../Components/Common/Card';
+import {FailureNotice} from '../../Components/Common/FailureNotice';
 import {IconButton} from '../../Components/Common/IconButton';
-import {Notice} from '../../Components/Common/Notice';
 import {DetailHeading} from '../../Components/Detail/DetailHeading';
 import {FactRow} from '../../Components/Detail/FactRow';
 import {NotFoundScreen} from '../../Components/Detail/NotFoundScreen';
@@ -16,7 +16,6 @@ import {useTrackPoints} from '../../Hooks/useTrackPoints';
 import {selectRegion} from '../../Reducers/regionSelectors';
 import {saveRide, selectRide, selectRides} from '../../Reducers/ridesSlice';
 import {selectTrail} from '../../Reducers/trailSelectors';
-import {describeFailure} from '../../Services/formatting';
 import {ROUTES} from '../../Services/routeNames';
 import {
   GPX_MIME_TYPE,
@@ -96,18 +95,14 @@ export function RideDetailScreen({navigation, route: {params}}) {
       }
       details={
         <>
-          {ride.failure && (
-            <Notice
-              tone="danger"
-              icon="alert-circle-outline"
-              title={t('rides.refused')}
-              message={describeFailure(ride.failure, locale)}
-              action={{
-                label: t('common.retry'),
-                onPress: () => dispatch(saveRide(ride)),
-              }}
-            />
-          )}
+          <FailureNotice
+            title={t('rides.refused')}
+            failure={ride.failure}
+            action={{
+              label: t('common.retry'),
+              onPress: () => dispatch(saveRide(ride)),
+            }}
+          />
           <RowGroup>
             <FactRow
               icon="speedometer-outline"

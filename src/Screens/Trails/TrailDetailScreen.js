@@ -3,8 +3,8 @@ import {useSelector} from 'react-redux';
 
 import {Notice} from '../../Components/Common/Notice';
 import {Text} from '../../Components/Common/Text';
+import {DetailActions} from '../../Components/Detail/DetailActions';
 import {NotFoundScreen} from '../../Components/Detail/NotFoundScreen';
-import {ListingActions} from '../../Components/Listings/ListingActions';
 import {ReviewsSection} from '../../Components/Reviews/ReviewsSection';
 import {NavigateBar} from '../../Components/Trails/NavigateBar';
 import {RoutePlanning} from '../../Components/Trails/RoutePlanning';
@@ -39,7 +39,7 @@ function TrailDetail({trail}) {
       heading={<TrailHeading trail={trail} />}
       metrics={listRouteMetrics(route.statistics, route.minutes, locale)}
       actions={
-        <ListingActions
+        <DetailActions
           targetType="trail"
           targetId={id}
           name={name}

@@ -1,18 +1,16 @@
 import {useState} from 'react';
-import uuid from 'react-native-uuid';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {ActionBar} from '../../Components/Common/ActionBar';
-import {Button} from '../../Components/Common/Button';
-import {ConfirmSheet} from '../../Components/Common/ConfirmSheet';
+import {DeleteButton} from '../../Components/Common/DeleteButton';
 import {DiscardGuard} from '../../Components/Common/DiscardGuard';
 import {Screen, ScreenScroll} from '../../Components/Common/Screen';
 import {ScreenHeader} from '../../Components/Common/ScreenHeader';
 import {Text} from '../../Components/Common/Text';
 import {TextField} from '../../Components/Common/TextField';
-import {useAdapters} from '../../Hooks/useAdapters';
 import {useLeaveAfterSave} from '../../Hooks/useLeaveAfterSave';
 import {useLocale} from '../../Hooks/useLocale';
+import {useRecordIdentity} from '../../Hooks/useRecordIdentity';
 import {removeTip, saveTip, selectOwnTip} from '../../Reducers/ownTipsSlice';
 import {selectTrail} from '../../Reducers/trailSelectors';
 
@@ -22,24 +20,18 @@ const MAX_BODY_LENGTH = 500;
 export function TrailTipScreen({navigation, route: {params}}) {
   const {t} = useLocale();
   const dispatch = useDispatch();
-  const {clock} = useAdapters();
   const {trailId, tipId} = params;
   const trail = useSelector(state => selectTrail(state, trailId));
   const tip = useSelector(state => selectOwnTip(state, tipId));
+  const identity = useRecordIdentity(tip);
   const [body, setBody] = useState(tip?.body ?? '');
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [isDeleteVisible, setIsDeleteVisible] = useState(false);
   const [isLeaving, leave] = useLeaveAfterSave();
 
   function handleSave() {
     setHasSubmitted(true);
     if (body.trim() && !isLeaving) {
-      const identity = tip ?? {
-        id: uuid.v4(),
-        trailId,
-        createdAt: new Date(clock.getNowMs()).toISOString(),
-      };
-      dispatch(saveTip({...identity, body: body.trim()}));
+      dispatch(saveTip({...tip, ...identity, trailId, body: body.trim()}));
       leave(navigation.goBack);
     }
   }
@@ -75,12 +67,11 @@ export function TrailTipScreen({navigation, route: {params}}) {
           })}
         </Text>
         {tip && (
-          <Button
-            isSmall
-            variant="danger"
-            icon="trash-outline"
+          <DeleteButton
             label={t('tips.delete')}
-            onPress={() => setIsDeleteVisible(true)}
+            title={t('tips.deleteTitle')}
+            message={t('tips.deleteMessage')}
+            onDelete={handleDelete}
           />
         )}
       </ScreenScroll>
@@ -89,14 +80,6 @@ export function TrailTipScreen({navigation, route: {params}}) {
           label: t(tipId ? 'common.save' : 'tips.post'),
           onPress: handleSave,
         }}
-      />
-      <ConfirmSheet
-        isVisible={isDeleteVisible}
-        title={t('tips.deleteTitle')}
-        message={t('tips.deleteMessage')}
-        confirmLabel={t('rides.confirmDelete')}
-        onConfirm={handleDelete}
-        onClose={() => setIsDeleteVisible(false)}
       />
       <DiscardGuard
         hasUnsavedChanges={body !== (tip?.body ?? '') && !isLeaving}

@@ -1,17 +1,17 @@
 import {useLocale} from '../../Hooks/useLocale';
 import {describeFailure} from '../../Services/formatting';
-import {Notice} from '../Common/Notice';
+import {Notice} from './Notice';
 
-/** Says why the server refused a record that is still on the phone. */
-export function RefusalNotice({failure}) {
+/** Says why a write failed. Renders nothing without a `failure`; other props go to Notice. */
+export function FailureNotice({failure, ...noticeProps}) {
   const locale = useLocale();
 
   return failure ? (
     <Notice
       tone="danger"
       icon="alert-circle-outline"
-      title={locale.t('budget.notBackedUp')}
       message={describeFailure(failure, locale)}
+      {...noticeProps}
     />
   ) : null;
 }

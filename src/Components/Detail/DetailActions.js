@@ -4,7 +4,7 @@ import {FavouriteButton} from '../Cards/FavouriteButton';
 import {IconButton} from '../Common/IconButton';
 
 /** The share and save buttons over a detail's cover. Other props go to FavouriteButton. */
-export function ListingActions({shareMessage, ...favouriteProps}) {
+export function DetailActions({shareMessage, ...favouriteProps}) {
   const {t} = useLocale();
   const {shareText} = useHandoff();
 

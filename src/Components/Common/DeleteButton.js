@@ -1,8 +1,8 @@
 import {useState} from 'react';
 
 import {useLocale} from '../../Hooks/useLocale';
-import {Button} from '../Common/Button';
-import {ConfirmSheet} from '../Common/ConfirmSheet';
+import {Button} from './Button';
+import {ConfirmSheet} from './ConfirmSheet';
 
 /** Calls `onDelete` after a confirmation. */
 export function DeleteButton({label, title, message, onDelete}) {
@@ -22,7 +22,7 @@ export function DeleteButton({label, title, message, onDelete}) {
         isVisible={isConfirming}
         title={title}
         message={message}
-        confirmLabel={t('budget.confirmDelete')}
+        confirmLabel={t('common.delete')}
         onConfirm={onDelete}
         onClose={() => setIsConfirming(false)}
       />

@@ -1,18 +1,12 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
-import {useFilterOptions} from '../../Hooks/useFilterOptions';
 import {useLocale} from '../../Hooks/useLocale';
-import {selectLocalTime, selectRegion} from '../../Reducers/regionSelectors';
-import {formatClockTime} from '../../Services/formatting';
-import {getDisplayName} from '../../Services/names';
-import {EMPTY_FILTERS, toggleFilterValue} from '../../Services/placeFilters';
+import {toggleFilterValue} from '../../Services/placeFilters';
 import {SPACING} from '../../Theme/layout';
-import {Button} from '../Common/Button';
-import {Chip, ChipGroup} from '../Common/Chip';
-import {Sheet} from '../Common/Sheet';
-import {SwitchRow} from '../Common/SwitchRow';
-import {Text} from '../Common/Text';
+import {Button} from './Button';
+import {Chip, ChipGroup} from './Chip';
+import {Sheet} from './Sheet';
+import {Text} from './Text';
 
 const COLLAPSED_OPTION_COUNT = 6;
 // Hiding only a chip or two would save no line.
@@ -37,10 +31,11 @@ function FilterGroup({title, options, selectedValues, onToggle}) {
         {title}
       </Text>
       <ChipGroup>
-        {visibleOptions.map(({value, label}) => (
+        {visibleOptions.map(({value, label, ...iconProps}) => (
           <Chip
             key={value}
             label={label}
+            {...iconProps}
             isSelected={selectedValues.includes(value)}
             onPress={() => onToggle(value)}
           />
@@ -58,31 +53,30 @@ function FilterGroup({title, options, selectedValues, onToggle}) {
   );
 }
 
-/** Each change applies at once, so `matchCount` is always that of the list behind the sheet. */
+/**
+ * Chips for each of `groups`, `{key, title, options}`, whose selected values are `filters[key]`.
+ * Each change applies at once, so `closeLabel` can count the list behind the sheet.
+ */
 export function FilterSheet({
   isVisible,
+  groups,
   filters,
-  matchCount,
+  emptyFilters,
+  closeLabel,
   onChange,
   onClose,
+  children,
 }) {
-  const {t, language} = useLocale();
-  const optionsByKey = useFilterOptions();
-  const region = useSelector(selectRegion);
-  const {minute} = useSelector(selectLocalTime);
+  const {t} = useLocale();
 
   const footer = (
     <View style={styles.actions}>
       <Button
         variant="secondary"
         label={t('filters.clear')}
-        onPress={() => onChange(EMPTY_FILTERS)}
+        onPress={() => onChange(emptyFilters)}
       />
-      <Button
-        label={t('filters.show', {count: matchCount})}
-        onPress={onClose}
-        style={styles.showButton}
-      />
+      <Button label={closeLabel} onPress={onClose} style={styles.closeButton} />
     </View>
   );
 
@@ -92,19 +86,11 @@ export function FilterSheet({
       title={t('filters.title')}
       footer={footer}
       onClose={onClose}>
-      <SwitchRow
-        title={t('filters.openNow')}
-        subtitle={t('filters.timeIn', {
-          time: formatClockTime(minute),
-          region: getDisplayName(region, language),
-        })}
-        isOn={filters.isOpenNow}
-        onChange={isOpenNow => onChange({...filters, isOpenNow})}
-      />
-      {Object.entries(optionsByKey).map(([key, options]) => (
+      {children}
+      {groups.map(({key, title, options}) => (
         <FilterGroup
           key={key}
-          title={t(`filters.groups.${key}`)}
+          title={title}
           options={options}
           selectedValues={filters[key]}
           onToggle={value => onChange(toggleFilterValue(filters, key, value))}
@@ -117,5 +103,5 @@ export function FilterSheet({
 const styles = StyleSheet.create({
   group: {gap: SPACING.sm},
   actions: {flexDirection: 'row', gap: SPACING.sm},
-  showButton: {flex: 1},
+  closeButton: {flex: 1},
 });
