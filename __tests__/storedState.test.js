@@ -12,13 +12,8 @@ import {selectRides} from '../src/Reducers/ridesSlice';
 import {selectSyncEntries} from '../src/Reducers/syncQueueSlice';
 import {selectTranslationHistory} from '../src/Reducers/translationHistorySlice';
 import fixture from './fixtures/phoneState1.json';
-import {
-  createPhone,
-  launchStore,
-  signIn,
-  storeState,
-  waitUntil,
-} from './support/phone';
+import {getServerMember, signIn} from './support/member';
+import {createPhone, launchStore, storeState, waitUntil} from './support/phone';
 
 const {slices, files} = fixture;
 
@@ -75,7 +70,7 @@ test('stored chat opens with its unsent message', async () => {
 
 test('stored queue reaches the server, with the ride’s points', async () => {
   const {phone, select} = await launchFixture();
-  const member = phone.server.membersByEmail.get('emma@example.com');
+  const member = getServerMember(phone);
 
   phone.device.update({isAirplaneMode: false});
 

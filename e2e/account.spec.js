@@ -1,5 +1,6 @@
 const path = require('node:path');
 const {expect, test} = require('./support/fixtures');
+const {getOwnMember} = require('./support/members');
 
 const PHOTO_PATH = path.join(__dirname, '../src/Assets/Brand/app-icon.webp');
 
@@ -119,7 +120,7 @@ test('revoked token returns the member to the sign-in sheet', async ({
 }) => {
   await app.launchLoaded();
   await app.signIn();
-  await app.revokeToken();
+  await (await getOwnMember(app)).revokeToken();
 
   await app.restart();
 

@@ -3,13 +3,12 @@ const {randomUUID} = require('node:crypto');
 const {AppDriver} = require('./support/AppDriver');
 const {expect, test} = require('./support/fixtures');
 const {
-  createOtherMember,
-  getOwnClient,
   launchWithFriend,
   openChat,
   openMessages,
   sendText,
 } = require('./support/friends');
+const {createMember, getOwnMember} = require('./support/members');
 
 const PHOTO_PATH = path.join(
   __dirname,
@@ -31,7 +30,7 @@ test('two members become friends and chat live', async ({
   ]) {
     await driver.launchLoaded();
     await driver.signIn();
-    await (await getOwnClient(driver)).setName(name);
+    await (await getOwnMember(driver)).setName(name);
     await driver.openFromMore('Friends');
   }
   await app.page.getByRole('searchbox').fill(otherName.toLowerCase());
@@ -152,7 +151,7 @@ test('a guest signs in to join a meetup chat, and can leave it', async ({
   await app.getCard('Chillva').click();
   await app.getCard('Join meetup chat').click();
   await app.completeSignIn();
-  const member = await createOtherMember(app, 'Tom H.');
+  const member = await createMember(app, 'Tom H.');
   await app.getButton('Chat options').waitFor();
   await member.sendMessage(
     (await member.put('/meetup-chats/chillva-market')).id,

@@ -1,5 +1,5 @@
 const {expect, test} = require('./support/fixtures');
-const {createOtherMember} = require('./support/friends');
+const {createMember} = require('./support/members');
 
 test('choosing Dark overrides a phone in light mode', async ({app, page}) => {
   await app.launchLoaded();
@@ -16,8 +16,8 @@ test('choosing Dark overrides a phone in light mode', async ({app, page}) => {
 test('guest who opens a chat link signs in and continues to the chat', async ({
   app,
 }) => {
-  const self = await createOtherMember(app, 'Emma L.');
-  const friend = await createOtherMember(app, 'Nok S.');
+  const self = await createMember(app, 'Emma L.');
+  const friend = await createMember(app, 'Nok S.');
   await self.put(`/friendships/${friend.id}`);
   await friend.put(`/friendships/${self.id}`);
   const chat = await friend.put(`/direct-chats/${self.id}`);

@@ -1,7 +1,7 @@
 const {expect, test} = require('./support/fixtures');
+const {fetchOwnRecords} = require('./support/members');
 const {
   chooseStopAction,
-  fetchItineraries,
   getDayTabs,
   getStopNames,
   getStopTimes,
@@ -60,7 +60,7 @@ test('place added offline has an estimated leg, and reaches the server later', a
   await app.updateDevice({isAirplaneMode: false});
 
   await expect
-    .poll(async () => JSON.stringify(await fetchItineraries(app)))
+    .poll(async () => JSON.stringify(await fetchOwnRecords(app, 'itineraries')))
     .toContain('sarasin-bridge');
 });
 
@@ -112,7 +112,7 @@ test('deleted trip leaves the list and the server', async ({app}) => {
   await app.press('Delete');
 
   await expect(app.getHeading('Plan your first trip')).toBeVisible();
-  await expect.poll(() => fetchItineraries(app)).toEqual([]);
+  await expect.poll(() => fetchOwnRecords(app, 'itineraries')).toEqual([]);
 });
 
 for (const timezoneId of ['Etc/GMT+8', 'Etc/GMT-13']) {
@@ -126,7 +126,9 @@ for (const timezoneId of ['Etc/GMT+8', 'Etc/GMT-13']) {
       await submitTripForm(app);
 
       await expect(getDayTabs(app).first()).toHaveText('Fri 3');
-      expect((await fetchItineraries(app))[0].startDate).toBe('2027-12-03');
+      expect((await fetchOwnRecords(app, 'itineraries'))[0].startDate).toBe(
+        '2027-12-03',
+      );
     });
   });
 }
@@ -147,6 +149,6 @@ test('10/10/2570 picked in Thai is sent as 2027-10-10 and still shown as 2570', 
 
   await expect(app.getText('10–12 ต.ค. 2570').first()).toBeVisible();
   await expect
-    .poll(async () => (await fetchItineraries(app))[0]?.startDate)
+    .poll(async () => (await fetchOwnRecords(app, 'itineraries'))[0]?.startDate)
     .toBe('2027-10-10');
 });

@@ -1,11 +1,7 @@
 const {randomUUID} = require('node:crypto');
 const {expect, test} = require('./support/fixtures');
-const {
-  createAuthor,
-  openQuestion,
-  postAnswer,
-  postQuestion,
-} = require('./support/posts');
+const {createMember} = require('./support/members');
+const {openQuestion, postAnswer, postQuestion} = require('./support/posts');
 
 const buildTitle = () => `Where is pier ${randomUUID().slice(0, 8)}?`;
 const getField = (page, name) => page.getByRole('textbox', {name});
@@ -38,10 +34,10 @@ test('question drafted offline survives a restart and is posted on reconnect', a
 
 test('upvoted answer moves to the top', async ({app, page}) => {
   const title = buildTitle();
-  const nok = await createAuthor(page, 'Nok', 'local');
+  const nok = await createMember(app, 'Nok', 'local');
   const questionId = await postQuestion(nok, {title});
   await postAnswer(nok, questionId, 'Try Rassada.');
-  await postAnswer(await createAuthor(page, 'Tom'), questionId, 'Try Chalong.');
+  await postAnswer(await createMember(app, 'Tom'), questionId, 'Try Chalong.');
   await app.launchLoaded();
   await openQuestion(app, title);
 
@@ -65,7 +61,7 @@ test('member edits and deletes an answer that shows their role', async ({
   page,
 }) => {
   const title = buildTitle();
-  await postQuestion(await createAuthor(page, 'Ravi'), {title});
+  await postQuestion(await createMember(app, 'Ravi'), {title});
   await app.launchLoaded();
   await app.signIn();
   await app.openTab('More');
@@ -115,7 +111,7 @@ test('member edits and deletes a question', async ({app, page}) => {
 
 test('feed loads its next page at the end of the list', async ({app, page}) => {
   const query = buildTitle();
-  const author = await createAuthor(page, 'Mia');
+  const author = await createMember(app, 'Mia');
   for (let number = 1; number <= 21; number += 1) {
     await postQuestion(author, {title: `${query} Part ${number}.`});
   }

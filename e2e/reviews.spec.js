@@ -1,9 +1,8 @@
 const {expect, test} = require('./support/fixtures');
+const {createMember, getOwnMember} = require('./support/members');
 const {
   addReviewPhoto,
-  createAuthor,
   fillReview,
-  getSignedInAuthor,
   openReviewForm,
   postReview,
 } = require('./support/posts');
@@ -38,7 +37,7 @@ test('review that the server refuses as a second one can replace the first', asy
   app,
 }) => {
   await openReviewForm(app, 'Surin Beach');
-  await postReview(app, await getSignedInAuthor(app), 'Surin Beach', {
+  await postReview(app, await getOwnMember(app), 'Surin Beach', {
     rating: 2,
     body: 'Written on another phone.',
   });
@@ -61,7 +60,7 @@ test('review that the server refuses as a second one can replace the first', asy
 test('guest’s report is sent after signing in', async ({app, page}) => {
   const reviewId = await postReview(
     app,
-    await createAuthor(page, 'Max'),
+    await createMember(app, 'Max'),
     'Patong Beach',
     {rating: 5, body: 'Cheap jet skis, call me.'},
   );

@@ -1,4 +1,5 @@
 const {expect, test} = require('./support/fixtures');
+const {fetchOwnRecords} = require('./support/members');
 const {
   fetchTrailPositions,
   importGpx,
@@ -9,16 +10,6 @@ const {
 } = require('./support/trails');
 
 const START = {lat: 7.8206, lng: 98.3003, elevationM: 12};
-
-async function fetchOwnRecords(app, resource) {
-  const token = await app.page.evaluate(() =>
-    window.adapters.secureStorage.getItem('token'),
-  );
-  const response = await app.page.request.get(`/api/v1/${resource}`, {
-    headers: {Authorization: `Bearer ${token}`},
-  });
-  return (await response.json()).items;
-}
 
 test('recording survives a restart, syncs, and imports again from its own GPX export', async ({
   app,

@@ -6,28 +6,18 @@ import {
   selectExpense,
   selectTripExpenses,
 } from '../../src/Reducers/budgetsSlice';
-import {selectSyncEntries} from '../../src/Reducers/syncQueueSlice';
 import {buildBudgetTrip, buildExpense} from '../support/budgets';
-import {createPhone, launchStore, signIn, waitUntil} from '../support/phone';
-
-async function launchSignedIn(phoneOptions) {
-  const phone = createPhone(phoneOptions);
-  const app = await launchStore(phone);
-  await signIn(app);
-  return {
-    phone,
-    app,
-    member: phone.server.membersByEmail.get('emma@example.com'),
-  };
-}
+import {
+  getServerMember,
+  launchSignedIn,
+  waitUntilSynced,
+} from '../support/member';
+import {createPhone, waitUntil} from '../support/phone';
 
 function saveTripWithExpense(app) {
   app.dispatch(saveBudgetTrip(buildBudgetTrip()));
   app.dispatch(saveExpense(buildExpense()));
 }
-
-const waitUntilSynced = app =>
-  waitUntil(() => expect(app.select(selectSyncEntries)).toEqual([]));
 
 test('an expense saved offline reaches a second phone', async () => {
   const {phone, app} = await launchSignedIn();
@@ -36,7 +26,7 @@ test('an expense saved offline reaches a second phone', async () => {
 
   phone.device.update({isAirplaneMode: false});
   await waitUntilSynced(app);
-  const second = await launchSignedIn({server: phone.server});
+  const second = await launchSignedIn(createPhone({server: phone.server}));
 
   await waitUntil(() =>
     expect(second.app.select(selectTripExpenses, 'trip-1')).toEqual([
@@ -46,7 +36,7 @@ test('an expense saved offline reaches a second phone', async () => {
 });
 
 test('an expense is backed up after a server error on its trip', async () => {
-  const {phone, app, member} = await launchSignedIn();
+  const {phone, app} = await launchSignedIn();
   phone.device.update({isAirplaneMode: true});
   saveTripWithExpense(app);
   const failures = [buildErrorResponse(500, 'server_error', 'Try again.')];
@@ -56,7 +46,7 @@ test('an expense is backed up after a server error on its trip', async () => {
   phone.device.update({isAirplaneMode: false});
   await waitUntilSynced(app);
 
-  expect([...member.expenses.keys()]).toEqual(['expense-1']);
+  expect([...getServerMember(phone).expenses.keys()]).toEqual(['expense-1']);
 });
 
 test('the expenses of a trip deleted offline are never sent', async () => {

@@ -7,20 +7,8 @@ import {selectProfile} from '../../src/Reducers/profileSlice';
 import {selectIsSignedIn} from '../../src/Reducers/sessionSlice';
 import {selectToast} from '../../src/Reducers/toastSlice';
 import {EXPORT_PATH} from '../../src/Services/Api/privacy';
-import {
-  createPhone,
-  launchStore,
-  readPersistedState,
-  signIn,
-  waitUntil,
-} from '../support/phone';
-
-async function launchSignedIn() {
-  const phone = createPhone();
-  const app = await launchStore(phone);
-  await signIn(app);
-  return {phone, app};
-}
+import {launchSignedIn} from '../support/member';
+import {readPersistedState, waitUntil} from '../support/phone';
 
 test('refused export is reported and nothing is shared', async () => {
   const {phone, app} = await launchSignedIn();

@@ -1,11 +1,9 @@
 import {selectProfile, updateProfile} from '../../src/Reducers/profileSlice';
 import {setLanguage} from '../../src/Reducers/settingsSlice';
-import {createPhone, launchStore, signIn} from '../support/phone';
+import {launchSignedIn} from '../support/member';
 
 test('change of language keeps a queued role', async () => {
-  const phone = createPhone();
-  const app = await launchStore(phone);
-  await signIn(app);
+  const {phone, app} = await launchSignedIn();
   phone.device.update({isAirplaneMode: true});
   app.dispatch(
     updateProfile({

@@ -12,7 +12,7 @@ import {
 import {expireSession, signOut} from '../../src/Reducers/sessionSlice';
 import {selectToast} from '../../src/Reducers/toastSlice';
 import {getTrackPath, readPoints} from '../../src/Services/Tracks/trackStorage';
-import {launchStore, readPersistedState, waitUntil} from '../support/phone';
+import {launchStore, waitUntil, waitUntilPersisted} from '../support/phone';
 import {RIDE_ID, launchRecording, walkNorth} from '../support/recording';
 
 const TRACK_PATH = getTrackPath(RIDE_ID);
@@ -23,9 +23,7 @@ const waitForDistance = (app, expectedM) =>
   );
 
 async function killAndRelaunch(phone, app) {
-  await waitUntil(async () =>
-    expect(await readPersistedState(phone)).toContain(RIDE_ID),
-  );
+  await waitUntilPersisted(phone, RIDE_ID);
   app.stop();
   const relaunchedApp = await launchStore(phone);
   await waitUntil(() =>

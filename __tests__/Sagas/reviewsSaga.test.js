@@ -1,15 +1,9 @@
 import {buildErrorResponse} from '../../dev/fakes/apiServer';
 import {saveReview, selectOwnReviews} from '../../src/Reducers/ownReviewsSlice';
 import {selectReviewList} from '../../src/Reducers/reviewsSlice';
-import {selectSyncEntries} from '../../src/Reducers/syncQueueSlice';
 import {buildLocalPhoto} from '../../src/Services/reviews';
-import {
-  createPhone,
-  launchStore,
-  readPersistedState,
-  signIn,
-  waitUntil,
-} from '../support/phone';
+import {launchSignedIn, waitUntilSynced} from '../support/member';
+import {launchStore, waitUntil, waitUntilPersisted} from '../support/phone';
 
 const TARGET = {targetType: 'place', targetId: 'wat-chalong'};
 const PHOTO = buildLocalPhoto('photo-1');
@@ -26,19 +20,14 @@ function buildReview(overrides) {
   };
 }
 
-async function launchSignedIn() {
-  const phone = createPhone();
-  const app = await launchStore(phone);
-  await signIn(app);
+async function launchWithPhoto() {
+  const {phone, app} = await launchSignedIn();
   await phone.adapters.fileSystem.writeText(PHOTO.path, 'image');
   return {phone, app};
 }
 
-const waitUntilSynced = app =>
-  waitUntil(() => expect(app.select(selectSyncEntries)).toEqual([]));
-
 test('photos are uploaded before their review, and not again for an edit', async () => {
-  const {phone, app} = await launchSignedIn();
+  const {phone, app} = await launchWithPhoto();
   app.dispatch(saveReview(buildReview({photos: [PHOTO]})));
   await waitUntilSynced(app);
 
@@ -56,7 +45,7 @@ test('photos are uploaded before their review, and not again for an edit', async
 });
 
 test('review whose photo is refused keeps its input', async () => {
-  const {phone, app} = await launchSignedIn();
+  const {phone, app} = await launchWithPhoto();
   phone.server.intercept = ({path}) =>
     path.startsWith('/member-photos')
       ? buildErrorResponse(422, 'image_too_large', 'Too large.')
@@ -72,7 +61,7 @@ test('review whose photo is refused keeps its input', async () => {
 });
 
 test('review refused as a duplicate stays beside the accepted one', async () => {
-  const {app} = await launchSignedIn();
+  const {app} = await launchWithPhoto();
   app.dispatch(saveReview(buildReview()));
   await waitUntilSynced(app);
 
@@ -87,7 +76,7 @@ test('review refused as a duplicate stays beside the accepted one', async () => 
 });
 
 test('synced review refreshes its target’s rating counts', async () => {
-  const {app} = await launchSignedIn();
+  const {app} = await launchWithPhoto();
 
   app.dispatch(saveReview(buildReview()));
 
@@ -99,15 +88,13 @@ test('synced review refreshes its target’s rating counts', async () => {
 });
 
 test('start-up deletes only the photos that no review lists', async () => {
-  const {phone, app} = await launchSignedIn();
+  const {phone, app} = await launchWithPhoto();
   const {fileSystem} = phone.adapters;
   const unusedPhoto = buildLocalPhoto('photo-2');
   await fileSystem.writeText(unusedPhoto.path, 'image');
   phone.device.update({isAirplaneMode: true});
   app.dispatch(saveReview(buildReview({photos: [PHOTO]})));
-  await waitUntil(async () =>
-    expect(await readPersistedState(phone)).toContain('putReview'),
-  );
+  await waitUntilPersisted(phone, 'putReview');
   app.stop();
 
   await launchStore(phone);

@@ -6,26 +6,24 @@ import {
   signOut,
 } from '../../src/Reducers/sessionSlice';
 import {selectLanguage, setLanguage} from '../../src/Reducers/settingsSlice';
+import {getServerMember, launchSignedIn} from '../support/member';
 import {
   createPhone,
   launchStore,
   readPersistedState,
-  signIn,
   waitUntil,
+  waitUntilPersisted,
 } from '../support/phone';
 
-async function launchSignedIn(phone) {
-  const app = await launchStore(phone);
-  await signIn(app);
-  await waitUntil(async () =>
-    expect(await readPersistedState(phone)).toContain('emma@'),
-  );
+async function launchWithStoredSession(phone) {
+  const {app} = await launchSignedIn(phone);
+  await waitUntilPersisted(phone, 'emma@');
   return app;
 }
 
 test('session survives a restart', async () => {
   const phone = createPhone();
-  (await launchSignedIn(phone)).stop();
+  (await launchWithStoredSession(phone)).stop();
 
   expect((await launchStore(phone)).select(selectIsSignedIn)).toBe(true);
 });
@@ -33,7 +31,7 @@ test('session survives a restart', async () => {
 test('token is kept out of ordinary storage', async () => {
   const phone = createPhone();
 
-  const app = await launchSignedIn(phone);
+  const app = await launchWithStoredSession(phone);
 
   expect(await readPersistedState(phone)).not.toContain(
     app.select(selectToken),
@@ -42,7 +40,7 @@ test('token is kept out of ordinary storage', async () => {
 
 test('sign-out erases the member’s stored records and files', async () => {
   const phone = createPhone();
-  const app = await launchSignedIn(phone);
+  const app = await launchWithStoredSession(phone);
   app.dispatch(
     saveFavourite({
       targetType: 'place',
@@ -52,9 +50,7 @@ test('sign-out erases the member’s stored records and files', async () => {
   );
   app.dispatch(addRecentSearch('clinic'));
   await phone.adapters.fileSystem.writeText('member/avatar.jpg', 'image');
-  await waitUntil(async () =>
-    expect(await readPersistedState(phone)).toContain('clinic'),
-  );
+  await waitUntilPersisted(phone, 'clinic');
 
   app.dispatch(signOut());
 
@@ -68,7 +64,7 @@ test('sign-out erases the member’s stored records and files', async () => {
 
 test('sign-out deletes the copies of shared files', async () => {
   const phone = createPhone();
-  const app = await launchSignedIn(phone);
+  const app = await launchWithStoredSession(phone);
   await phone.adapters.share.shareFile({name: 'ride.gpx', text: '<gpx/>'});
 
   app.dispatch(signOut());
@@ -78,7 +74,7 @@ test('sign-out deletes the copies of shared files', async () => {
 
 test('sign-out without a signal revokes the token on reconnect', async () => {
   const phone = createPhone();
-  const app = await launchSignedIn(phone);
+  const app = await launchWithStoredSession(phone);
   phone.device.update({isAirplaneMode: true});
   app.dispatch(signOut());
   await waitUntil(async () =>
@@ -92,7 +88,7 @@ test('sign-out without a signal revokes the token on reconnect', async () => {
 
 test('token that outlived a reinstall does not sign in', async () => {
   const phone = createPhone();
-  (await launchSignedIn(phone)).stop();
+  (await launchWithStoredSession(phone)).stop();
   await phone.adapters.keyValueStorage.removeItem('persist:state');
 
   expect((await launchStore(phone)).select(selectIsSignedIn)).toBe(false);
@@ -112,14 +108,14 @@ test.each([
 
 test('language chosen on one phone applies after sign-in on another', async () => {
   const phone = createPhone();
-  (await launchSignedIn(phone)).dispatch(setLanguage('th'));
+  (await launchWithStoredSession(phone)).dispatch(setLanguage('th'));
   await waitUntil(() =>
-    expect(
-      phone.server.membersByEmail.get('emma@example.com').profile.language,
-    ).toBe('th'),
+    expect(getServerMember(phone).profile.language).toBe('th'),
   );
 
-  const secondApp = await launchSignedIn(createPhone({server: phone.server}));
+  const secondApp = await launchWithStoredSession(
+    createPhone({server: phone.server}),
+  );
 
   expect(secondApp.select(selectLanguage)).toBe('th');
 });

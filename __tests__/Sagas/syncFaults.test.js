@@ -1,5 +1,4 @@
-import {AxiosError} from 'axios';
-import {createRandom, pickItem} from '../../benchmarks/measurement';
+import {createRandom} from '../../benchmarks/measurement';
 import {
   removeExpense,
   saveBudgetTrip,
@@ -13,60 +12,33 @@ import {expireSession, selectIsSignedIn} from '../../src/Reducers/sessionSlice';
 import {selectSyncEntries} from '../../src/Reducers/syncQueueSlice';
 import {buildBudgetTrip, buildExpense} from '../support/budgets';
 import {
+  buildRandomWrite,
+  sendWithFaults,
+  toAmountsById,
+} from '../support/faults';
+import {
+  getServerMember,
+  launchSignedIn,
+  signIn,
+  waitUntilSynced,
+} from '../support/member';
+import {
   createPhone,
   launchStore,
   readPersistedState,
-  signIn,
   waitUntil,
 } from '../support/phone';
 
 const WRITE_COUNT = 1000;
 const WRITES_PER_LAUNCH = 100;
-const FAULT_PROBABILITY = 0.15;
 
-const toAmountsById = expenses =>
-  Object.fromEntries([...expenses].map(({id, amount}) => [id, amount]));
 const getPhoneAmounts = app =>
   toAmountsById(app.select(selectTripExpenses, 'trip-1'));
-const getServerAmounts = ({server}) =>
-  toAmountsById(
-    server.membersByEmail.get('emma@example.com').expenses.values(),
-  );
-
-/** Drops some requests before the server gets them, and some responses after it has acted. */
-function injectNetworkFaults(server, random) {
-  function failAtRandom() {
-    if (random() < FAULT_PROBABILITY) {
-      throw new AxiosError('Connection lost', AxiosError.ERR_NETWORK);
-    }
-  }
-  server.intercept = (request, handleRequest) => {
-    failAtRandom();
-    const response = handleRequest(request);
-    failAtRandom();
-    return response;
-  };
-}
-
-/** Creates, edits or deletes an expense, both in `app` and in `expectedAmounts`. */
-function writeAtRandom(app, expectedAmounts, writeIndex, random) {
-  const existingId = pickItem(Object.keys(expectedAmounts), random);
-  const kind = existingId
-    ? pickItem(['create', 'create', 'edit', 'delete'], random)
-    : 'create';
-  if (kind === 'delete') {
-    delete expectedAmounts[existingId];
-    app.dispatch(removeExpense(existingId));
-    return;
-  }
-  const id = kind === 'edit' ? existingId : `expense-${writeIndex}`;
-  expectedAmounts[id] = writeIndex;
-  app.dispatch(saveExpense(buildExpense({id, amount: writeIndex})));
-}
+const getServerAmounts = phone =>
+  toAmountsById(getServerMember(phone).expenses.values());
 
 async function launchWithTrip(phone) {
-  const app = await launchStore(phone);
-  await signIn(app);
+  const {app} = await launchSignedIn(phone);
   app.dispatch(saveBudgetTrip(buildBudgetTrip()));
   return app;
 }
@@ -85,7 +57,7 @@ async function relaunchApp(phone, app) {
 
 async function finishSync(app) {
   app.dispatch(refreshContent());
-  await waitUntil(() => expect(app.select(selectSyncEntries)).toEqual([]));
+  await waitUntilSynced(app);
 }
 
 /** Returns two offline phones of one member, which both hold the expenses `a` and `b`. */
@@ -96,8 +68,7 @@ async function launchOfflinePhones() {
   firstApp.dispatch(saveExpense(buildExpense({id: 'b', amount: 2})));
   await finishSync(firstApp);
   const secondPhone = createPhone({server: firstPhone.server});
-  const secondApp = await launchStore(secondPhone);
-  await signIn(secondApp);
+  const {app: secondApp} = await launchSignedIn(secondPhone);
   await waitUntil(() => expect(getPhoneAmounts(secondApp).b).toBe(2));
   firstPhone.device.update({isAirplaneMode: true});
   secondPhone.device.update({isAirplaneMode: true});
@@ -125,10 +96,19 @@ test('no write is lost or duplicated by dropped requests, lost responses and kil
   const phone = createPhone();
   let app = await launchWithTrip(phone);
   const expectedAmounts = {};
-  injectNetworkFaults(phone.server, createRandom(11));
+  const faultRandom = createRandom(11);
+  phone.server.intercept = (request, handleRequest) =>
+    sendWithFaults(() => handleRequest(request), faultRandom);
 
   for (let writeIndex = 1; writeIndex <= WRITE_COUNT; writeIndex += 1) {
-    writeAtRandom(app, expectedAmounts, writeIndex, random);
+    app.dispatch(
+      buildRandomWrite({
+        tripId: 'trip-1',
+        amount: writeIndex,
+        expectedAmounts,
+        random,
+      }),
+    );
     await new Promise(setImmediate);
     if (writeIndex % WRITES_PER_LAUNCH === 0) {
       app = await relaunchApp(phone, app);

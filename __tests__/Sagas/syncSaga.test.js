@@ -15,23 +15,21 @@ import {selectSignIn} from '../../src/Reducers/signInSlice';
 import {selectSyncEntries} from '../../src/Reducers/syncQueueSlice';
 import {selectToast} from '../../src/Reducers/toastSlice';
 import {
-  createPhone,
-  launchStore,
-  readPersistedState,
+  getServerMember,
+  launchSignedIn,
+  refuseWrites,
   signIn,
-  waitUntil,
-} from '../support/phone';
+  waitUntilSynced,
+} from '../support/member';
+import {launchStore, waitUntil, waitUntilPersisted} from '../support/phone';
 
-const EMAIL = 'emma@example.com';
 const PROFILE_UPDATE = {displayName: 'Emma', homeCountry: 'SE', language: 'en'};
 
 let phone;
 let app;
 
 beforeEach(async () => {
-  phone = createPhone();
-  app = await launchStore(phone);
-  await signIn(app, EMAIL);
+  ({phone, app} = await launchSignedIn());
 });
 
 const buildFavourite = (targetId = 'kata-beach') => ({
@@ -39,18 +37,11 @@ const buildFavourite = (targetId = 'kata-beach') => ({
   targetId,
   createdAt: '2027-01-13T03:00:00Z',
 });
-const listServerIds = (email = EMAIL) => [
-  ...phone.server.membersByEmail.get(email).favourites.keys(),
+const listServerIds = email => [
+  ...getServerMember(phone, email).favourites.keys(),
 ];
 const listLocalIds = () =>
   app.select(selectFavourites).map(favourite => favourite.targetId);
-const waitForEmptyQueue = () =>
-  waitUntil(() => expect(app.select(selectSyncEntries)).toEqual([]));
-
-function answerWritesWith(response) {
-  phone.server.intercept = request =>
-    request.method === 'PUT' ? response : undefined;
-}
 
 async function expireSessionWithQueuedFavourite() {
   phone.server.membersByToken.clear();
@@ -61,9 +52,7 @@ async function expireSessionWithQueuedFavourite() {
 test('favourite saved offline survives a restart and is sent on reconnect', async () => {
   phone.device.update({isAirplaneMode: true});
   app.dispatch(saveFavourite(buildFavourite()));
-  await waitUntil(async () =>
-    expect(await readPersistedState(phone)).toContain('putFavourite'),
-  );
+  await waitUntilPersisted(phone, 'putFavourite');
   app.stop();
   app = await launchStore(phone);
 
@@ -78,7 +67,7 @@ test('only the last offline change of a record is sent', async () => {
   app.dispatch(removeFavourite(buildFavourite()));
 
   phone.device.update({isAirplaneMode: false});
-  await waitForEmptyQueue();
+  await waitUntilSynced(app);
 
   const requests = phone.server.requests.filter(request =>
     request.path.endsWith('kata-beach'),
@@ -96,7 +85,7 @@ test('write whose response is lost is retried without a further trigger', async 
   };
 
   app.dispatch(saveFavourite(buildFavourite()));
-  await waitForEmptyQueue();
+  await waitUntilSynced(app);
 
   expect(listServerIds()).toEqual(['kata-beach']);
 });
@@ -115,13 +104,9 @@ test('server error on one record does not hold back another', async () => {
 });
 
 test('refresh brings favourites from another phone and keeps a queued one', async () => {
-  answerWritesWith(
-    buildErrorResponse(503, 'service_unavailable', 'Unavailable'),
-  );
+  refuseWrites(phone, 503, 'service_unavailable', 'Unavailable');
   app.dispatch(saveFavourite(buildFavourite('queued')));
-  phone.server.membersByEmail
-    .get(EMAIL)
-    .favourites.set('remote', buildFavourite('remote'));
+  getServerMember(phone).favourites.set('remote', buildFavourite('remote'));
 
   app.dispatch(refreshContent());
 
@@ -133,10 +118,10 @@ test('refresh brings favourites from another phone and keeps a queued one', asyn
 test.each([403, 422])(
   '%d shows the server’s message and reverts the favourite',
   async status => {
-    answerWritesWith(buildErrorResponse(status, 'refused', 'Not this one.'));
+    refuseWrites(phone, status, 'refused', 'Not this one.');
 
     app.dispatch(saveFavourite(buildFavourite()));
-    await waitForEmptyQueue();
+    await waitUntilSynced(app);
 
     expect(app.select(selectToast).failure.message).toBe('Not this one.');
     expect(listLocalIds()).toEqual([]);
@@ -144,7 +129,8 @@ test.each([403, 422])(
 );
 
 test('proxy’s 403 page keeps the write queued', async () => {
-  answerWritesWith({status: 403, data: '<html>'});
+  phone.server.intercept = ({method}) =>
+    method === 'PUT' ? {status: 403, data: '<html>'} : undefined;
 
   app.dispatch(saveFavourite(buildFavourite()));
   await waitUntil(() =>
@@ -157,12 +143,10 @@ test('proxy’s 403 page keeps the write queued', async () => {
 });
 
 test('rejected profile edit keeps the member’s input', async () => {
-  answerWritesWith(
-    buildErrorResponse(422, 'validation_failed', 'Check the name.'),
-  );
+  refuseWrites(phone, 422, 'validation_failed', 'Check the name.');
 
   app.dispatch(updateProfile(PROFILE_UPDATE));
-  await waitForEmptyQueue();
+  await waitUntilSynced(app);
 
   expect(app.select(selectProfile).displayName).toBe('Traveller');
   expect(app.select(selectRejectedProfileEdit).update).toEqual(PROFILE_UPDATE);
@@ -171,7 +155,7 @@ test('rejected profile edit keeps the member’s input', async () => {
 test('after a 401 the queue is sent when the same member signs in', async () => {
   await expireSessionWithQueuedFavourite();
 
-  await signIn(app, EMAIL);
+  await signIn(app);
 
   await waitUntil(() => expect(listServerIds()).toEqual(['kata-beach']));
 });
@@ -180,7 +164,7 @@ test('after a 401 the queue is not sent under another member’s token', async (
   await expireSessionWithQueuedFavourite();
 
   await signIn(app, 'jonas@example.com');
-  await waitForEmptyQueue();
+  await waitUntilSynced(app);
 
   expect(listServerIds('jonas@example.com')).toEqual([]);
   expect(listLocalIds()).toEqual([]);

@@ -11,9 +11,8 @@ import {buildCatalog} from '../support/builders';
 import {
   createPhone,
   launchStore,
-  readPersistedState,
   storeState,
-  waitUntil,
+  waitUntilPersisted,
 } from '../support/phone';
 import {renderApp} from '../support/renderApp';
 import {buildTrail} from '../support/tracks';
@@ -51,9 +50,7 @@ describe('theme', () => {
     const phone = createPhone();
     const app = await launchStore(phone);
     app.dispatch(setThemeSetting('dark'));
-    await waitUntil(async () =>
-      expect(await readPersistedState(phone)).toContain('dark'),
-    );
+    await waitUntilPersisted(phone, 'dark');
     app.stop();
 
     const restartedApp = await launchStore(phone);

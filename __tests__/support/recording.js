@@ -1,6 +1,7 @@
 import {selectLiveTrack} from '../../src/Reducers/liveTrackSlice';
 import {startRecording} from '../../src/Reducers/recordingSlice';
-import {createPhone, launchStore, signIn, waitUntil} from './phone';
+import {launchSignedIn} from './member';
+import {createPhone, waitUntil} from './phone';
 import {buildPoint} from './tracks';
 
 export const RIDE_ID = '5f0c6a3e-8a51-4a0b-9d53-0b6f6f1d2c11';
@@ -29,9 +30,9 @@ export function walkNorth(phone, fromM, toM) {
 
 /** Returns a member's `phone` and `app`, whose recording has its first point. */
 export async function launchRecording() {
-  const phone = createPhone({position: buildPosition(0, 0)});
-  const app = await launchStore(phone);
-  await signIn(app);
+  const {phone, app} = await launchSignedIn(
+    createPhone({position: buildPosition(0, 0)}),
+  );
   const nowMs = phone.adapters.clock.getNowMs();
   app.dispatch(
     startRecording({id: RIDE_ID, activity: 'run', trailId: null, nowMs}),

@@ -1,6 +1,6 @@
 const {expect, test} = require('../support/fixtures');
+const {fetchOwnRecords} = require('../support/members');
 const {
-  fetchItineraries,
   getDayTabs,
   getStopNames,
   openTripForm,
@@ -19,7 +19,7 @@ test('acceptance 4: a 3-day, mid-budget plan for food and beaches is ready, and 
 
   await submitTripForm(app);
 
-  const [itinerary] = await fetchItineraries(app);
+  const [itinerary] = await fetchOwnRecords(app, 'itineraries');
   expect(itinerary.status).toBe('ready');
   await expect(getDayTabs(app)).toHaveCount(3);
   for (const [dayIndex, {stops}] of itinerary.days.entries()) {

@@ -1,4 +1,5 @@
 const {test} = require('../support/fixtures');
+const {getOwnMember} = require('../support/members');
 const {captureScreen} = require('../support/screenshots');
 const {importGpx, startRecording} = require('../support/trails');
 
@@ -90,7 +91,7 @@ test('profile', async ({app, page}) => {
   await captureScreen(app, 'edit-profile');
   await app.press('Save');
   await captureScreen(app, 'more-member', {height: 1750});
-  await app.revokeToken();
+  await (await getOwnMember(app)).revokeToken();
   await app.restart();
   await captureScreen(app, 'sign-in-expired');
 });

@@ -1,11 +1,11 @@
 const {test} = require('../support/fixtures');
 const {
-  createOtherMember,
   launchWithFriend,
   openChat,
   openMessages,
   sendText,
 } = require('../support/friends');
+const {createMember} = require('../support/members');
 const {captureScreen} = require('../support/screenshots');
 
 const LONG_NAME = 'Jonas Maximilian Mustermann';
@@ -13,7 +13,7 @@ const LONG_NAME = 'Jonas Maximilian Mustermann';
 /** Signs in with a friend, a friend request and the meetup chat of `eventId`. Returns its title. */
 async function launchWithMeetup(app, eventId) {
   const nok = await launchWithFriend(app);
-  const jonas = await createOtherMember(app, LONG_NAME, 'expat');
+  const jonas = await createMember(app, LONG_NAME, 'expat');
   const meetupPath = `/meetup-chats/${eventId}`;
   await nok.put(meetupPath);
   await jonas.put(meetupPath);

@@ -1,10 +1,9 @@
 const path = require('node:path');
 const {test} = require('../support/fixtures');
+const {createMember, getOwnMember} = require('../support/members');
 const {
   addReviewPhoto,
-  createAuthor,
   fillReview,
-  getSignedInAuthor,
   openQuestion,
   openReviewForm,
   postAnswer,
@@ -31,17 +30,15 @@ const EXTERNAL_REVIEW = {
 };
 
 async function postSampleReviews(app) {
-  const nok = await createAuthor(app.page, 'Nok S.', 'local');
-  await postReview(
-    app,
-    await createAuthor(app.page, 'Ravi K.'),
-    'Wat Chalong',
-    {rating: 3, body: 'Very busy by ten.'},
-  );
+  const nok = await createMember(app, 'Nok S.', 'local');
+  await postReview(app, await createMember(app, 'Ravi K.'), 'Wat Chalong', {
+    rating: 3,
+    body: 'Very busy by ten.',
+  });
   for (const name of ['Tom H.', 'Jonas Maximilian Mustermann']) {
     await postReview(
       app,
-      await createAuthor(app.page, name, 'expat'),
+      await createMember(app, name, 'expat'),
       'Wat Chalong',
       {
         rating: 5,
@@ -56,10 +53,10 @@ async function postSampleReviews(app) {
   });
 }
 
-async function postSampleQuestions(page) {
-  const emma = await createAuthor(page, 'Annabella Christiansen-Lindqvist');
-  const nok = await createAuthor(page, 'Nok', 'local');
-  const tom = await createAuthor(page, 'Tom', 'expat');
+async function postSampleQuestions(app) {
+  const emma = await createMember(app, 'Annabella Christiansen-Lindqvist');
+  const nok = await createMember(app, 'Nok', 'local');
+  const tom = await createMember(app, 'Tom', 'expat');
   await postQuestion(tom, {
     title: 'Where can I eat vegan in Old Town?',
     tags: ['food'],
@@ -106,7 +103,7 @@ test('reviews', async ({app, page}) => {
 });
 
 test('questions', async ({app, page}) => {
-  await postSampleQuestions(page);
+  await postSampleQuestions(app);
   await app.launchLoaded({clockOffsetMs: 0});
   await app.openTab('Community');
   await captureScreen(app, 'questions-feed');
@@ -128,7 +125,7 @@ test('questions', async ({app, page}) => {
 
 test('refused review', async ({app}) => {
   await openReviewForm(app, 'Promthep Cape');
-  await postReview(app, await getSignedInAuthor(app), 'Promthep Cape', {
+  await postReview(app, await getOwnMember(app), 'Promthep Cape', {
     rating: 2,
     body: 'Too crowded at sunset.',
   });
@@ -145,7 +142,7 @@ test('refused review', async ({app}) => {
 
 test('question failures', async ({app, page}) => {
   const title = 'Is the Rawai pier open on Sundays?';
-  await postQuestion(await createAuthor(page, 'Mia B.'), {title});
+  await postQuestion(await createMember(app, 'Mia B.'), {title});
   await app.launchLoaded({clockOffsetMs: 0});
   await app.updateDevice({isAirplaneMode: true});
   await app.openTab('Community');

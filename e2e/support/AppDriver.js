@@ -28,6 +28,11 @@ function exposeStore() {
     };
 }
 
+/** Runs in the page. With `decode`, react-native-web decodes even the images that are out of view. */
+function disableEagerImageDecoding() {
+  delete window.HTMLImageElement.prototype.decode;
+}
+
 /** Operates the app as a user does. Its locators ignore the screens under the current one. */
 class AppDriver {
   constructor(page) {
@@ -50,6 +55,7 @@ class AppDriver {
       [DEVICE_STORAGE_KEY, state],
     );
     await this.page.addInitScript(exposeStore);
+    await this.page.addInitScript(disableEagerImageDecoding);
     await this.page.goto('/?frame');
     await this.page
       .getByRole('tablist')
@@ -175,16 +181,6 @@ class AppDriver {
     await this.press('Sign in');
     await this.completeSignIn();
     await this.openTab('Explore');
-  }
-
-  /** Ends the session on the server without the app's knowledge. */
-  async revokeToken() {
-    const token = await this.page.evaluate(() =>
-      window.adapters.secureStorage.getItem('token'),
-    );
-    await this.page.request.delete('/api/v1/sessions/current', {
-      headers: {Authorization: `Bearer ${token}`},
-    });
   }
 
   /** Resolves once the phone's persisted state contains `text`, so that a restart finds it. */

@@ -1,50 +1,13 @@
-/** Creates members and their posts through the API, as other phones would. */
+/** Writes posts through the API and in the app. An `author` comes from ./members.js. */
 const {randomUUID} = require('node:crypto');
 const {readFileSync} = require('node:fs');
 const path = require('node:path');
-const {expect} = require('@playwright/test');
-const {AppDriver} = require('./AppDriver');
 
 const PHOTO_PATH = path.join(__dirname, '../../src/Assets/Brand/app-icon.webp');
 
-/** Returns a function that sends a PUT under `token`. */
-function createPut(page, token) {
-  return async (apiPath, options) => {
-    const response = await page.request.put(`/api/v1${apiPath}`, {
-      ...options,
-      headers: {Authorization: `Bearer ${token}`},
-    });
-    await expect(response).toBeOK();
-  };
-}
-
-/** Returns `{put}`, which writes as a new member. */
-async function createAuthor(page, displayName, role = 'traveller') {
-  const driver = new AppDriver(page);
-  const {email} = driver;
-  await page.request.post('/api/v1/sign-in-codes', {data: {email}});
-  const code = await driver.readSignInCode();
-  const response = await page.request.post('/api/v1/sessions', {
-    data: {email, code},
-  });
-  const put = createPut(page, (await response.json()).token);
-  await put('/profile', {
-    data: {displayName, role, language: 'en', homeCountry: null},
-  });
-  return {put};
-}
-
-/** Returns `{put}`, which writes as the app's member without the app's knowledge. */
-async function getSignedInAuthor({page}) {
-  const token = await page.evaluate(() =>
-    window.adapters.secureStorage.getItem('token'),
-  );
-  return {put: createPut(page, token)};
-}
-
 async function putRecord(author, resource, data) {
   const id = randomUUID();
-  await author.put(`/${resource}/${id}`, {data});
+  await author.put(`/${resource}/${id}`, data);
   return id;
 }
 
@@ -55,7 +18,7 @@ async function uploadPhoto(author, photoPath = PHOTO_PATH) {
     mimeType: 'image/webp',
     buffer: readFileSync(photoPath),
   };
-  await author.put(`/member-photos/${id}`, {multipart: {photo}});
+  await author.upload(`/member-photos/${id}`, {photo});
   return id;
 }
 
@@ -105,9 +68,7 @@ async function openQuestion(app, title) {
 
 module.exports = {
   addReviewPhoto,
-  createAuthor,
   fillReview,
-  getSignedInAuthor,
   openQuestion,
   openReviewForm,
   postAnswer,

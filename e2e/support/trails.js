@@ -1,7 +1,6 @@
 const {expect, test} = require('@playwright/test');
+const {PACK_BUILD_TIMEOUT_MS} = require('./packs');
 
-// The worker builds the packs in the background after the stack starts.
-const PACK_BUILD_TIMEOUT_MS = 400000;
 const METRES_PER_DEGREE = 111195;
 const STEP_M = 12;
 const WALKING_SPEED_MPS = 1.2;

@@ -1,8 +1,6 @@
 /** The steps of planning a trip, for an AppDriver. */
 const {test} = require('@playwright/test');
-
-// The worker builds the packs in the background after the stack starts.
-const OFFLINE_SAVE_TIMEOUT_MS = 300000;
+const {PACK_BUILD_TIMEOUT_MS} = require('./packs');
 
 const getDayTabs = app =>
   app.page.getByRole('tab', {name: /^[A-Z][a-z]{2} \d+$/});
@@ -54,26 +52,15 @@ async function chooseStopAction(app, stopName, action) {
 }
 
 async function saveForOffline(app) {
-  test.setTimeout(test.info().timeout + OFFLINE_SAVE_TIMEOUT_MS);
+  test.setTimeout(test.info().timeout + PACK_BUILD_TIMEOUT_MS);
   await app.page.getByRole('switch', {name: 'Save for offline'}).click();
   await app
     .getText('Saved for offline')
-    .waitFor({timeout: OFFLINE_SAVE_TIMEOUT_MS});
-}
-
-async function fetchItineraries({page}) {
-  const token = await page.evaluate(() =>
-    window.adapters.secureStorage.getItem('token'),
-  );
-  const response = await page.request.get('/api/v1/itineraries', {
-    headers: {Authorization: `Bearer ${token}`},
-  });
-  return (await response.json()).items;
+    .waitFor({timeout: PACK_BUILD_TIMEOUT_MS});
 }
 
 module.exports = {
   chooseStopAction,
-  fetchItineraries,
   getDayTabs,
   getStopNames,
   getStopTimes,
