@@ -2,14 +2,12 @@ import os
 
 import pytest
 from flask_migrate import upgrade
-from sqlalchemy import make_url, text
+from sqlalchemy import make_url
 
 from longtail.app import create_app
-from longtail.catalog.cache import snapshots_by_key
 from longtail.config import Settings
-from longtail.extensions import db, limiter
 from tests.support.content import ContentDirectory
-from tests.support.database import drop_database, recreate_database
+from tests.support.database import drop_database, recreate_database, reset_state
 from tests.support.mailbox import Mailbox
 from tests.support.members import create_member_client
 from tests.support.open_data import OpenData
@@ -61,34 +59,11 @@ def settings(migrated_app, tmp_path, monkeypatch):
     return settings
 
 
-def reset_state(app):
-    with app.app_context():
-        tables = reversed(db.metadata.sorted_tables)
-        db.session.execute(text(";".join(f"DELETE FROM {table.name}" for table in tables)))
-        db.session.commit()
-    limiter.reset()
-    snapshots_by_key.clear()
-
-
 @pytest.fixture
 def app(migrated_app, settings):
     """The application on empty tables. No context is pushed, so each request has its own."""
     yield migrated_app
     reset_state(migrated_app)
-
-
-@pytest.fixture(scope="session")
-def shipped_catalogs(migrated_app):
-    """The catalogs of `content/phuket` by language. The import's rows are deleted again."""
-    result = migrated_app.test_cli_runner().invoke(args=["content", "import"])
-    assert result.exit_code == 0, result.output
-    client = migrated_app.test_client()
-    catalogs = {
-        language: client.get(f"/api/v1/regions/phuket/catalog?language={language}").json
-        for language in ("en", "th")
-    }
-    reset_state(migrated_app)
-    return catalogs
 
 
 @pytest.fixture

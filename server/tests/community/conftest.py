@@ -12,8 +12,8 @@ from tests.support.trails import build_trail, import_trails
 @pytest.fixture(autouse=True)
 def import_content(content):
     content.write_records("phuket/events.yaml", [build_event(id="market")])
-    import_trails(content, build_trail())
-    assert content.import_places(build_place()).exit_code == 0
+    content.write_records("phuket/places/kata.yaml", [build_place()])
+    assert import_trails(content, build_trail()).exit_code == 0
 
 
 @pytest.fixture

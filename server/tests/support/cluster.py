@@ -17,6 +17,7 @@ from sqlalchemy import text
 from longtail.config import SERVER_DIRECTORY
 from longtail.extensions import db
 from tests.support.content import ContentDirectory, build_place
+from tests.support.database import reset_state
 from tests.support.itineraries import build_request
 from tests.support.mailbox import find_free_port
 from tests.support.members import create_member_client
@@ -169,10 +170,9 @@ def import_plannable_places(app, content_directory):
     assert ContentDirectory(app, content_directory).import_places(*places).exit_code == 0
 
 
-def delete_rows(app, table_names):
+def delete_queued_jobs(app):
     with app.app_context():
-        for table_name in table_names:
-            db.session.execute(text(f"DELETE FROM {table_name}"))
+        db.session.execute(text("DELETE FROM kombu_message"))
         db.session.commit()
 
 
@@ -186,13 +186,12 @@ def run_cluster(app, directory, **variables):
         monkeypatch.setitem(app.config, "SETTINGS", settings)
         try:
             import_plannable_places(app, settings.content_directory)
-            # The jobs that earlier tests queued.
-            delete_rows(app, ["kombu_message"])
+            delete_queued_jobs(app)
             yield cluster
         finally:
             for process in cluster.processes:
                 process.kill()
-            delete_rows(app, [table.name for table in reversed(db.metadata.sorted_tables)])
+            reset_state(app)
 
 
 def request_generation(web, member):

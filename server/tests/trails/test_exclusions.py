@@ -3,14 +3,11 @@ import json
 
 import pytest
 
-from tests.support.open_data import OpenData
-
 GRAPH_URL = "/api/v1/regions/phuket/walking-graph"
 GZIP = {"Accept-Encoding": "gzip"}
 
 
-def test_new_exclusion_rebuilds_the_walking_graph_without_its_area(client, content, settings):
-    open_data = OpenData(content, settings)
+def test_new_exclusion_rebuilds_the_walking_graph_without_its_area(client, content, open_data):
     open_data.import_basemap()
     exclusion = {"id": "base", "lat": 7.81, "lng": 98.29, "radius_m": 500}
     content.write_records("phuket/routing-exclusions.yaml", [exclusion])

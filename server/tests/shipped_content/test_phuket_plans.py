@@ -2,7 +2,6 @@
 
 import pytest
 
-from longtail.config import SERVER_DIRECTORY
 from tests.support.drive_times import load_drive_times
 from tests.support.itineraries import (
     build_random_request,
@@ -17,10 +16,8 @@ SAMPLE_REQUEST_COUNT = 8
 
 
 @pytest.fixture
-def shipped_catalog(content, settings):
-    settings.content_directory = SERVER_DIRECTORY / "content"
-    content.run_import()
-    return content.get_catalog()
+def shipped_catalog(shipped_catalogs):
+    return shipped_catalogs["en"]
 
 
 @pytest.fixture
@@ -52,7 +49,6 @@ def test_checker_reports_a_stop_moved_outside_its_hours(member_client, plan_chec
     assert "2027-02-01 wat-chalong: closed" in plan_checker.list_violations(itinerary)
 
 
-@pytest.mark.usefixtures("shipped_catalog")
 def test_same_generation_id_gives_the_same_plan(member_client):
     plans = [request_plan(member_client, build_request(day_count=2)) for _ in range(2)]
 
@@ -77,7 +73,6 @@ def test_monsoon_beach_trip_includes_a_sheltered_beach(member_client, shipped_ca
     assert "sheltered" in {place.get("monsoonExposure") for place in places}
 
 
-@pytest.mark.usefixtures("shipped_catalog")
 def test_sunset_spot_spans_the_sunset(member_client):
     request = build_request("2027-01-15", requiredPlaceIds=["promthep-cape"])
 

@@ -6,7 +6,6 @@ import pytest
 from shapely.geometry import shape
 from sqlalchemy import select
 
-from longtail.config import SERVER_DIRECTORY
 from longtail.extensions import db
 from longtail.places.enums import Category, Cuisine, Kind
 from longtail.regions.models import Area
@@ -73,9 +72,7 @@ def test_every_area_tagline_is_translated_into_thai(shipped_catalogs):
     assert [area["id"] for area in areas if not has_thai_text(area["tagline"])] == []
 
 
-def test_areas_do_not_overlap(app, content, settings):
-    settings.content_directory = SERVER_DIRECTORY / "content"
-    assert content.run_import().exit_code == 0
+def test_areas_do_not_overlap(app):
     with app.app_context():
         boundaries = {area.id: shape(area.boundary) for area in db.session.scalars(select(Area))}
 
