@@ -5,6 +5,14 @@ const {getPorts} = require('./dev/environment');
 const baseURL = `http://127.0.0.1:${getPorts('e2e').preview}`;
 // The headless shell runs the tests in two thirds of the full browser's time.
 const BROWSER_COMMANDS = ['chromium-headless-shell', 'chromium'];
+// A page lives for seconds, too briefly to repay optimising compilers, frequent garbage
+// collections, or parsing the bundle again for the first stack trace.
+const V8_FLAGS = [
+  '--no-turbofan',
+  '--no-maglev',
+  '--min-semi-space-size=64',
+  '--no-enable-lazy-source-positions',
+];
 
 function findBrowserPath() {
   return BROWSER_COMMANDS.map(command =>
@@ -16,7 +24,8 @@ module.exports = defineConfig({
   outputDir: '.local/test-results',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  // On two cores, the third runs while another waits for the server.
+  workers: 3,
   timeout: 90000,
   expect: {timeout: 20000},
   reporter: 'list',
@@ -31,8 +40,12 @@ module.exports = defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? findBrowserPath(),
-      // Emulating a GPU on the CPU costs far more than compositing in software.
-      args: ['--disable-gpu', '--disable-quic'],
+      args: [
+        // Emulating a GPU on the CPU costs far more than compositing in software.
+        '--disable-gpu',
+        '--disable-quic',
+        `--js-flags=${V8_FLAGS.join(',')}`,
+      ],
     },
   },
   projects: [

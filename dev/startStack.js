@@ -17,16 +17,19 @@ const vite = 'npx vite --config dev/vite.config.mjs';
 // React's development mode logs warnings, at a cost of a quarter more CPU time.
 const previewMode = process.env.PREVIEW_MODE || 'production';
 // Each browser test loads the app afresh, which is several times faster from one bundle.
-const previewCommand =
-  stackName === 'dev'
-    ? vite
-    : `NODE_ENV=${previewMode} ${vite} build --mode ${previewMode} && ${vite} preview`;
+const isPreviewBundled = stackName !== 'dev';
 
 // The first import takes most of a minute, during which the curated guide is already usable.
 const importPrefix =
   stackName === 'dev' && environment.OPEN_DATA_DIRECTORY
     ? 'flask open-data import && '
     : '';
+
+const BUILD_PROCESS = {
+  name: 'build',
+  command: `NODE_ENV=${previewMode} ${vite} build --mode ${previewMode}`,
+  cwd: ROOT_DIRECTORY,
+};
 
 // With `exec`, the kill after `killTimeout` reaches a worker that hangs in its shutdown.
 const PROCESSES = [
@@ -52,24 +55,39 @@ const PROCESSES = [
   {name: 'mailbox', command: 'python ../dev/services/mailbox_server.py'},
   {
     name: 'preview',
-    command: previewCommand,
+    command: isPreviewBundled ? `${vite} preview` : vite,
     cwd: ROOT_DIRECTORY,
   },
 ];
 
-mkdirSync(environment.STATE_DIRECTORY, {recursive: true});
-prepareDatabase(environment);
-console.log(`Longtail preview: http://localhost:${ports.preview}`);
+function runProcesses(processes) {
+  return concurrently(
+    processes.map(options => ({
+      cwd: SERVER_DIRECTORY,
+      env: environment,
+      ...options,
+    })),
+    {
+      killOthersOn: ['failure', 'success'],
+      killTimeout: 5000,
+      prefixColors: 'auto',
+    },
+  ).result;
+}
 
-concurrently(
-  PROCESSES.map(options => ({
-    cwd: SERVER_DIRECTORY,
-    env: environment,
-    ...options,
-  })),
-  {
-    killOthersOn: ['failure', 'success'],
-    killTimeout: 5000,
-    prefixColors: 'auto',
-  },
-).result.catch(() => process.exit(1));
+async function startStack() {
+  mkdirSync(environment.STATE_DIRECTORY, {recursive: true});
+  const previewBuild = isPreviewBundled && runProcesses([BUILD_PROCESS]);
+  prepareDatabase(environment);
+  await previewBuild;
+  console.log(`Longtail preview: http://localhost:${ports.preview}`);
+  await runProcesses(PROCESSES);
+}
+
+startStack().catch(error => {
+  // A process that failed has printed its own message, and rejects with a list of exit events.
+  if (error instanceof Error) {
+    console.error(error);
+  }
+  process.exit(1);
+});

@@ -1,3 +1,4 @@
+import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import babel from '@babel/core';
 import {defineConfig} from 'vite';
@@ -30,6 +31,14 @@ const compileDependencyWorklets = {
   },
 };
 
+/** Only a module that mentions worklets, Reanimated or gestures needs Babel, the slowest step of a build. */
+function getBabelOptions(filePath) {
+  const hasWorklets = /worklet|reanimated|gesture\./i.test(
+    readFileSync(filePath.split('?')[0], 'utf8'),
+  );
+  return {plugins: hasWorklets ? ['react-native-worklets/plugin'] : []};
+}
+
 /** Vite would gzip the whole bundle again for each browser test. */
 const serveAssetsUncompressed = {
   name: 'serve-assets-uncompressed',
@@ -46,10 +55,7 @@ export default defineConfig({
   cacheDir: path.join(stateDirectory, 'node_modules/.vite'),
   clearScreen: false,
   logLevel: 'warn',
-  plugins: [
-    rnw({babel: {plugins: ['react-native-worklets/plugin']}}),
-    serveAssetsUncompressed,
-  ],
+  plugins: [rnw({babel: getBabelOptions}), serveAssetsUncompressed],
   optimizeDeps: {rolldownOptions: {plugins: [compileDependencyWorklets]}},
   build: {
     outDir: path.join(stateDirectory, 'preview'),
