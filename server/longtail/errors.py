@@ -73,8 +73,10 @@ def handle_database_error(error: OperationalError | PoolTimeoutError) -> Respons
 
 def close_database_session(_error: BaseException | None) -> None:
     """A connection that drops after the last query must not replace the response with a 500."""
-    with suppress(OperationalError):
-        db.session.close()
+    # Without this check, a request that ran no query would create a session only to close it.
+    if db.session.registry.has():
+        with suppress(OperationalError):
+            db.session.close()
 
 
 def register_error_handlers(app: APIFlask) -> None:
