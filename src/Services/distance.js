@@ -11,10 +11,15 @@ export function measureDistanceM(origin, destination) {
   return createDistanceMeter(origin)(destination);
 }
 
+/** Records at the same whole metre keep their order. */
 export function sortByDistance(records, origin) {
   const measureFromOrigin = createDistanceMeter(origin);
-  return records
-    .map(record => ({record, distanceM: measureFromOrigin(record)}))
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .map(({record}) => record);
+  // A typed array sorts without calling a comparator, so each key holds a distance and an index.
+  const keys = new Float64Array(records.length);
+  records.forEach((record, index) => {
+    keys[index] =
+      Math.round(measureFromOrigin(record)) * records.length + index;
+  });
+  keys.sort();
+  return records.map((_, rank) => records[keys[rank] % records.length]);
 }
