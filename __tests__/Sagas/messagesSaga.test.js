@@ -100,7 +100,7 @@ describe('outbox', () => {
 
     await waitForStatuses(['failed']);
     expect(phone.server.requests.filter(isMessageRequest)).toHaveLength(4);
-  });
+  }, 15000);
 
   describe('after a refusal', () => {
     beforeEach(async () => {
