@@ -3,7 +3,7 @@ import {Button} from './Button';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
 
-/** Asks before an action that cannot be undone. */
+/** Asks before an action that cannot be undone. `children` follow the `message`. */
 export function ConfirmSheet({
   isVisible,
   title,
@@ -12,6 +12,7 @@ export function ConfirmSheet({
   cancelLabel,
   onConfirm,
   onClose,
+  children,
 }) {
   const {t} = useLocale();
 
@@ -23,6 +24,7 @@ export function ConfirmSheet({
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onClose}>
       <Text color="textSecondary">{message}</Text>
+      {children}
       <Button variant="danger" label={confirmLabel} onPress={handleConfirm} />
       <Button
         variant="link"

@@ -11,11 +11,7 @@ export function MapAttribution({style}) {
 
   return (
     <View style={[styles.pill, {backgroundColor: colors.surface}, style]}>
-      <Text
-        variant="caption"
-
-        allowFontScaling={false}
-        style={styles.text}>
+      <Text variant="caption" allowFontScaling={false} style={styles.text}>
         {t('attributions.openStreetMap.title')}
       </Text>
     </View>
@@ -29,7 +25,6 @@ const styles = StyleSheet.create({
     bottom: SPACING.sm,
     paddingHorizontal: 6,
     borderRadius: RADII.pill,
-
     pointerEvents: 'none',
   },
   text: {fontSize: 10, lineHeight: 16},

@@ -25,11 +25,7 @@ export function RecorderMetrics({recording, fix}) {
   return (
     <>
       <View accessible>
-        <Text
-          variant="metricLarge"
-          align="center"
-
-          style={styles.stopwatch}>
+        <Text variant="metricLarge" align="center" style={styles.stopwatch}>
           {formatStopwatch(seconds)}
         </Text>
         <Text variant="caption" color="textSecondary" align="center">

@@ -6,39 +6,16 @@ import {useLocale} from '../../Hooks/useLocale';
 import {useRequireSignIn} from '../../Hooks/useRequireSignIn';
 import {selectImportedRoutes} from '../../Reducers/importedRoutesSlice';
 import {chooseGpxFile, selectGpxImport} from '../../Reducers/trackFilesSlice';
-import {describeFailure} from '../../Services/formatting';
 import {ROUTES} from '../../Services/routeNames';
 import {describeDistanceAndGain} from '../../Services/Tracks/trackText';
 import {SPACING} from '../../Theme/layout';
 import {ActionBar} from '../Common/ActionBar';
 import {Card} from '../Common/Card';
-import {Notice} from '../Common/Notice';
+import {FailureNotice} from '../Common/FailureNotice';
 import {ScreenScroll} from '../Common/Screen';
 import {ScreenList} from '../Common/ScreenList';
 import {StateView} from '../Common/StateView';
 import {FactRow} from '../Detail/FactRow';
-
-function ImportFailure({failure, style}) {
-  const locale = useLocale();
-  const {t} = locale;
-  if (!failure) {
-    return null;
-  }
-
-  return (
-    <Notice
-      tone="danger"
-      icon="alert-circle-outline"
-      title={t('gpx.failed')}
-      message={
-        failure.code === 'gpxTooLarge'
-          ? t('gpx.tooLarge')
-          : describeFailure(failure, locale)
-      }
-      style={style}
-    />
-  );
-}
 
 function ImportedRouteRow({route}) {
   const locale = useLocale();
@@ -69,7 +46,7 @@ export function ImportedRouteList() {
     <>
       {routes.length === 0 ? (
         <ScreenScroll>
-          <ImportFailure failure={failure} />
+          <FailureNotice title={t('gpx.failed')} failure={failure} />
           <StateView
             illustration={{scene: 'viewpoint', palette: 'morning'}}
             icon="document-attach-outline"
@@ -84,11 +61,14 @@ export function ImportedRouteList() {
           keyExtractor={route => route.id}
           renderItem={({item}) => <ImportedRouteRow route={item} />}
           ListHeaderComponent={
-            <ImportFailure failure={failure} style={styles.failure} />
+            <FailureNotice
+              title={t('gpx.failed')}
+              failure={failure}
+              style={styles.failure}
+            />
           }
         />
       )}
-
       <ActionBar
         primaryAction={{
           label: t('gpx.import'),

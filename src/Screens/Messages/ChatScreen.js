@@ -4,9 +4,9 @@ import {useDispatch, useSelector} from 'react-redux';
 import {ChatMenu} from '../../Components/Chats/ChatMenu';
 import {Composer} from '../../Components/Chats/Composer';
 import {MessageList} from '../../Components/Chats/MessageList';
-import {Screen, ScreenScroll} from '../../Components/Common/Screen';
+import {Screen} from '../../Components/Common/Screen';
 import {ScreenHeader} from '../../Components/Common/ScreenHeader';
-import {StateView} from '../../Components/Common/StateView';
+import {UnavailableView} from '../../Components/Common/UnavailableView';
 import {MemberListGate} from '../../Components/Members/MemberListGate';
 import {useLocale} from '../../Hooks/useLocale';
 import {usePushPermission} from '../../Hooks/usePushPermission';
@@ -36,22 +36,6 @@ function Thread({chat}) {
       <MessageList chat={chat} />
       <Composer chat={chat} />
     </>
-  );
-}
-
-function UnavailableChat({onBack}) {
-  const {t} = useLocale();
-
-  return (
-    <ScreenScroll>
-      <StateView
-        illustration={{scene: 'island', palette: 'morning'}}
-        icon="chatbubbles-outline"
-        title={t('chats.unavailableTitle')}
-        message={t('chats.unavailableMessage')}
-        action={{label: t('withdrawn.action'), onPress: onBack}}
-      />
-    </ScreenScroll>
   );
 }
 
@@ -90,7 +74,11 @@ export function ChatScreen({navigation, route: {params}}) {
         trailing={chat && <ChatMenu chat={chat} />}
       />
       {isUnavailable ? (
-        <UnavailableChat onBack={navigation.goBack} />
+        <UnavailableView
+          icon="chatbubbles-outline"
+          title={t('chats.unavailableTitle')}
+          message={t('chats.unavailableMessage')}
+        />
       ) : (
         <MemberListGate
           offlineTitle={t('chats.offline')}

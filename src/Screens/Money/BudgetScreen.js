@@ -6,10 +6,11 @@ import {ActionBar} from '../../Components/Common/ActionBar';
 import {FailureNotice} from '../../Components/Common/FailureNotice';
 import {IconButton} from '../../Components/Common/IconButton';
 import {PullToRefresh} from '../../Components/Common/PullToRefresh';
-import {Screen, ScreenScroll} from '../../Components/Common/Screen';
+import {Screen} from '../../Components/Common/Screen';
 import {ScreenHeader} from '../../Components/Common/ScreenHeader';
 import {ScreenList} from '../../Components/Common/ScreenList';
 import {StateView} from '../../Components/Common/StateView';
+import {UnavailableView} from '../../Components/Common/UnavailableView';
 import {BudgetCard} from '../../Components/Money/BudgetCard';
 import {ExpenseDay} from '../../Components/Money/ExpenseDay';
 import {MoneyTools} from '../../Components/Money/MoneyTools';
@@ -40,15 +41,12 @@ export function BudgetScreen({
     return (
       <Screen>
         <ScreenHeader title={t('budget.title')} />
-        <ScreenScroll>
-          <StateView
-            illustration={{scene: 'night_market', palette: 'sunset'}}
-            icon="trash-outline"
-            title={t('budget.deletedTitle')}
-            message={t('budget.deletedMessage')}
-            action={{label: t('withdrawn.action'), onPress: navigation.goBack}}
-          />
-        </ScreenScroll>
+        <UnavailableView
+          illustration={{scene: 'night_market', palette: 'sunset'}}
+          icon="trash-outline"
+          title={t('budget.deletedTitle')}
+          message={t('budget.deletedMessage')}
+        />
       </Screen>
     );
   }

@@ -1,10 +1,10 @@
 import {useSelector} from 'react-redux';
 import {ActionBar} from '../../Components/Common/ActionBar';
 import {Notice} from '../../Components/Common/Notice';
-import {Screen, ScreenScroll} from '../../Components/Common/Screen';
+import {Screen} from '../../Components/Common/Screen';
 import {ScreenHeader} from '../../Components/Common/ScreenHeader';
-import {StateView} from '../../Components/Common/StateView';
 import {Text} from '../../Components/Common/Text';
+import {UnavailableView} from '../../Components/Common/UnavailableView';
 import {PagedPostList} from '../../Components/Members/PagedPostList';
 import {AnswerCard} from '../../Components/Questions/AnswerCard';
 import {QuestionDetails} from '../../Components/Questions/QuestionDetails';
@@ -28,15 +28,11 @@ export function QuestionScreen({navigation, route}) {
     <Screen>
       <ScreenHeader title={t('questions.question')} />
       {isRemoved ? (
-        <ScreenScroll>
-          <StateView
-            illustration={{scene: 'island', palette: 'morning'}}
-            icon="chatbubbles-outline"
-            title={t('questions.removedTitle')}
-            message={t('questions.removedMessage')}
-            action={{label: t('withdrawn.action'), onPress: navigation.goBack}}
-          />
-        </ScreenScroll>
+        <UnavailableView
+          icon="chatbubbles-outline"
+          title={t('questions.removedTitle')}
+          message={t('questions.removedMessage')}
+        />
       ) : (
         <PagedPostList
           list={{items: answers, isLoading, failure}}

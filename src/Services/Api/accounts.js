@@ -1,4 +1,4 @@
-import {PHOTO_UPLOAD_TIMEOUT_MS} from './client';
+import {putPhoto} from './photoUploads';
 
 /** @typedef {import('./schema').Profile} Profile */
 
@@ -33,13 +33,7 @@ export async function putProfile(client, update) {
 
 /** @returns {Promise<Profile>} */
 export async function putAvatar(client, uploadPart) {
-  const form = new FormData();
-  form.append('photo', uploadPart);
-  const response = await client.put('/profile/avatar', form, {
-    headers: {'Content-Type': 'multipart/form-data'},
-    timeout: PHOTO_UPLOAD_TIMEOUT_MS,
-  });
-  return response.data;
+  return (await putPhoto(client, '/profile/avatar', uploadPart)).data;
 }
 
 export async function deleteAvatar(client) {

@@ -2,8 +2,6 @@ import axios from 'axios';
 import qs from 'qs';
 
 export const REQUEST_TIMEOUT_MS = 15000;
-// A photo takes longer than an ordinary request on a weak mobile connection.
-export const PHOTO_UPLOAD_TIMEOUT_MS = 60000;
 const TRANSIENT_CLIENT_STATUSES = [408, 429];
 
 /** A failed request. `status` is null when no response arrived. */
